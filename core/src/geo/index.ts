@@ -1,0 +1,2 @@
+export * from './measure.ts';
+export * from './polyline.ts';

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const errorCodeSchema = z.enum([
+  'invalidRequest',
+  'notFound',
+  'unknownCity',
+  'unknownStop',
+  'unknownLine',
+  'tooLarge',
+  'outsideCity',
+  'noStreetNearby',
+  'samePlace',
+  'noRoute',
+  'noStepFreeRoute',
+  'tooFarToWalk',
+  'beforeTimetable',
+  'pastTimetable',
+  'rateLimited',
+  'overloaded',
+  'internal',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+export const errorBodySchema = z.object({ code: errorCodeSchema, message: z.string() });
+export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,0 +1,2 @@
+export * from './city-clock.ts';
+export * from './units.ts';
