@@ -1,0 +1,3 @@
+export { nameTidier } from './display-form.ts';
+export { spokenName } from './spoken-form.ts';
+export { nameIn } from './transliteration.ts';
