@@ -1,0 +1,1 @@
+export type { Planner, RequestContext } from './types.ts';
