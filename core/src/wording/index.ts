@@ -1,1 +1,3 @@
 export * from './names/index.ts';
+export * from './lines.ts';
+export * from './quantities.ts';

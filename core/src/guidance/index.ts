@@ -1,0 +1,3 @@
+export * from './events.ts';
+export * from './outputs.ts';
+export * from './view-types.ts';
