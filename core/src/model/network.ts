@@ -43,6 +43,8 @@ export const citySchema = z.object({
   declination: z.number(),
   credits: z.array(z.object({ name: z.string(), licence: z.string(), url: z.string() })),
   lastDate: dateSchema,
+  /** Where shared links point, if not at the backend's own address. */
+  publicUrl: z.string().optional(),
 });
 export type City = z.infer<typeof citySchema>;
 
