@@ -36,6 +36,8 @@ export const walkStepSchema = pointSchema.extend({
   /** The street crossed, for a crossing; otherwise the street walked from here. */
   street: z.string().optional(),
   turn: turnSchema.optional(),
+  /** The hand that the road is on from here; for a crossing, only when it is not straight ahead. */
+  roadSide: z.enum(['left', 'right']).optional(),
   crossing: crossingKindSchema.optional(),
   /** What a crossing goes over, where that is more than a road. */
   tracks: z.enum(['tram', 'rail', 'roadAndTram']).optional(),

@@ -1,0 +1,3 @@
+export type * from './gazetteer.ts';
+export { walkSeconds } from './pace.ts';
+export type * from './types.ts';
