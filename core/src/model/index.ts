@@ -4,3 +4,4 @@ export * from './errors.ts';
 export * from './itinerary.ts';
 export * from './network.ts';
 export * from './requests.ts';
+export * from './rider.ts';

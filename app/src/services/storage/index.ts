@@ -1,0 +1,3 @@
+export { newId } from './new-id';
+export { packState, storedState, unpackState } from './stored-state';
+export { useStorageTrouble } from './trouble';
