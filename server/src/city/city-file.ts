@@ -1,0 +1,91 @@
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import { causeOf, InputFault } from '../faults.ts';
+import type { CityData } from './city-data.ts';
+
+/** Raise it when any section's layout changes: an older file is then refused, not misread. */
+const FORMAT_VERSION = 1;
+
+export const CITY_FILE_SUFFIX = '.sqlite';
+
+const ARRAY_TYPES = {
+  Int8Array,
+  Uint8Array,
+  Int16Array,
+  Uint16Array,
+  Int32Array,
+  Uint32Array,
+  Float32Array,
+  Float64Array,
+};
+
+interface FieldRow {
+  field: string;
+  type: keyof typeof ARRAY_TYPES | 'json';
+  value: Buffer<ArrayBuffer>;
+}
+
+export const cityFilePath = (dataDir: string, cityId: string): string =>
+  path.join(dataDir, cityId + CITY_FILE_SUFFIX);
+
+function encodeField(value: unknown): [type: string, bytes: Buffer] {
+  return ArrayBuffer.isView(value)
+    ? [value.constructor.name, Buffer.from(value.buffer, value.byteOffset, value.byteLength)]
+    : ['json', Buffer.from(JSON.stringify(value))];
+}
+
+function decodeField({ type, value }: FieldRow): unknown {
+  if (type === 'json') return JSON.parse(value.toString());
+  const { buffer, byteOffset, byteLength } = value;
+  const ArrayType = ARRAY_TYPES[type];
+  return new ArrayType(buffer, byteOffset, byteLength / ArrayType.BYTES_PER_ELEMENT);
+}
+
+/** Writes a new file. It has no journal, because a file that is not finished is thrown away. */
+export function writeCityFile(file: string, city: CityData): void {
+  const db = new Database(file);
+  try {
+    db.pragma('page_size = 65536');
+    db.pragma('journal_mode = MEMORY');
+    db.transaction(() => {
+      db.exec(`CREATE TABLE fields (
+        section TEXT, field TEXT, type TEXT, value BLOB, PRIMARY KEY (section, field)
+      ) STRICT`);
+      const insert = db.prepare('INSERT INTO fields VALUES (?, ?, ?, ?)');
+      for (const [section, fields] of Object.entries(city)) {
+        for (const [field, value] of Object.entries(fields)) {
+          if (value !== undefined) insert.run(section, field, ...encodeField(value));
+        }
+      }
+      db.pragma(`user_version = ${FORMAT_VERSION}`);
+    })();
+  } finally {
+    db.close();
+  }
+}
+
+export function readCityFile<Section extends keyof CityData>(
+  file: string,
+  sections: readonly Section[],
+): Pick<CityData, Section> {
+  let db: Database.Database | undefined;
+  try {
+    db = new Database(file, { readonly: true, fileMustExist: true });
+    if (db.pragma('user_version', { simple: true }) !== FORMAT_VERSION) {
+      throw new Error('it is not in the format of this release');
+    }
+    const select = db.prepare<[string], FieldRow>(
+      'SELECT field, type, value FROM fields WHERE section = ?',
+    );
+    const read = (section: Section) =>
+      Object.fromEntries(select.all(section).map((row) => [row.field, decodeField(row)]));
+    return Object.fromEntries(sections.map((section) => [section, read(section)])) as Pick<
+      CityData,
+      Section
+    >;
+  } catch (error) {
+    throw new InputFault(`${file}: ${causeOf(error)}; import the city again`);
+  } finally {
+    db?.close();
+  }
+}
