@@ -73,7 +73,7 @@ export function savePlace(
   return keep((saved) => {
     const old = kind === 'custom' ? undefined : findPlace(saved, kind);
     const place: Place = {
-      id: old?.id ?? newId(),
+      id: newId(),
       kind,
       label: old?.label ?? asLabel(label) ?? kind,
       lat: picked.lat,

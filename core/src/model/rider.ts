@@ -94,9 +94,8 @@ export const reminderSchema = z.object({
   // Enough to list the reminder, and to schedule it again, with no connection.
   stopName: z.string(),
   line: lineLabelSchema,
-  tripId: z.string(),
   headsign: z.string(),
-  departAt: instantSchema,
+  scheduledAt: instantSchema,
 });
 export type Reminder = z.infer<typeof reminderSchema>;
 

@@ -13,6 +13,7 @@ import {
   type Point,
   type WalkRequest,
 } from '@transit/core/model';
+import { stopWeekSchema } from '@transit/core/week';
 import { z } from 'zod';
 import { currentCity } from '@/stores/cities';
 import { useSettings } from '@/stores/settings';
@@ -44,6 +45,7 @@ export const backend = {
     get(arrivalSchema.array(), `${stopPath(stopId)}/arrivals`, { time }, signal),
   alerts: (stopId: string, signal?: AbortSignal) =>
     get(serviceAlertSchema.array(), `${stopPath(stopId)}/alerts`, {}, signal),
+  week: (stopId: string) => get(stopWeekSchema, `${stopPath(stopId)}/week`, {}),
   timetable: (lineId: string, stop: string, date: string, signal?: AbortSignal) =>
     get(arrivalSchema.array(), `${linePath(lineId)}/timetable`, { stop, date }, signal),
   search: (q: string, near?: Point, signal?: AbortSignal) =>
