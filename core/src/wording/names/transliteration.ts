@@ -1,4 +1,5 @@
 import type { Language } from '../../model/index.ts';
+import { capitalised, isCapitals } from './letters.ts';
 
 const BULGARIAN =
   'аa бb вv гg дd еe жzh зz иi ѝi йy кk лl мm нn оo пp рr сs тt уu фf хh цts чch шsh щsht ъa ьy юyu яya';
@@ -10,23 +11,19 @@ const LATIN_OF = new Map(
 );
 const CYRILLIC_WORD = /[Ѐ-ӿ]+/g;
 
-export const hasCyrillic = (text: string): boolean => /[Ѐ-ӿ]/.test(text);
-
 function latinWord(word: string): string {
   const small = word.toLowerCase();
   // The Transliteration Act's two exceptions: the country's own name, and "ия" ending a word.
   const respelt = small === 'българия' ? 'булгариа' : small.replace(/ия$/, 'иа');
-  const isCapitals = word.length > 1 && word === word.toUpperCase();
+  const staysCapitals = word.length > 1 && isCapitals(word);
   let latin = '';
   for (let at = 0; at < word.length; at++) {
     const letters = LATIN_OF.get(respelt.charAt(at)) ?? respelt.charAt(at);
     if (word[at] === small[at]) latin += letters;
-    else latin += isCapitals ? letters.toUpperCase() : capitalised(letters);
+    else latin += staysCapitals ? letters.toUpperCase() : capitalised(letters);
   }
   return latin;
 }
-
-export const capitalised = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
 
 /** Bulgaria's official system. Whatever is not Cyrillic is left as it is. */
 export const transliterated = (text: string): string => text.replace(CYRILLIC_WORD, latinWord);
