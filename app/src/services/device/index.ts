@@ -1,0 +1,15 @@
+export type * from './abilities';
+export { audioFocus } from './audio-focus';
+export { compass } from './compass';
+export { files } from './files';
+export { location } from './location';
+export { MAX_PENDING_REMINDERS } from './notification-limits';
+export { notifications } from './notifications';
+export { onShake } from './shake';
+export { sharing } from './sharing';
+export { speech } from './speech';
+export { foreground, screenReader, systemSettings } from './system';
+export { tracking } from './tracking';
+export { tripStorage } from './trip-storage';
+export { vibration } from './vibration';
+export { voiceInput } from './voice-input';

@@ -1,0 +1,130 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notice, NoticeAction, NoticeChannel, NotificationAbility } from './abilities';
+import { MAX_PENDING_REMINDERS } from './notification-limits';
+import { androidRhythm } from './vibration-patterns';
+
+/** Android freezes a channel's sound and vibration when it is made. Raise this to change them. */
+const CHANNEL_VERSION = 1;
+const TRIP_CATEGORY = 'trip';
+const ACTIONS: NoticeAction[] = ['repeat', 'whereAmI'];
+
+// A channel's vibration replaces the app's own, so each alert's channel carries its rhythm.
+const CHANNELS: Record<NoticeChannel, { isUrgent: boolean; rhythm?: number[] }> = {
+  getReady: { isUrgent: true, rhythm: androidRhythm('getReady') },
+  getOff: { isUrgent: true, rhythm: androidRhythm('getOff') },
+  problem: { isUrgent: true, rhythm: androidRhythm('problem') },
+  still: { isUrgent: true },
+  progress: { isUrgent: false },
+  reminder: { isUrgent: true, rhythm: androidRhythm('getReady') },
+};
+
+const channelId = (channel: string): string => `${channel}-v${CHANNEL_VERSION}`;
+
+Notifications.setNotificationHandler({
+  async handleNotification({ request }) {
+    const channel = request.content.data?.channel;
+    return {
+      // In front, a trip speaks for itself, and a screen reader would read a banner on top of it.
+      shouldShowBanner: channel === 'reminder',
+      shouldShowList: true,
+      // On Android, no sound means no vibration either.
+      shouldPlaySound: channel !== 'progress',
+      shouldSetBadge: false,
+    };
+  },
+});
+
+async function createChannels(names: Record<string, string>): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const { HIGH, LOW } = Notifications.AndroidImportance;
+  for (const [channel, { isUrgent, rhythm }] of Object.entries(CHANNELS)) {
+    await Notifications.setNotificationChannelAsync(channelId(channel), {
+      name: names[channel] ?? channel,
+      importance: isUrgent ? HIGH : LOW,
+      enableVibrate: rhythm !== undefined,
+      vibrationPattern: rhythm,
+      lockscreenVisibility: Notifications.AndroidNotificationVisibility.PUBLIC,
+      showBadge: false,
+    });
+  }
+}
+
+async function checkRoomForReminder(id: string): Promise<void> {
+  const pending = await Notifications.getAllScheduledNotificationsAsync();
+  const others = pending.filter(
+    ({ identifier, content }) => identifier !== id && content.data?.channel === 'reminder',
+  );
+  if (others.length >= MAX_PENDING_REMINDERS) throw new Error('Too many reminders are pending.');
+}
+
+async function schedule({ id, title, body, channel, atMs }: Notice): Promise<void> {
+  if (channel === 'reminder') await checkRoomForReminder(id);
+  const { isUrgent, rhythm } = CHANNELS[channel];
+  const onChannel = { channelId: channelId(channel) };
+  // iOS rejects a date that has passed.
+  const isLater = atMs !== undefined && atMs > Date.now() + 1000;
+  if (!isLater) await Notifications.cancelScheduledNotificationAsync(id);
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: {
+      title,
+      body,
+      data: { channel },
+      sound: isUrgent,
+      vibrate: rhythm,
+      interruptionLevel: isUrgent ? 'timeSensitive' : 'passive',
+      categoryIdentifier: channel === 'reminder' ? undefined : TRIP_CATEGORY,
+    },
+    trigger: isLater
+      ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date: atMs, ...onChannel }
+      : onChannel,
+  });
+}
+
+let lastCall: Promise<unknown> = Promise.resolve();
+
+/** One call at a time, so that a channel exists before its notice and a cancel follows its post. */
+function inTurn<T>(call: () => Promise<T>): Promise<T> {
+  const result = lastCall.then(call);
+  lastCall = result.catch(() => undefined);
+  return result;
+}
+
+export const notifications: NotificationAbility = {
+  canSchedule: true,
+  setUp: (names) =>
+    inTurn(async () => {
+      await createChannels(names);
+      await Notifications.setNotificationCategoryAsync(
+        TRIP_CATEGORY,
+        ACTIONS.map((action) => ({
+          identifier: action,
+          buttonTitle: names[action],
+          options: { opensAppToForeground: false },
+        })),
+      );
+    }),
+  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  async ask() {
+    const ios = { allowAlert: true, allowSound: true, allowBadge: false };
+    return (await Notifications.requestPermissionsAsync({ ios })).status;
+  },
+  post: (notice) => inTurn(() => schedule(notice)),
+  cancel: (id) =>
+    inTurn(async () => {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
+    }),
+  pendingIds: () =>
+    inTurn(async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+    ),
+  onAction(listener) {
+    const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+      const action = ACTIONS.find((known) => known === response.actionIdentifier);
+      if (action) listener(action);
+    });
+    return () => subscription.remove();
+  },
+};

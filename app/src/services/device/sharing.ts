@@ -1,0 +1,23 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Platform, Share } from 'react-native';
+import type { SharingAbility } from './abilities';
+
+export const sharing: SharingAbility = {
+  async shareLink({ title, url }) {
+    // Android ignores `url`.
+    const content =
+      Platform.OS === 'android' ? { title, message: `${title}\n${url}` } : { title, url };
+    try {
+      // A browser's share sheet resolves with nothing.
+      const result: { action: string } | undefined = await Share.share(content);
+      return result?.action === 'dismissedAction' ? 'cancelled' : 'shared';
+    } catch (error) {
+      if (error instanceof Error && error.name === 'AbortError') return 'cancelled';
+      await sharing.copy(url);
+      return 'copied';
+    }
+  },
+  async copy(text) {
+    if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
+  },
+};
