@@ -1,0 +1,1 @@
+export { LookChooser } from './LookChooser';

@@ -1,0 +1,2 @@
+export { BadgeLegend } from './BadgeLegend';
+export { BadgeRow, LineBadge } from './LineBadge';

@@ -1,0 +1,63 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSizing } from '@/theme';
+import { cn } from './cn';
+import { spokenAs } from './platform';
+import { Heading } from './Text';
+
+interface BoxProps {
+  children: ReactNode;
+  className?: string;
+}
+
+export const CARD_CLASSES = 'rounded-xl border-card border-divider bg-surface';
+
+export function Card({ children, className }: BoxProps) {
+  return <View className={cn(CARD_CLASSES, 'gap-3 p-card', className)}>{children}</View>;
+}
+
+/** A card whose children run edge to edge, with a line between each two. */
+export function Rows({ children }: { children: ReactNode }) {
+  return (
+    <View className={cn(CARD_CLASSES, 'overflow-hidden')}>
+      {Children.toArray(children).map((row, index) => (
+        <View
+          key={isValidElement(row) ? row.key : index}
+          className={index > 0 ? 'border-t-card border-divider' : undefined}
+        >
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** One stop for a screen reader, read as one sentence. It must hold no controls. */
+export function Group({ spoken, children, className }: BoxProps & { spoken: string }) {
+  return (
+    <View {...spokenAs(spoken)} className={className}>
+      {children}
+    </View>
+  );
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View className="gap-2 pt-2">
+      <Heading>{title}</Heading>
+      {children}
+    </View>
+  );
+}
+
+/** A row that becomes a column at large text sizes. Give the child that should stretch `shrink grow`. */
+export function Inline({ children, className }: BoxProps) {
+  const { isStacked } = useSizing();
+  return (
+    <View
+      className={cn(isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3', className)}
+    >
+      {children}
+    </View>
+  );
+}

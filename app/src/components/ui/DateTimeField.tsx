@@ -1,0 +1,100 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Clock from 'lucide-react-native/icons/clock';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { formatDay, useLanguage } from '@/i18n';
+import { useTheme } from '@/theme';
+import { Button } from './Button';
+import { cn } from './cn';
+import { Control, type Labelled } from './Control';
+import { FIELD_CLASSES, FieldLabel } from './Field';
+import { Icon } from './Icon';
+import { sentence } from './PressableRow';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/** Values are `YYYY-MM-DD` or `HH:MM` on the city's clocks, so the phone's zone plays no part. */
+export interface DateTimeFieldProps extends Labelled {
+  mode: 'date' | 'time';
+  value: string;
+  onChange: (value: string) => void;
+  /** The first and last date on offer. */
+  min?: string;
+  max?: string;
+}
+
+const MODES = {
+  date: {
+    icon: CalendarDays,
+    pattern: 'yyyy-MM-dd',
+    read: (day: string) => new Date(`${day}T12:00`),
+  },
+  // No zone changes its clocks on this day, so every time of day exists on it.
+  time: { icon: Clock, pattern: 'HH:mm', read: (time: string) => new Date(`2001-01-15T${time}`) },
+};
+
+export function DateTimeField({
+  mode,
+  label,
+  hint,
+  value,
+  onChange,
+  min,
+  max,
+}: DateTimeFieldProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { colors, isDark } = useTheme();
+  const [isOpen, setOpen] = useState(false);
+  const { icon, pattern, read } = MODES[mode];
+  const shown = mode === 'date' ? formatDay(value, language) : value;
+  const close = () => setOpen(false);
+  // Android's picker is a dialog of its own; iOS gives wheels, which need a sheet around them.
+  const isDialog = Platform.OS === 'android';
+
+  const picker = (
+    <DateTimePicker
+      mode={mode}
+      value={read(value)}
+      minimumDate={min ? new Date(`${min}T00:00`) : undefined}
+      maximumDate={max ? new Date(`${max}T23:59`) : undefined}
+      onValueChange={(_event, picked) => {
+        if (isDialog) close();
+        onChange(format(picked, pattern));
+      }}
+      onDismiss={close}
+      {...(isDialog
+        ? { is24Hour: true }
+        : {
+            display: 'spinner',
+            locale: language === 'bg' ? 'bg-BG' : 'en-GB',
+            textColor: colors.text,
+            themeVariant: isDark ? 'dark' : 'light',
+          })}
+    />
+  );
+
+  return (
+    <View className="gap-1">
+      <FieldLabel>{label}</FieldLabel>
+      <Control
+        role="button"
+        label={sentence(label, shown)}
+        hint={hint}
+        onPress={() => setOpen(true)}
+        className={cn(FIELD_CLASSES, 'flex-row items-center gap-2')}
+      >
+        <Text className="flex-1">{shown}</Text>
+        <Icon icon={icon} tone="accent" />
+      </Control>
+      {isDialog && isOpen && picker}
+      <Sheet open={!isDialog && isOpen} title={label} onClose={close}>
+        {picker}
+        <Button label={t('common.done')} hint={t('common.closeHint')} onPress={close} />
+      </Sheet>
+    </View>
+  );
+}

@@ -1,0 +1,118 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSizing } from '@/theme';
+import { cn } from './cn';
+import { PressReport } from './Control';
+import { HeaderBand } from './HeaderBand';
+import { useScreenFocus } from './useScreenFocus';
+
+export interface FrameProps {
+  title: string;
+  spokenTitle?: string;
+  /** Pinned under the content while there is room; otherwise it follows the content. */
+  footer?: ReactNode;
+  /** `false` hides Back; a function replaces what it does. */
+  back?: boolean | (() => void);
+  /** The screen focuses a field of its own, so the title must not take focus. */
+  focusesField?: boolean;
+}
+
+/** What is not pinned, for the scrolling area to show before and after its content. */
+interface Unpinned {
+  top: ReactElement | null;
+  bottom: ReactElement;
+}
+
+const PINNED_SHARE = 1 / 3;
+
+/** The readable column: gutters, clear of notches, and no wider than the eye can follow. */
+export function Column({ children, className }: { children: ReactNode; className?: string }) {
+  const { width, columnWidth, gutter } = useSizing();
+  const { left, right } = useSafeAreaInsets();
+  const margin = Math.max((width - columnWidth) / 2, left, right) + gutter;
+  return (
+    <View style={{ paddingHorizontal: margin }} className={className}>
+      {children}
+    </View>
+  );
+}
+
+function useHeight(guess: number) {
+  const [height, setHeight] = useState(guess);
+  // A screen behind another measures as nothing, which says nothing about its bars.
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (layout.height > 0) setHeight(Math.ceil(layout.height));
+  };
+  return [height, measure] as const;
+}
+
+/** Header band and footer around a scrolling area. Pinned bars never take over a third of the screen. */
+export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => ReactNode }) {
+  const { title, spokenTitle, footer, back = true, focusesField, children } = props;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { height, isStacked, isShort } = useSizing();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const { titleRef, reportPress } = useScreenFocus(!focusesField);
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const [headerHeight, measureHeader] = useHeight(0);
+  const [footerHeight, measureFooter] = useHeight(0);
+  const homeBarHeight = tabBarHeight === undefined ? insets.bottom : 0;
+  const spare = height * PINNED_SHARE - insets.top - homeBarHeight - (tabBarHeight ?? 0);
+  const pinsFooter = !!footer && footerHeight <= spare;
+  const pinsHeader =
+    !isStacked && !isShort && headerHeight + (pinsFooter ? footerHeight : 0) <= spare;
+
+  const [isFirstInStack] = useState(() => navigation.getState()?.index === 0);
+  const goBack = typeof back === 'function' ? back : back && !isFirstInStack && navigation.goBack;
+  const header = (
+    <HeaderBand
+      title={title}
+      spokenTitle={spokenTitle}
+      titleRef={titleRef}
+      onLayout={measureHeader}
+      exit={
+        goBack
+          ? {
+              icon: ArrowLeft,
+              label: t('common.back'),
+              hint: t('common.backHint'),
+              onPress: goBack,
+            }
+          : undefined
+      }
+    />
+  );
+  const bottomBar = (
+    <View
+      style={{ paddingBottom: homeBarHeight }}
+      className={cn(!!footer && 'bg-surface', !!footer && 'border-t-card border-divider')}
+    >
+      {!!footer && (
+        <View onLayout={measureFooter}>
+          <Column className="gap-2 py-2">{footer}</Column>
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <PressReport value={reportPress}>
+      <View role="main" className="flex-1 bg-background">
+        <View style={{ height: insets.top }} className="bg-header" />
+        {pinsHeader && header}
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+          {children({ top: pinsHeader ? null : header, bottom: pinsFooter ? <View /> : bottomBar })}
+          {pinsFooter && bottomBar}
+        </KeyboardAvoidingView>
+      </View>
+    </PressReport>
+  );
+}

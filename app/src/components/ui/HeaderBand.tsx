@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { Ref } from 'react';
+import { View, type LayoutChangeEvent, type Text as NativeText } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fontSizeAt, textWidth, useSizing } from '@/theme';
+import { cn } from './cn';
+import { Control, type Action } from './Control';
+import { unbrokenRuns } from './hyphenation';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface HeaderBandProps {
+  title: string;
+  spokenTitle?: string;
+  titleRef: Ref<NativeText>;
+  /** Back, or Close. */
+  exit?: Action & { icon: LucideIcon };
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+export function HeaderBand({ title, spokenTitle, titleRef, exit, onLayout }: HeaderBandProps) {
+  const { scale, width, iconSize } = useSizing();
+  const { left, right } = useSafeAreaInsets();
+  const fontSize = fontSizeAt('title', scale);
+  const exitWidth = iconSize + 24;
+  const room = width - left - right - 16;
+  const centred = textWidth(title, fontSize) <= room - (exit ? 2 * exitWidth : 16);
+  const isBelowExit =
+    exit && unbrokenRuns(title).some((word) => textWidth(word, fontSize) > room - exitWidth);
+
+  return (
+    <View
+      onLayout={onLayout}
+      style={{ paddingLeft: left + 4, paddingRight: right + 4 }}
+      className={cn(
+        'min-h-14 border-b-card border-headerEdge bg-header py-0.5',
+        !isBelowExit && 'flex-row items-center',
+      )}
+    >
+      {exit && (
+        <Control
+          role="button"
+          ring="header"
+          label={exit.label}
+          hint={exit.hint}
+          onPress={exit.onPress}
+          className="self-start rounded-lg p-3 active:bg-buttonFill"
+        >
+          <Icon icon={exit.icon} tone="headerText" />
+        </Control>
+      )}
+      <View
+        style={{ paddingRight: exit && centred ? exitWidth : 8 }}
+        className={cn('py-1.5', !isBelowExit && 'flex-1', (!exit || isBelowExit) && 'pl-2')}
+      >
+        <Text
+          ref={titleRef}
+          size="title"
+          tone="headerText"
+          headingLevel={1}
+          centred={centred}
+          spoken={spokenTitle}
+        >
+          {title}
+        </Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+import { useSizing, useTheme, type ColorToken } from '@/theme';
+
+interface IconProps {
+  icon: LucideIcon;
+  tone?: ColorToken;
+  /** Points. By default it grows with the text. */
+  size?: number;
+}
+
+/** Always beside words or inside a labelled control, so screen readers pass over it. */
+export function Icon({ icon: Glyph, tone = 'text', size }: IconProps) {
+  const { colors, name } = useTheme();
+  const { iconSize, isBoldText } = useSizing();
+  const strokeWidth = isBoldText || name === 'highContrast' ? 2.5 : 2;
+  return (
+    <View aria-hidden>
+      <Glyph color={colors[tone]} size={size ?? iconSize} strokeWidth={strokeWidth} />
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSizing } from '@/theme';
+import { CARD_CLASSES } from './Card';
+import { cn } from './cn';
+import { Control, type Action } from './Control';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface RowBodyProps {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+/** At large sizes on a narrow screen the marks go above the words, which then get the full width. */
+export function RowBody({ leading, trailing, children }: RowBodyProps) {
+  const { isCramped } = useSizing();
+  if (isCramped && leading) {
+    return (
+      <View className="gap-1">
+        <View className="flex-row items-center justify-between">
+          {leading}
+          {trailing}
+        </View>
+        {children}
+      </View>
+    );
+  }
+  return (
+    <View className="flex-row items-center gap-3">
+      {leading}
+      <View className="flex-1 gap-1">{children}</View>
+      {trailing}
+    </View>
+  );
+}
+
+export const ROW_CLASSES = 'min-h-14 justify-center px-card py-3';
+
+interface PressableRowProps extends Action {
+  icon?: LucideIcon;
+  role?: 'button' | 'link';
+  /** Stands alone as a card, rather than inside `Rows`. */
+  card?: boolean;
+  children: ReactNode;
+}
+
+/** A whole row that opens something. `label` is the full sentence that it is read as. */
+export function PressableRow({
+  icon,
+  role = 'button',
+  card,
+  children,
+  ...action
+}: PressableRowProps) {
+  const { isCramped } = useSizing();
+  return (
+    <Control
+      {...action}
+      role={role}
+      ring="inside"
+      className={cn(ROW_CLASSES, card ? CARD_CLASSES : 'rounded-[10px]')}
+    >
+      <RowBody
+        leading={icon && <Icon icon={icon} tone="accent" />}
+        trailing={(icon || !isCramped) && <Icon icon={ChevronRight} tone="muted" />}
+      >
+        {children}
+      </RowBody>
+    </Control>
+  );
+}
+
+interface LinkRowProps extends Omit<PressableRowProps, 'label' | 'children'> {
+  title: string;
+  detail?: string;
+}
+
+export const sentence = (...parts: (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(', ');
+
+export function LinkRow({ title, detail, ...row }: LinkRowProps) {
+  return (
+    <PressableRow {...row} label={sentence(title, detail)}>
+      <View>
+        <Text bold>{title}</Text>
+        {!!detail && <Text tone="muted">{detail}</Text>}
+      </View>
+    </PressableRow>
+  );
+}

@@ -1,0 +1,15 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { ActivityIndicator, View } from 'react-native';
+import { useSizing, useTheme, type ColorToken } from '@/theme';
+import { Icon } from './Icon';
+
+export function Spinner({ tone }: { tone: ColorToken }) {
+  const { colors } = useTheme();
+  const { reduceMotion, isStacked } = useSizing();
+  if (reduceMotion) return <Icon icon={Hourglass} tone={tone} />;
+  return (
+    <View aria-hidden>
+      <ActivityIndicator color={colors[tone]} size={isStacked ? 'large' : 'small'} />
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import { cva, type VariantProps } from 'class-variance-authority';
+import { Children, useState, type ReactNode, type Ref } from 'react';
+import { Platform, Text as NativeText, type LayoutChangeEvent } from 'react-native';
+import type { Language } from '@transit/core/model';
+import { FONTS, fontSizeAt, lineHeightOf, textWidth, useSizing, type TextSize } from '@/theme';
+import { cn } from './cn';
+import { splitAtHyphens, unbrokenRuns } from './hyphenation';
+import { joinAtSoftHyphens } from './platform';
+
+const textClasses = cva('max-w-full', {
+  variants: {
+    tone: {
+      text: 'text-text',
+      muted: 'text-muted',
+      accent: 'text-accent',
+      danger: 'text-danger',
+      headerText: 'text-headerText',
+      buttonText: 'text-buttonText',
+      warningText: 'text-warningText',
+      alertText: 'text-alertText',
+      successText: 'text-successText',
+    },
+    centred: { true: 'text-center' },
+  },
+  defaultVariants: { tone: 'text' },
+});
+
+export type Tone = NonNullable<VariantProps<typeof textClasses>['tone']>;
+
+export interface TextProps {
+  children: ReactNode;
+  size?: TextSize;
+  tone?: Tone;
+  /** Sizes above `body` are bold unless told otherwise. */
+  bold?: boolean;
+  centred?: boolean;
+  /** What a phone's screen reader says instead, such as a name with its abbreviations in full. */
+  spoken?: string;
+  /** For words that are not in the app's language. */
+  language?: Language;
+  /** Only for pinned bars, which must leave room for the content. */
+  maxFontSize?: number;
+  headingLevel?: 1 | 2 | 3;
+  className?: string;
+  ref?: Ref<NativeText>;
+}
+
+/** No column is narrower than this share of the window, so shorter words need no measuring. */
+const NARROWEST_COLUMN = 0.25;
+const IS_WEB = Platform.OS === 'web';
+
+function plainText(children: ReactNode): string | null {
+  const parts = Children.toArray(children);
+  return parts.every((part) => typeof part !== 'object') ? parts.join('') : null;
+}
+
+export function Text({
+  children,
+  size = 'body',
+  tone,
+  bold = size !== 'body' && size !== 'tab',
+  centred,
+  spoken,
+  language,
+  maxFontSize = Infinity,
+  headingLevel,
+  className,
+  ref,
+}: TextProps) {
+  const { scale, width, gutter, padding, isBoldText } = useSizing();
+  const fontSize = Math.min(fontSizeAt(size, scale), maxFontSize);
+  const isBold = bold || isBoldText;
+
+  // Only a word wider than its line is hyphenated; any other moves down whole.
+  const [measuredRoom, setMeasuredRoom] = useState(Infinity);
+  const room = Math.min(measuredRoom, width - 2 * (gutter + padding));
+  const text = plainText(children);
+  const widthOf = (word: string) => textWidth(word, fontSize, isBold);
+  const widest = unbrokenRuns(text ?? '').reduce((most, run) => Math.max(most, widthOf(run)), 0);
+  const mayBreak = widest > width * NARROWEST_COLUMN;
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+    setMeasuredRoom(layout.width > 0 && layout.width < widest ? layout.width : Infinity);
+  const parts = text && widest > room ? splitAtHyphens(text, (run) => widthOf(run) > room) : null;
+
+  return (
+    <NativeText
+      // Measuring starts at mount, and has to start again for a longer word in the same box.
+      key={mayBreak && !ref ? widest : 0}
+      ref={ref}
+      onLayout={mayBreak || ref ? measure : undefined}
+      allowFontScaling={false}
+      android_hyphenationFrequency={parts ? 'normal' : 'none'}
+      textBreakStrategy="simple"
+      // Soft hyphens make a screen reader spell a word out in pieces.
+      accessibilityLabel={IS_WEB ? undefined : (spoken ?? (parts && text) ?? undefined)}
+      accessibilityLanguage={language}
+      role={headingLevel && 'heading'}
+      {...(IS_WEB && { 'aria-level': headingLevel, lang: language })}
+      className={cn(textClasses({ tone, centred }), className)}
+      style={{
+        fontFamily: isBold ? FONTS.bold : FONTS.regular,
+        fontSize,
+        lineHeight: lineHeightOf(fontSize),
+      }}
+    >
+      {parts ? joinAtSoftHyphens(parts) : children}
+    </NativeText>
+  );
+}
+
+export function Heading(props: TextProps) {
+  return <Text size="title" bold headingLevel={2} {...props} />;
+}

@@ -1,0 +1,12 @@
+import { clsx, type ClassValue } from 'clsx';
+import { extendTailwindMerge } from 'tailwind-merge';
+
+const merge = extendTailwindMerge({
+  extend: {
+    theme: { spacing: ['gutter', 'card'] },
+    classGroups: { 'border-w': [{ border: ['control', 'card'] }] },
+  },
+});
+
+/** Joins class names; of two that set one property, the later wins. */
+export const cn = (...classes: ClassValue[]): string => merge(clsx(classes));

@@ -1,0 +1,53 @@
+const VOWEL = /[аъоуеиюяaeiou]/;
+
+/** Letters that spell one sound, or cannot be parted, in Bulgarian, its romanisation and English. */
+const SOUNDS = /дж|дз|ьо|йо|sht|[zcstpwg]h|ts|ck|qu|tion|sion|y[aou]|ee|oo|ea|ou|./gsu;
+const STARTS_SYLLABLE = /^(йо|tion|sion|y[aou])$/;
+/** Pairs of consonants that a reader expects to find together at the start of a syllable. */
+const ONSET = /^([бвгдкптфх]р|[бгкпф]л|с[кт]|[bcdfgkpt]r|[bcfgkp]l|s[kt])$/;
+const MIN_PART = 2;
+/** A run that a line keeps whole: up to a space, or to just after a hyphen. */
+const UNBROKEN = /[^ \n-]+-?/g;
+
+const isVowel = (sound: string) => VOWEL.test(sound) && sound !== 'qu';
+
+/**
+ * Where a word may break, by the Bulgarian rule: a lone consonant goes to the next line, and of
+ * several at least one stays behind. Romanised names follow it too, as English patterns would not.
+ */
+function breakOffsets(word: string): number[] {
+  const sounds = word.toLowerCase().match(SOUNDS) ?? [];
+  const offsets: number[] = [];
+  let offset = 0;
+  let consonants: string[] | null = null;
+  for (const [index, sound] of sounds.entries()) {
+    const isSilentE = index === sounds.length - 1 && sound === 'e';
+    if (!isVowel(sound)) consonants?.push(sound);
+    else {
+      if (consonants && !isSilentE) offsets.push(offset - carriedOver(consonants, sound).length);
+      consonants = [];
+    }
+    offset += sound.length;
+  }
+  return offsets.filter((at) => at >= MIN_PART && at <= word.length - MIN_PART);
+}
+
+function carriedOver(consonants: string[], vowel: string): string {
+  if (STARTS_SYLLABLE.test(vowel)) return '';
+  const pair = consonants.slice(-2).join('');
+  return consonants.length > 2 && ONSET.test(pair) ? pair : (consonants.at(-1) ?? '');
+}
+
+/** `text` cut at each point where one of its too wide words may take a hyphen. */
+export function splitAtHyphens(text: string, isTooWide: (word: string) => boolean): string[] {
+  const cuts = [0];
+  for (const word of text.matchAll(UNBROKEN)) {
+    if (!isTooWide(word[0])) continue;
+    for (const letters of word[0].matchAll(/[a-zа-я]+/gi)) {
+      cuts.push(...breakOffsets(letters[0]).map((at) => word.index + letters.index + at));
+    }
+  }
+  return cuts.map((from, index) => text.slice(from, cuts[index + 1]));
+}
+
+export const unbrokenRuns = (text: string): string[] => text.match(UNBROKEN) ?? [];

@@ -1,0 +1,18 @@
+export { ActionBar } from './ActionBar';
+export { Banner } from './Banner';
+export { Button, ButtonRow, IconButton } from './Button';
+export { Card, Group, Inline, Rows, Section } from './Card';
+export { Chip, ChipRow, ChoiceGroup } from './Choices';
+export { cn } from './cn';
+export { Control, type Action, type Labelled } from './Control';
+export { DateTimeField } from './DateTimeField';
+export { Field } from './Field';
+export { Icon } from './Icon';
+export { announce } from './platform';
+export { LinkRow, PressableRow, sentence } from './PressableRow';
+export { ListScreen, Screen } from './Screen';
+export { ConfirmDialog, Sheet } from './Sheet';
+export { Failure, EmptyState, Loading } from './States';
+export { Stepper } from './Stepper';
+export { SwitchRow } from './SwitchRow';
+export { Heading, Text } from './Text';

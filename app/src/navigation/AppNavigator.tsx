@@ -1,0 +1,104 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSettings } from '@/stores/settings';
+import { useSizing, useTheme } from '@/theme';
+import { CrashBoundary } from './CrashBoundary';
+import { linking } from './linking';
+import { navigationRef, type AppParams, type TabParams } from './navigate';
+import { INNER_SCREENS, TABS, type ScreenName, type TabName } from './routes';
+import { SCREENS } from './screens';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<AppParams>();
+const Tab = createBottomTabNavigator<TabParams>();
+
+const stackScreen = (name: ScreenName) =>
+  SCREENS[name] && (
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={SCREENS[name] as ComponentType}
+      // A stray swipe must not take a rider out of a trip.
+      options={{ gestureEnabled: name !== 'Trip' }}
+    />
+  );
+
+const guarded = ({ children }: { children: ReactElement }) => (
+  <CrashBoundary>{children}</CrashBoundary>
+);
+
+function useStackProps() {
+  const { reduceMotion } = useSizing();
+  const screenOptions = {
+    headerShown: false,
+    animation: reduceMotion ? 'none' : 'default',
+  } as const;
+  return { screenOptions, screenLayout: guarded };
+}
+
+function TabStack({ tab }: { tab: TabName }) {
+  return (
+    <Stack.Navigator {...useStackProps()}>
+      {[tab, ...INNER_SCREENS].map(stackScreen)}
+    </Stack.Navigator>
+  );
+}
+
+const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+function Tabs() {
+  return (
+    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+      {TABS.map((tab) => (
+        <Tab.Screen key={tab} name={`${tab}Tab`}>
+          {() => <TabStack tab={tab} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+function RootStack() {
+  const isOnboarded = useSettings((settings) => settings.isOnboarded);
+  return (
+    <Stack.Navigator {...useStackProps()}>
+      {isOnboarded || !SCREENS.Onboarding ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {stackScreen('Trip')}
+        </>
+      ) : (
+        stackScreen('Onboarding')
+      )}
+      {INNER_SCREENS.map(stackScreen)}
+    </Stack.Navigator>
+  );
+}
+
+export function AppNavigator() {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{
+        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' – '),
+      }}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

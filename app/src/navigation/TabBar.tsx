@@ -1,0 +1,85 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import Signpost from 'lucide-react-native/icons/signpost';
+import Star from 'lucide-react-native/icons/star';
+import { use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { cn, Control, Icon, Text } from '@/components/ui';
+import { fontSizeAt, textWidth, useSizing } from '@/theme';
+import { TABS } from './routes';
+
+const ICONS = { Plan: Route, Stops: Signpost, Saved: Star, Settings };
+const MAX_LABEL_SIZE = 26;
+const MAX_ICON_SIZE = 30;
+/** Between a label and the edges of its tab, both sides together. */
+const LABEL_MARGIN = 4;
+
+/** One row while the labels fit it, and two by two after that. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const { scale, width, iconSize, isShort } = useSizing();
+  const reportHeight = use(BottomTabBarHeightCallbackContext);
+
+  const room = width - insets.left - insets.right;
+  const glyphSize = Math.min(iconSize, MAX_ICON_SIZE);
+  const ems = TABS.map((tab) => textWidth(t(`tabs.${tab}`), 1));
+  const widestEms = Math.max(...ems);
+  const wanted = Math.min(fontSizeAt('tab', scale), MAX_LABEL_SIZE);
+  const fitsRow = (extra: number) =>
+    ems.reduce((sum, em) => sum + Math.max(48, em * wanted + extra), 0) <= room;
+  const isOneRow = fitsRow(LABEL_MARGIN * 2);
+  const isEven = widestEms * wanted + LABEL_MARGIN <= room / TABS.length;
+  const fontSize = isOneRow
+    ? wanted
+    : Math.min(wanted, Math.floor((room / 2 - LABEL_MARGIN) / widestEms));
+  const isIconBeside = isShort && fitsRow(glyphSize + 24);
+
+  return (
+    <View
+      role="navigation"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      className="border-t-card border-divider bg-surface"
+      style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
+    >
+      <View role="tablist" aria-label={t('tabs.name')} className="flex-row flex-wrap">
+        {TABS.map((tab, index) => {
+          const route = state.routes[index];
+          const isOn = state.index === index;
+          const open = () => {
+            // A stack answers this event by going back to its first screen.
+            navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+            if (!isOn) navigation.navigate(`${tab}Tab`);
+          };
+          return (
+            <Control
+              key={tab}
+              role="tab"
+              ring="inside"
+              label={t(`tabs.${tab}`)}
+              hint={t(`tabs.${tab}Hint`)}
+              isOn={isOn}
+              onPress={open}
+              className={cn(
+                'items-center justify-center pb-1 pt-2',
+                !isOneRow ? 'w-1/2' : isEven && !isIconBeside ? 'w-1/4' : 'grow',
+                isIconBeside && 'flex-row gap-2',
+                isOn && 'bg-selected',
+              )}
+            >
+              {isOn && <View className="absolute inset-x-0 top-0 h-1 bg-accent" />}
+              <Icon icon={ICONS[tab]} tone={isOn ? 'accent' : 'muted'} size={glyphSize} />
+              <Text size="tab" bold={isOn} tone={isOn ? 'accent' : 'muted'} maxFontSize={fontSize}>
+                {t(`tabs.${tab}`)}
+              </Text>
+            </Control>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

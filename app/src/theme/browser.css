@@ -1,0 +1,32 @@
+/* Rules that only a browser needs. A phone draws its own keyboard focus. */
+
+:focus {
+  outline: none;
+}
+
+:focus-visible:not([tabindex='-1']) {
+  outline: 3px solid var(--focus) !important;
+  outline-offset: 2px;
+  z-index: 1;
+}
+
+/* Rows, tabs and lists run to an edge that would cut an outer ring. */
+[data-ring='inside']:focus-visible,
+[data-ring='header']:focus-visible {
+  outline-offset: -3px !important;
+}
+
+[data-ring='header'] {
+  --focus: var(--headerFocus);
+}
+
+/* A break point that copying, find-in-page and screen readers never meet. */
+[data-soft-hyphen]::before {
+  content: '\AD';
+  content: '\AD' / '';
+}
+
+/* Tabs that are not open stay in the page, where the Tab key would still find them. */
+[aria-hidden='true'] [role='main'] {
+  visibility: hidden;
+}

@@ -1,0 +1,16 @@
+import type { Theme } from './contexts';
+
+/** Read by public/ground.js, which paints the page before the app has loaded. */
+const GROUND_KEY = 'ground';
+
+export function dressSystem({ colors, isDark }: Theme, followsSystem: boolean): void {
+  const { style } = document.documentElement;
+  style.colorScheme = isDark ? 'dark' : 'light';
+  style.backgroundColor = colors.background;
+  document.querySelector('meta[name="theme-color"]')?.setAttribute('content', colors.header);
+  try {
+    localStorage.setItem(GROUND_KEY, followsSystem ? '' : colors.background);
+  } catch {
+    // With storage blocked the theme is not kept either, so there is nothing to paint early.
+  }
+}

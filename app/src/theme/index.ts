@@ -1,0 +1,6 @@
+export { useSizing, useTheme } from './contexts';
+export { FONTS, fontSizeAt, lineHeightOf, MIN_TARGET, type TextSize } from './sizing';
+export { textWidth } from './text-width';
+export { ThemeProvider } from './ThemeProvider';
+export { ThemeScope } from './ThemeScope';
+export { COLORS, type Colors, type ColorToken, type ThemeName } from './tokens';
