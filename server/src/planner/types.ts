@@ -1,4 +1,23 @@
-import type { Itinerary, Language, PlanRequest, WalkLeg, WalkRequest } from '@transit/core/model';
+import type {
+  Bounds,
+  Itinerary,
+  Language,
+  PlanRequest,
+  UtcOffsets,
+  WalkLeg,
+  WalkRequest,
+} from '@transit/core/model';
+import type { Streets } from '../streets/index.ts';
+import type { Timetable } from '../timetable/index.ts';
+import type { ChangeData } from './changes/change-data.ts';
+
+export interface PlannerParts {
+  timetable: Timetable;
+  streets: Streets;
+  changes: ChangeData;
+  bounds: Bounds;
+  utcOffsets: UtcOffsets;
+}
 
 export interface RequestContext {
   nowMs: number;

@@ -1,0 +1,21 @@
+export interface Groups {
+  /** Group `g` has the items from `start[g]` up to `start[g + 1]`. */
+  start: Int32Array;
+  items: Int32Array;
+}
+
+/** Groups the indexes of `keys` by their key. An index with a negative key is left out. */
+export function groupIndexes(keys: ArrayLike<number>, groupCount: number): Groups {
+  const start = new Int32Array(groupCount + 1);
+  for (let index = 0; index < keys.length; index++) if (keys[index] >= 0) start[keys[index] + 1]++;
+  for (let group = 0; group < groupCount; group++) start[group + 1] += start[group];
+  const next = start.slice();
+  const items = new Int32Array(start[groupCount]);
+  for (let index = 0; index < keys.length; index++) {
+    if (keys[index] >= 0) items[next[keys[index]]++] = index;
+  }
+  return { start, items };
+}
+
+export const itemsOf = ({ start, items }: Groups, group: number): Int32Array =>
+  items.subarray(start[group], start[group + 1]);

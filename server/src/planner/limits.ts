@@ -1,0 +1,24 @@
+import { DAY_MS, SECOND_MS } from '@transit/core/time';
+
+/** How far the search looks for stops from each end. The next is tried when one finds too little. */
+export const REACHES_M = [1000, 2000, 4000];
+export const LONGEST_CHANGE_M = 500;
+export const LONGEST_WALK_M = 5000;
+export const MOST_RIDES = 6;
+export const HORIZON_SECONDS = DAY_MS / SECOND_MS;
+
+/** Time in hand at the stop, on top of the walk to it. */
+export const BOARDING_MARGIN_SECONDS = 30;
+export const CHANGE_MARGIN_SECONDS = 60;
+/** A later vehicle is preferred only if its change still has this much more in hand. */
+export const SPARE_CHANGE_SECONDS = 120;
+
+/** A ride that gains no time has to save more walking than this. */
+export const RIDE_EFFORT_M = 100;
+
+/** A change turns back if one from the stop before to the stop after takes at most this much more. */
+export const TURN_BACK_SECONDS = 150;
+
+/** The other options may take this much longer than the fastest, or half again if that is more. */
+export const WINDOW_SECONDS = 20 * 60;
+export const LONG_WAIT_SECONDS = 60 * 60;

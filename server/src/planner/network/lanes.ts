@@ -1,0 +1,57 @@
+import { CAN_ALIGHT, CAN_BOARD, type TimetableData } from '../../timetable/index.ts';
+import type { ChangeData } from '../changes/change-data.ts';
+import type { Run, RunTimes } from './runs.ts';
+
+export interface Lane {
+  /** By position, as in `Network`. */
+  boardSegments: number[];
+  alightSegments: number[];
+  runs: Run[];
+}
+
+function staysBehind(run: Run, ahead: Run, callCount: number, times: RunTimes): boolean {
+  // The timetable keeps one day's trips of a pattern in order.
+  if (run.day === ahead.day && !run.isLive && !ahead.isLive) return true;
+  const lead = run.shift - ahead.shift;
+  for (let position = 0; position < callCount; position++) {
+    const [own, other] = [run.row + position, ahead.row + position];
+    if (times.arrivals[own] + lead < times.arrivals[other]) return false;
+    if (times.departures[own] + lead < times.departures[other]) return false;
+  }
+  return true;
+}
+
+/** Gives the function that sorts one pattern's runs into as few lanes as it readily can. */
+export function laneSorter(data: TimetableData, changes: ChangeData, times: RunTimes) {
+  const ownSegments = new Map(changes.tripSegments.map(({ trip, segments }) => [trip, segments]));
+
+  function laneFor(pattern: number, run: Run): Lane {
+    const first = data.patternCallStart[pattern];
+    const end = data.patternCallStart[pattern + 1];
+    const segments = ownSegments.get(run.trip) ?? [...changes.callSegment.subarray(first, end)];
+    const allows = (position: number, rule: number) =>
+      (data.callRules[first + position] & rule) !== 0 && !run.skipped.includes(position);
+    return {
+      boardSegments: segments.map((segment, at) => (allows(at, CAN_BOARD) ? segment : -1)),
+      alightSegments: segments.map((_, at) => (allows(at, CAN_ALIGHT) ? segments[at - 1] : -1)),
+      runs: [run],
+    };
+  }
+
+  const callsAlike = (a: Run, b: Run) =>
+    (a.skipped === b.skipped || a.skipped.join() === b.skipped.join()) &&
+    (!ownSegments.size || ownSegments.get(a.trip) === ownSegments.get(b.trip));
+
+  return (pattern: number, runs: Run[]): Lane[] => {
+    const lanes: Lane[] = [];
+    for (const run of runs.toSorted((a, b) => a.leavesAt - b.leavesAt)) {
+      const lane = lanes.find(({ boardSegments, runs: ahead }) => {
+        const last = ahead[ahead.length - 1];
+        return callsAlike(run, last) && staysBehind(run, last, boardSegments.length, times);
+      });
+      if (lane) lane.runs.push(run);
+      else lanes.push(laneFor(pattern, run));
+    }
+    return lanes;
+  };
+}

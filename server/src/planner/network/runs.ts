@@ -1,0 +1,85 @@
+import { SECOND_MS } from '@transit/core/time';
+import {
+  CALL_PASSED,
+  CALL_SKIPPED,
+  type LiveChanges,
+  type LiveTrip,
+  type ServiceDay,
+  type TimetableData,
+} from '../../timetable/index.ts';
+
+export interface Run {
+  day: ServiceDay;
+  trip: number;
+  /** Where its times start in `RunTimes`. */
+  row: number;
+  /** From its service day's seconds to the network's. */
+  shift: number;
+  leavesAt: number;
+  isLive: boolean;
+  /** The positions that it goes by without stopping. */
+  skipped: readonly number[];
+}
+
+/** The timetable's times, followed by those of each live trip. */
+export interface RunTimes {
+  arrivals: Int32Array;
+  departures: Int32Array;
+  liveRows: Map<LiveTrip, number>;
+}
+
+const NONE_SKIPPED: readonly number[] = [];
+
+export function runTimesOf(data: TimetableData, days: ServiceDay[], live: LiveChanges): RunTimes {
+  const running = days.flatMap((day) =>
+    [...(live.days.get(day.date)?.values() ?? [])]
+      .filter(({ state }) => state === 'running')
+      .map((trip) => ({ day, trip })),
+  );
+  const liveRows = new Map<LiveTrip, number>();
+  if (!running.length) return { arrivals: data.arrivals, departures: data.departures, liveRows };
+
+  let row = data.arrivals.length;
+  const length = running.reduce((sum, { trip }) => sum + trip.arrivals.length, row);
+  const arrivals = new Int32Array(length);
+  const departures = new Int32Array(length);
+  arrivals.set(data.arrivals);
+  departures.set(data.departures);
+  for (const { day, trip } of running) {
+    liveRows.set(trip, row);
+    arrivals.set(trip.arrivals, row);
+    // An early vehicle has left a stop before its time there, and must not seem catchable.
+    const goneBy = Math.floor((trip.madeAtMs - day.originMs) / SECOND_MS) - 1;
+    for (let position = 0; position < trip.departures.length; position++, row++) {
+      const time = trip.departures[position];
+      departures[row] = trip.callStates[position] === CALL_PASSED ? Math.min(time, goneBy) : time;
+    }
+  }
+  return { arrivals, departures, liveRows };
+}
+
+function skippedBy(trip: LiveTrip | undefined): readonly number[] {
+  if (!trip?.callStates.includes(CALL_SKIPPED)) return NONE_SKIPPED;
+  return [...trip.callStates.keys()].filter((at) => trip.callStates[at] === CALL_SKIPPED);
+}
+
+/** A pattern's runs on one day, without those that are cancelled. */
+export function runsOn(
+  day: ServiceDay,
+  pattern: number,
+  source: { data: TimetableData; live: LiveChanges; times: RunTimes; originMs: number },
+): Run[] {
+  const { data, times } = source;
+  const liveTrips = source.live.days.get(day.date);
+  const shift = (day.originMs - source.originMs) / SECOND_MS;
+  const runs: Run[] = [];
+  for (let place = day.patternStart[pattern]; place < day.patternStart[pattern + 1]; place++) {
+    const trip = day.trips[place];
+    const live = liveTrips?.get(trip);
+    const row = live ? times.liveRows.get(live) : data.tripTimeStart[trip];
+    if (row === undefined) continue;
+    const leavesAt = times.departures[row] + shift;
+    runs.push({ day, trip, row, shift, leavesAt, isLive: !!live, skipped: skippedBy(live) });
+  }
+  return runs;
+}
