@@ -3,8 +3,8 @@ import type { Bounds, City, Language } from '@transit/core/model';
 /** What a feed packed into a stop's name. */
 export interface StopNameParts {
   name: string;
-  /** Where the feed itself says that the stop faces, as a phrase: "КЪМ ЦЕНТЪРА". */
-  heading?: string;
+  /** Where the feed itself says that the stop's lines go, or come from. */
+  heading?: { sense: 'to' | 'from'; place: string };
   isRequestStop?: boolean;
   isArrivalOnly?: boolean;
 }
@@ -16,6 +16,8 @@ export interface NamingQuirks {
   readLineName?(raw: string): string;
   /** The part of a stop's id that outlives editions of the feed. Rows that share it are one pole. */
   poleKey?(row: { id: string; code: string }): string;
+  /** The codes of the stops that an alert names only in its text. */
+  stopCodesIn?(alertText: string): string[];
 }
 
 export interface RealtimeAddresses {

@@ -1,11 +1,13 @@
 import type { Language, LineLabel, Point } from '@transit/core/model';
 
-/** What tells a pole from its namesakes: "to A and B", or "from A" where every line ends. */
+/** What tells a pole from its namesakes: "to A and B", or "last stop, from A". */
 export interface StopHeading {
-  sense: 'to' | 'from';
+  sense: 'to' | 'from' | 'lastStop';
   places: string[];
   /** A stop on the way, where the places alone are a namesake's too. */
   via?: string;
+  /** A line that calls here, where even the way is the same. An index into `lines`. */
+  line?: number;
 }
 
 export interface StationEntrance extends Point {
@@ -69,7 +71,10 @@ export interface VehicleTransfer {
 export interface TimetableData {
   cityId: string;
   timeZone: string;
+  /** The app's language that suits the city's names. */
   language: Language;
+  /** The two-letter code of the language that those names are in. */
+  feedLanguage: string;
   agencies: { name: string; url: string }[];
   /** The first and last service days on which anything runs. */
   firstDate: string;
@@ -82,6 +87,8 @@ export interface TimetableData {
   patternLine: Uint32Array;
   patternCallStart: Uint32Array;
   patternTripStart: Uint32Array;
+  /** Trips on an average day of the timetable. */
+  patternDailyTrips: Float32Array;
 
   callStop: Uint32Array;
   callPattern: Uint32Array;
@@ -126,3 +133,12 @@ export interface TimetableData {
   /** These override the rules above. The most specific come first. */
   vehicleTransfers: VehicleTransfer[];
 }
+
+export const callCount = (data: TimetableData, pattern: number): number =>
+  data.patternCallStart[pattern + 1] - data.patternCallStart[pattern];
+
+export const callsAt = (data: TimetableData, stop: number): Uint32Array =>
+  data.stopCalls.subarray(data.stopCallStart[stop], data.stopCallStart[stop + 1]);
+
+export const stopsOf = (data: TimetableData, pattern: number): Uint32Array =>
+  data.callStop.subarray(data.patternCallStart[pattern], data.patternCallStart[pattern + 1]);

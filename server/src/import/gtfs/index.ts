@@ -1,0 +1,2 @@
+export { mapTimetableNames } from './map-names.ts';
+export { readTimetable } from './read-timetable.ts';
