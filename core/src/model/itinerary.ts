@@ -25,6 +25,7 @@ export const walkFeatureSchema = z.enum([
   'footbridge',
   'lift',
   'gate',
+  'noMappedPath',
 ]);
 export type WalkFeature = z.infer<typeof walkFeatureSchema>;
 
@@ -36,7 +37,7 @@ export const walkStepSchema = pointSchema.extend({
   /** The street crossed, for a crossing; otherwise the street walked from here. */
   street: z.string().optional(),
   turn: turnSchema.optional(),
-  /** The hand that the road is on from here; for a crossing, only when it is not straight ahead. */
+  /** The hand that the road is on from here. */
   roadSide: z.enum(['left', 'right']).optional(),
   crossing: crossingKindSchema.optional(),
   /** What a crossing goes over, where that is more than a road. */
