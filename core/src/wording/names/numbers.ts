@@ -1,5 +1,9 @@
 /** Takes the words from 1 to 19, the tens from 20, and the hundreds. */
-function byValue(small: string, tens: string, hundreds: string): ReadonlyMap<number, string> {
+export function numberWordsByValue(
+  small: string,
+  tens: string,
+  hundreds: string,
+): ReadonlyMap<number, string> {
   const counted = (words: string, first: number, step: number) =>
     words.split(' ').map((word, at) => [first + at * step, word] as const);
   return new Map([
@@ -9,7 +13,7 @@ function byValue(small: string, tens: string, hundreds: string): ReadonlyMap<num
   ]);
 }
 
-export const BULGARIAN_CARDINALS = byValue(
+export const BULGARIAN_CARDINALS = numberWordsByValue(
   'едно две три четири пет шест седем осем девет десет единадесет дванадесет тринадесет четиринадесет петнадесет шестнадесет седемнадесет осемнадесет деветнадесет',
   'двадесет тридесет четиридесет петдесет шестдесет седемдесет осемдесет деветдесет',
   'сто двеста триста четиристотин петстотин шестстотин седемстотин осемстотин деветстотин',

@@ -29,10 +29,7 @@ const SPELLING_REPAIRS: [RegExp, string][] = [
   [/(\d) ?- ?([вртм][иао])(?![а-я])/gi, '$1-$2'],
   // A space follows a dot, except inside "ж.к." and its like.
   [/([а-я]\.)(?=[а-я\d"„])/gi, '$1 '],
-  [
-    atWordStart('(?:(ж\\.) (к\\.)|(в\\.) (з\\.)|(к\\.) (к\\.)|(с\\.) (о\\.))'),
-    '$1$2$3$4$5$6$7$8$9',
-  ],
+  [atWordStart('(ж\\.(?= [кг]\\.)|в\\.(?= з\\.)|к\\.(?= к\\.)|с\\.(?= о\\.)) '), '$1$2'],
   // "Люлин-8" would be read as "minus eight".
   [/([а-я]{3}) ?- ?(\d+[а-я]?)(?![\dа-я-])/gi, '$1 $2'],
   // "Люлин 1,2" would be read as a fraction.

@@ -1,0 +1,3 @@
+export { buildSearch, spellingsOf } from './build/index.ts';
+export type { SearchData } from './data.ts';
+export { openSearch, type Search } from './open-search.ts';
