@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { useUpkeep } from '@/hooks/useUpkeep';
 import { useLanguage } from '@/i18n';
 import { AppNavigator } from '@/navigation/AppNavigator';
 import { hideSplash, prepareFirstFrame } from '@/services/launch';
@@ -15,6 +16,7 @@ function Services() {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
   useEffect(hideSplash, []);
+  useUpkeep();
   return null;
 }
 

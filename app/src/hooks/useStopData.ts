@@ -1,42 +1,30 @@
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import type { Point } from '@transit/core/model';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@transit/core/time';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { metresBetween } from '@transit/core/geo';
+import type { NearbyStop, Point } from '@transit/core/model';
+import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
+import { useLanguage } from '@/i18n';
 import { backend } from '@/services/backend';
-import { useSettings } from '@/stores/settings';
 import { useCity } from './useCities';
 
 const ARRIVALS_REFRESH_MS = 20 * SECOND_MS;
-
-const useLanguage = () => useSettings((settings) => settings.language);
+const SAME_AREA_M = 200;
 
 export function useNearbyStops(point: Point | undefined) {
-  return useQuery({
-    queryKey: ['nearby', point?.lat, point?.lon, useCity()?.id, useLanguage()],
+  return useQuery<NearbyStop[]>({
+    queryKey: ['nearby', point, useCity()?.id, useLanguage()],
     queryFn: point ? ({ signal }) => backend.nearbyStops(point, signal) : skipToken,
-    placeholderData: keepPreviousData,
+    // The list stays up while the rider walks on, but not when it is about somewhere else.
+    placeholderData: (stops, before) => {
+      const earlier = before?.queryKey[1] as Point | undefined;
+      return point && earlier && metresBetween(point, earlier) < SAME_AREA_M ? stops : undefined;
+    },
   });
 }
 
-export function useStop(stopId: string) {
+export function useArrivals(stopId: string, isWatched = true, from?: string) {
   return useQuery({
-    queryKey: ['stop', stopId, useLanguage()],
-    queryFn: ({ signal }) => backend.stop(stopId, signal),
-    staleTime: HOUR_MS,
-  });
-}
-
-export function useLine(lineId: string) {
-  return useQuery({
-    queryKey: ['line', lineId, useLanguage()],
-    queryFn: ({ signal }) => backend.line(lineId, signal),
-    staleTime: HOUR_MS,
-  });
-}
-
-export function useArrivals(stopId: string, isWatched = true) {
-  return useQuery({
-    queryKey: ['arrivals', stopId, useLanguage()],
-    queryFn: ({ signal }) => backend.arrivals(stopId, undefined, signal),
+    queryKey: ['arrivals', stopId, from, useLanguage()],
+    queryFn: ({ signal }) => backend.arrivals(stopId, from, signal),
     enabled: isWatched,
     refetchInterval: ARRIVALS_REFRESH_MS,
   });

@@ -3,7 +3,8 @@
 export const TABS = ['Plan', 'Stops', 'Saved', 'Settings'] as const;
 export type TabName = (typeof TABS)[number];
 
-export type SearchPurpose = 'from' | 'to' | 'home' | 'work' | 'custom';
+export const SEARCH_PURPOSES = ['from', 'to', 'home', 'work', 'custom'] as const;
+type SearchPurpose = (typeof SEARCH_PURPOSES)[number];
 
 /** Params show in a browser's address, so they hold ids and never a position. */
 export type ScreenParams = {
@@ -16,9 +17,19 @@ export type ScreenParams = {
   Stops: undefined;
   StopDetail: { stopId: string };
   Timetable: { stopId: string; lineId: string };
+  StopLines: { stopId: string };
+  Reminder: { stopId: string };
   Line: { lineId: string };
   Saved: undefined;
+  SavedEdit: { id: string };
   Settings: undefined;
+  Look: undefined;
+  Region: undefined;
+  Legend: undefined;
+  Voice: undefined;
+  Backup: undefined;
+  Privacy: undefined;
+  Credits: undefined;
 };
 export type ScreenName = keyof ScreenParams;
 
@@ -36,9 +47,19 @@ export const ROUTES: Record<ScreenName, { path: string; tab?: TabName }> = {
   Stops: { path: 'nearby', tab: 'Stops' },
   StopDetail: { path: 'stop/:stopId', tab: 'Stops' },
   Timetable: { path: 'timetable/:stopId/:lineId', tab: 'Stops' },
+  StopLines: { path: 'timetable/:stopId', tab: 'Stops' },
+  Reminder: { path: 'remind/:stopId', tab: 'Stops' },
   Line: { path: 'line/:lineId', tab: 'Stops' },
   Saved: { path: 'saved', tab: 'Saved' },
+  SavedEdit: { path: 'saved/:id', tab: 'Saved' },
   Settings: { path: 'settings', tab: 'Settings' },
+  Look: { path: 'settings/look', tab: 'Settings' },
+  Region: { path: 'settings/region', tab: 'Settings' },
+  Legend: { path: 'settings/legend', tab: 'Settings' },
+  Voice: { path: 'settings/voice', tab: 'Settings' },
+  Backup: { path: 'settings/backup', tab: 'Settings' },
+  Privacy: { path: 'settings/privacy', tab: 'Settings' },
+  Credits: { path: 'settings/credits', tab: 'Settings' },
 };
 
 /** Screens that any other may open. Every stack has them, so that Back leads where it should. */

@@ -17,3 +17,7 @@ export class BackendFailure extends Error {
 
 export const failureCode = (error: unknown): FailureCode =>
   error instanceof BackendFailure ? error.code : 'noConnection';
+
+/** The backend answered, and no longer knows the stop or line that was asked for. */
+export const hasLeftFeed = (error: unknown): boolean =>
+  ['unknownStop', 'unknownLine', 'unknownCity'].includes(failureCode(error));

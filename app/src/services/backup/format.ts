@@ -11,10 +11,11 @@ import { z } from 'zod';
 export const MAX_BACKUP_MB = 2;
 export const MAX_BACKUP_BYTES = MAX_BACKUP_MB * 1024 * 1024;
 
-export type BackupProblem =
-  | { problem: 'tooLarge' | 'notBackup' | 'newer' }
-  /** `field` is the path of the first value that is wrong, such as `places.0.lat`. */
-  | { problem: 'invalid'; field: string };
+export interface RestoreProblem {
+  problem: 'tooLarge' | 'unreadable' | 'notBackup' | 'newer' | 'invalid' | 'tooMany' | 'notWritten';
+  /** For `invalid`: the path of the first value that is wrong, such as `places.0.lat`. */
+  field?: string;
+}
 
 const versionedSchema = z.object({ version: z.number() });
 
@@ -43,7 +44,7 @@ function repeatedId({ places, savedItems }: Collection): string | undefined {
   return undefined;
 }
 
-export function readBackup(text: string): { backup: Backup } | BackupProblem {
+export function readBackup(text: string): { backup: Backup } | RestoreProblem {
   if (text.length > MAX_BACKUP_BYTES) return { problem: 'tooLarge' };
   const json = parseJson(text);
   const version = versionedSchema.safeParse(json).data?.version;

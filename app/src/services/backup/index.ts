@@ -1,8 +1,3 @@
-export {
-  MAX_BACKUP_BYTES,
-  MAX_BACKUP_MB,
-  readBackup,
-  writeBackup,
-  type BackupProblem,
-} from './format';
+export { exportBackup, pickBackup } from './file';
+export { MAX_BACKUP_MB, type RestoreProblem } from './format';
 export { restoreBackup, type RestoreMode } from './restore';

@@ -1,0 +1,1 @@
+export { RequestFailure } from './RequestFailure';

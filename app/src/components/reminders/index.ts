@@ -1,0 +1,3 @@
+export { DeliveryNotice } from './DeliveryNotice';
+export { DepartureChoice } from './DepartureChoice';
+export { ReminderCard } from './ReminderCard';

@@ -1,0 +1,138 @@
+import type { Place, SavedItem } from '@transit/core/model';
+import { spokenLine } from '@transit/core/wording';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ComponentProps } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BesideBadge } from '@/components/stops/BesideBadge';
+import { useStopWords } from '@/components/stops/useStopWords';
+import { BadgeRow } from '@/components/transit';
+import { Button, IconButton, PressableRow, Rows, sentence, Text } from '@/components/ui';
+import { planTripTo } from '@/hooks/plan-trip-to';
+import { useLine, useStop } from '@/hooks/useWithCopy';
+import { useLanguage } from '@/i18n';
+import { useAppNavigation } from '@/navigation';
+import { doorOf } from '@/stores/saved';
+import { useSizing } from '@/theme';
+
+const PLACE_ICONS = { home: House, work: Briefcase, custom: MapPin };
+
+interface EditableRowProps extends ComponentProps<typeof PressableRow> {
+  id: string;
+  /** Enough to tell this row's Edit button from every other. */
+  name: string;
+}
+
+function EditableRow({ id, name, ...row }: EditableRowProps) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { isStacked } = useSizing();
+  const spoken = t('saved.editNamed', { name });
+  const edit = {
+    icon: Pencil,
+    hint: t('saved.editHint'),
+    onPress: () => navigation.push('SavedEdit', { id }),
+  };
+  return (
+    <Rows>
+      <View className={isStacked ? undefined : 'flex-row items-center'}>
+        <View className={isStacked ? undefined : 'flex-1'}>
+          <PressableRow {...row} />
+        </View>
+        <View className={isStacked ? 'px-card pb-3' : 'py-2 pr-3'}>
+          {isStacked ? (
+            <Button {...edit} variant="secondary" label={t('saved.edit')} spoken={spoken} />
+          ) : (
+            <IconButton {...edit} label={spoken} />
+          )}
+        </View>
+      </View>
+    </Rows>
+  );
+}
+
+function Gone() {
+  return (
+    <Text bold tone="danger">
+      {useTranslation().t('saved.gone')}
+    </Text>
+  );
+}
+
+export function SavedPlaceRow({ place }: { place: Place }) {
+  const { t } = useTranslation();
+  const { id, kind, label, address } = place;
+  const role = kind !== 'custom' && t(`saved.kind.${kind}`);
+  const detail = sentence(role !== label && role, address !== label && address);
+  return (
+    <EditableRow
+      id={id}
+      name={label}
+      icon={PLACE_ICONS[kind]}
+      label={sentence(label, useStopWords().spoken(detail))}
+      hint={t('saved.placeHint')}
+      onPress={() => planTripTo({ name: label, ...doorOf(place) })}
+    >
+      <View>
+        <Text bold>{label}</Text>
+        {!!detail && <Text tone="muted">{detail}</Text>}
+      </View>
+    </EditableRow>
+  );
+}
+
+export function SavedStopRow({ item: { id, refId, label, headingLabel } }: { item: SavedItem }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const words = useStopWords();
+  const { stop, isGone } = useStop(refId);
+  const detail = stop
+    ? sentence(stop.name !== label && stop.name, words.identity(stop))
+    : headingLabel;
+  const name = sentence(words.spoken(label), words.spoken(detail));
+  return (
+    <EditableRow
+      id={id}
+      name={name}
+      label={sentence(name, isGone && t('saved.gone'), stop && words.lines(stop.lines))}
+      hint={t('stops.openHint')}
+      onPress={() => navigation.push('StopDetail', { stopId: refId })}
+    >
+      <View>
+        <Text bold>{label}</Text>
+        {!!detail && <Text tone="muted">{detail}</Text>}
+      </View>
+      {isGone && <Gone />}
+      {stop && <BadgeRow lines={stop.lines} decorative />}
+    </EditableRow>
+  );
+}
+
+export function SavedLineRow({ item: { id, refId, label, ...item } }: { item: SavedItem }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const language = useLanguage();
+  const { line, isGone } = useLine(refId);
+  const badge = line ?? item.line;
+  const lineName = badge && spokenLine(badge, language);
+  const words = (
+    <View>
+      <Text bold>{label}</Text>
+      {isGone && <Gone />}
+    </View>
+  );
+  return (
+    <EditableRow
+      id={id}
+      name={label}
+      label={sentence(label, lineName !== label && lineName, isGone && t('saved.gone'))}
+      hint={t('saved.lineHint')}
+      onPress={() => navigation.push('Line', { lineId: refId })}
+    >
+      {badge ? <BesideBadge line={badge}>{words}</BesideBadge> : words}
+    </EditableRow>
+  );
+}

@@ -1,0 +1,4 @@
+export { SaveButton } from './SaveButton';
+export { SavedLineRow, SavedPlaceRow, SavedStopRow } from './SavedRows';
+export { sayOutcome } from './say-outcome';
+export { StorageNotice } from './StorageNotice';

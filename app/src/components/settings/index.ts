@@ -1,0 +1,1 @@
+export { LANGUAGE_NAMES, RegionChooser } from './RegionChooser';

@@ -1,0 +1,48 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Group, sentence, Text } from '@/components/ui';
+import type { TimetableHour } from '@/services/departures';
+import { useStopWords } from './useStopWords';
+
+interface HourRowProps {
+  hour: TimetableHour;
+  isAfterMidnight: boolean;
+  /** The day's trips do not all end at one place. */
+  showsHeadsigns: boolean;
+}
+
+const WIDE_SPACE = '\u2002 ';
+
+export const HourRow = memo(function HourRow(props: HourRowProps) {
+  const { hour, isAfterMidnight, showsHeadsigns } = props;
+  const { t } = useTranslation();
+  const words = useStopWords();
+  const title = sentence(hour.clock, isAfterMidnight && t('timetable.afterMidnight'));
+  const directions = hour.directions.map(({ headsign, times }) => ({
+    headsign,
+    towards: showsHeadsigns ? words.towards(headsign) : '',
+    times: times.map(({ clock, isCancelled }) =>
+      isCancelled ? `${clock} (${t('stop.status.cancelled')})` : clock,
+    ),
+  }));
+  const spoken = directions.map(({ towards, times }) => sentence(words.spoken(towards), ...times));
+
+  return (
+    <Card className="gap-1 py-3">
+      <Text bold tone="accent" headingLevel={3}>
+        {title}
+      </Text>
+      <Group spoken={spoken.join('; ')} className="gap-1">
+        {directions.map(({ headsign, towards, times }) => (
+          <View key={headsign}>
+            {!!towards && <Text tone="muted">{towards}</Text>}
+            <Text size="title" bold={false}>
+              {times.join(WIDE_SPACE)}
+            </Text>
+          </View>
+        ))}
+      </Group>
+    </Card>
+  );
+});

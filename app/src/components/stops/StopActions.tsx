@@ -1,0 +1,74 @@
+import type { Stop } from '@transit/core/model';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flag from 'lucide-react-native/icons/flag';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { LinkRow, Rows, Section } from '@/components/ui';
+import { planTripTo } from '@/hooks/plan-trip-to';
+import { openTab, useAppNavigation } from '@/navigation';
+import { appLinkTo } from '@/services/stop-links';
+import { changeDraft } from '@/stores/plan-draft';
+import { useSettings } from '@/stores/settings';
+
+export function StopActions({ stop: { id: stopId, name, lineIds } }: { stop: Stop }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  // Someone who came by a shared link has no Plan tab yet.
+  const canPlan = useSettings((settings) => settings.isOnboarded);
+
+  function openTimetable() {
+    const [lineId, another] = lineIds;
+    if (lineId && !another) navigation.push('Timetable', { stopId, lineId });
+    else navigation.push('StopLines', { stopId });
+  }
+  function planFromHere() {
+    changeDraft({ from: { name, stopId } });
+    openTab('Plan');
+  }
+  return (
+    <Section title={t('stop.more')}>
+      <Rows>
+        <LinkRow
+          icon={AlarmClock}
+          title={t('stop.remind')}
+          hint={t('stop.remindHint')}
+          onPress={() => navigation.push('Reminder', { stopId })}
+        />
+        <LinkRow
+          icon={CalendarDays}
+          title={t('timetable.title')}
+          hint={t('stop.timetableHint')}
+          onPress={openTimetable}
+        />
+        {canPlan && (
+          <LinkRow
+            icon={Flag}
+            title={t('stop.planTo')}
+            hint={t('stop.planToHint')}
+            onPress={() => planTripTo({ name, stopId })}
+          />
+        )}
+        {canPlan && (
+          <LinkRow
+            icon={Navigation}
+            title={t('stop.planFrom')}
+            hint={t('stop.planFromHint')}
+            onPress={planFromHere}
+          />
+        )}
+        {Platform.OS === 'web' && (
+          <LinkRow
+            icon={Smartphone}
+            role="link"
+            title={t('stop.openInApp')}
+            hint={t('stop.openInAppHint')}
+            onPress={() => window.location.assign(appLinkTo(stopId))}
+          />
+        )}
+      </Rows>
+    </Section>
+  );
+}

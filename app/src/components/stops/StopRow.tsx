@@ -1,0 +1,54 @@
+import type { LineLabel, StreetSide } from '@transit/core/model';
+import { shortDistance, spokenDistance } from '@transit/core/wording';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BadgeRow } from '@/components/transit';
+import { Card, Group, PressableRow, sentence, Text } from '@/components/ui';
+import { useLanguage } from '@/i18n';
+import { useStopWords } from './useStopWords';
+
+export interface StopSummary {
+  name: string;
+  headingLabel?: string;
+  detail?: string;
+  lines?: LineLabel[];
+  distanceM?: number;
+  streetSide?: StreetSide;
+}
+
+export function StopRow({ stop, onOpen }: { stop: StopSummary; onOpen?: () => void }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const words = useStopWords();
+  const { name, headingLabel, detail, lines = [], distanceM, streetSide = 'unknown' } = stop;
+  const heading = sentence(headingLabel, detail);
+  const side = streetSide !== 'unknown' && t(`stops.side.${streetSide}`);
+  const way = (distance: typeof shortDistance) =>
+    distanceM !== undefined && sentence(distance(distanceM, language), side);
+  const label = sentence(
+    words.spoken(name),
+    words.spoken(heading),
+    way(spokenDistance),
+    words.lines(lines),
+  );
+
+  const content = (
+    <View className="gap-2">
+      <View>
+        <Text size="title">{name}</Text>
+        {!!heading && <Text tone="muted">{heading}</Text>}
+        {distanceM !== undefined && <Text>{way(shortDistance)}</Text>}
+      </View>
+      <BadgeRow lines={lines} decorative />
+    </View>
+  );
+  return onOpen ? (
+    <PressableRow card label={label} hint={t('stops.openHint')} onPress={onOpen}>
+      {content}
+    </PressableRow>
+  ) : (
+    <Group spoken={label}>
+      <Card>{content}</Card>
+    </Group>
+  );
+}

@@ -1,0 +1,11 @@
+export { BesideBadge } from './BesideBadge';
+export { DayPicker } from './DayPicker';
+export { DirectionRow } from './DirectionRow';
+export { HourRow } from './HourRow';
+export { NearbyStops } from './NearbyStops';
+export { PositionNotice } from './PositionNotice';
+export { StopActions } from './StopActions';
+export { StopAlerts } from './StopAlerts';
+export { StopRow, type StopSummary } from './StopRow';
+export { StopSummaryCard } from './StopSummaryCard';
+export { useStopWords } from './useStopWords';

@@ -1,0 +1,83 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { HOUR_MS, MINUTE_MS, toIso } from '@transit/core/time';
+import { departuresInWeek } from '@transit/core/week';
+import { useMemo } from 'react';
+import { useLanguage } from '@/i18n';
+import { backend, hasLeftFeed } from '@/services/backend';
+import { arrivalsInCopy } from '@/services/departures';
+import { readLineCopy, readStopCopy } from '@/services/offline';
+import { useCity } from './useCities';
+import { useFailure } from './useFailure';
+import { useArrivals } from './useStopData';
+
+// Requests that fall back on the offline copy of a saved stop or line.
+
+const LAST_ANSWER_LIFE_MS = 5 * MINUTE_MS;
+
+const useStopCopy = (stopId: string) =>
+  useQuery({
+    queryKey: ['copy', 'stop', stopId],
+    queryFn: () => readStopCopy(stopId),
+    staleTime: Infinity,
+  }).data;
+
+export function useStop(stopId: string) {
+  const copy = useStopCopy(stopId);
+  const query = useQuery({
+    queryKey: ['stop', stopId, useLanguage()],
+    queryFn: ({ signal }) => backend.stop(stopId, signal),
+    staleTime: HOUR_MS,
+  });
+  const failure = useFailure(query);
+  const isGone = hasLeftFeed(failure);
+  return { query, failure, isGone, stop: isGone ? undefined : (query.data ?? copy?.stop) };
+}
+
+export function useLine(lineId: string) {
+  const copy = useQuery({
+    queryKey: ['copy', 'line', lineId],
+    queryFn: () => readLineCopy(lineId),
+    staleTime: Infinity,
+  }).data;
+  const query = useQuery({
+    queryKey: ['line', lineId, useLanguage()],
+    queryFn: ({ signal }) => backend.line(lineId, signal),
+    staleTime: HOUR_MS,
+  });
+  const failure = useFailure(query);
+  const isGone = hasLeftFeed(failure);
+  return { query, failure, isGone, line: isGone ? undefined : (query.data ?? copy?.line) };
+}
+
+/** A stop's coming arrivals: from now, or from a chosen instant. */
+export function useDepartures(stopId: string, isWatched: boolean, fromMs?: number) {
+  const copy = useStopCopy(stopId);
+  const offsets = useCity(stopId)?.utcOffsets;
+  const query = useArrivals(stopId, isWatched, fromMs === undefined ? undefined : toIso(fromMs));
+  const failure = useFailure(query);
+  const atMs = fromMs ?? query.errorUpdatedAt;
+  const inCopy = useMemo(
+    () => (failure && copy && offsets ? arrivalsInCopy(copy, atMs, offsets) : undefined),
+    [failure, copy, offsets, atMs],
+  );
+  // The last answer knows of delays and cancellations, which the timetable does not.
+  const isRecent = query.errorUpdatedAt - query.dataUpdatedAt < LAST_ANSWER_LIFE_MS;
+  const isFromCopy = inCopy !== undefined && !isRecent;
+  return { query, failure, isFromCopy, arrivals: isFromCopy ? inCopy : query.data };
+}
+
+export function useTimetable(stopId: string, lineId: string, date: string | undefined) {
+  const copy = useStopCopy(stopId);
+  const query = useQuery({
+    queryKey: ['timetable', stopId, lineId, date, useLanguage()],
+    queryFn: date ? ({ signal }) => backend.timetable(lineId, stopId, date, signal) : skipToken,
+  });
+  const failure = useFailure(query);
+  const needsCopy = !query.data && !hasLeftFeed(failure);
+  const inCopy = useMemo(() => {
+    const day =
+      needsCopy && copy && date ? departuresInWeek(copy.week, copy.stop, date) : undefined;
+    return day?.filter((departure) => departure.lineId === lineId);
+  }, [needsCopy, copy, date, lineId]);
+  return { query, failure, isFromCopy: !!failure && !!inCopy, departures: query.data ?? inCopy };
+}

@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestFailure } from '@/components/backend';
+import { SaveButton, StorageNotice } from '@/components/saved';
+import { BesideBadge, useStopWords } from '@/components/stops';
+import {
+  Card,
+  ChoiceGroup,
+  Heading,
+  ListScreen,
+  Loading,
+  PressableRow,
+  sentence,
+  Text,
+} from '@/components/ui';
+import { useLine } from '@/hooks/useWithCopy';
+import type { ScreenProps } from '@/navigation';
+import { saveLine } from '@/stores/saved';
+
+export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
+  const { t } = useTranslation();
+  const words = useStopWords();
+  const { line, query, failure } = useLine(route.params.lineId);
+  const [chosen, setChosen] = useState(0);
+  const name = line ? words.lines([line]) : t('line.title');
+  const direction = line?.directions[chosen] ?? line?.directions[0];
+  const stops = direction?.stopIds.flatMap(
+    (id) => line?.stops.find((stop) => stop.id === id) ?? [],
+  );
+
+  const header = line && (
+    <>
+      <StorageNotice />
+      <Card>
+        <BesideBadge line={line}>
+          <SaveButton type="line" refId={line.id} name={name} onSave={() => saveLine(line, name)} />
+        </BesideBadge>
+      </Card>
+      <ChoiceGroup
+        label={t('line.direction')}
+        value={chosen}
+        onChange={setChosen}
+        options={line.directions.map(({ headsign }, index) => ({
+          value: index,
+          label: words.towards(headsign) || name,
+          hint: t('line.directionHint'),
+        }))}
+      />
+      <Heading className="pt-2">{t('line.stops')}</Heading>
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={name}
+      header={header}
+      data={stops ?? []}
+      // A loop calls at one stop twice.
+      keyOf={({ id }, index) => `${index} ${id}`}
+      renderItem={(stop, index) => (
+        <PressableRow
+          card
+          label={sentence(
+            String(index + 1),
+            words.spoken(stop.name),
+            stop.isRequestStop && t('stops.onRequest'),
+          )}
+          hint={t('stops.openHint')}
+          onPress={() => navigation.push('StopDetail', { stopId: stop.id })}
+        >
+          <Text bold>{`${index + 1}. ${stop.name}`}</Text>
+          {stop.isRequestStop && <Text tone="muted">{t('stops.onRequest')}</Text>}
+        </PressableRow>
+      )}
+      empty={!line && (failure ? <RequestFailure query={query} /> : <Loading />)}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Arrival, City, Stop } from '@transit/core/model';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useTranslation } from 'react-i18next';
+import { RequestFailure } from '@/components/backend';
+import { StorageNotice } from '@/components/saved';
+import {
+  DirectionRow,
+  StopActions,
+  StopAlerts,
+  StopSummaryCard,
+  useStopWords,
+} from '@/components/stops';
+import { Banner, EmptyState, Loading, Rows, Screen, Section } from '@/components/ui';
+import { useCities, useCity } from '@/hooks/useCities';
+import { useFailure } from '@/hooks/useFailure';
+import { useNow } from '@/hooks/useNow';
+import { useStopAlerts } from '@/hooks/useStopData';
+import { useDepartures, useStop } from '@/hooks/useWithCopy';
+import { useAppNavigation, type ScreenProps } from '@/navigation';
+import { directionKey, nextByDirection } from '@/services/departures';
+import { findSaved, useSaved } from '@/stores/saved';
+
+function Arrivals({ stop, arrivals, city }: { stop: Stop; arrivals: Arrival[]; city: City }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const nowMs = useNow();
+  // In the order of the stop's lines, so that no row moves while it is being read.
+  const directions = nextByDirection(arrivals, nowMs).sort(
+    ([a], [b]) =>
+      stop.lineIds.indexOf(a.lineId) - stop.lineIds.indexOf(b.lineId) ||
+      a.headsign.localeCompare(b.headsign),
+  );
+  if (directions.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarOff}
+        title={t('stop.noArrivalsTitle')}
+        body={t('stop.noArrivalsBody')}
+      />
+    );
+  }
+  return (
+    <Rows>
+      {directions.map((direction) => (
+        <DirectionRow
+          key={directionKey(direction[0])}
+          direction={direction}
+          nowMs={nowMs}
+          offsets={city.utcOffsets}
+          onOpen={() =>
+            navigation.push('Timetable', { stopId: stop.id, lineId: direction[0].lineId })
+          }
+        />
+      ))}
+    </Rows>
+  );
+}
+
+export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
+  const { stopId } = route.params;
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const { stop, ...stopRequest } = useStop(stopId);
+  const city = useCity(stopId);
+  const cityRequest = useCities().query;
+  const alerts = useStopAlerts(stopId, isFocused);
+  const alertsFailure = useFailure(alerts);
+  const { arrivals, isFromCopy, ...live } = useDepartures(stopId, isFocused);
+  const savedLabel = useSaved((saved) => findSaved(saved, 'stop', stopId)?.label);
+
+  const title = stop?.name ?? savedLabel ?? t('stop.title');
+  const essential = stop ? cityRequest : stopRequest.query;
+  const essentialFailure = useFailure(essential);
+  const retryAll = () =>
+    [stopRequest.query, cityRequest, alerts, live.query].forEach(
+      ({ refetch }) => void refetch({ cancelRefetch: false }),
+    );
+  // Nothing shows before the alerts do, or a screen reader would start beyond them.
+  const areAlertsSettled = !!alerts.data || !!alertsFailure;
+
+  return (
+    <Screen title={title} spokenTitle={useStopWords().spoken(title)}>
+      {stop && city && areAlertsSettled ? (
+        <>
+          <StopAlerts alerts={alerts.data ?? []} />
+          {alertsFailure && !live.failure && live.query.isSuccess && (
+            <Banner kind="warning" title={t('stop.alertsFailed')} />
+          )}
+          <StorageNotice />
+          <StopSummaryCard stop={stop} />
+          <Section title={t('stop.arrivals')}>
+            <RequestFailure
+              query={live.query}
+              offlineBody={isFromCopy ? t('stop.fromCopy') : undefined}
+              onRetry={retryAll}
+            />
+            {arrivals && <Arrivals stop={stop} arrivals={arrivals} city={city} />}
+            {!arrivals && !live.failure && <Loading />}
+          </Section>
+          <StopActions stop={stop} />
+        </>
+      ) : essentialFailure && !(stop && city) ? (
+        <RequestFailure query={essential} onRetry={retryAll} />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { useTranslation } from 'react-i18next';
+import { RequestFailure } from '@/components/backend';
+import { BesideBadge, useStopWords } from '@/components/stops';
+import { Loading, PressableRow, Rows, Screen, Section, Text } from '@/components/ui';
+import { useStop } from '@/hooks/useWithCopy';
+import type { ScreenProps } from '@/navigation';
+
+/** The step before Timetable, at a stop with several lines. */
+export function StopLinesScreen({ route, navigation }: ScreenProps<'StopLines'>) {
+  const { stopId } = route.params;
+  const { t } = useTranslation();
+  const words = useStopWords();
+  const { stop, query, failure } = useStop(stopId);
+  return (
+    <Screen title={t('timetable.title')}>
+      {!stop && (failure ? <RequestFailure query={query} /> : <Loading />)}
+      {stop && (
+        <Section title={t('timetable.chooseLine')}>
+          <Rows>
+            {stop.lines.map((line) => (
+              <PressableRow
+                key={line.id}
+                label={words.lines([line])}
+                hint={t('stop.directionHint')}
+                onPress={() => navigation.push('Timetable', { stopId, lineId: line.id })}
+              >
+                <BesideBadge line={line}>
+                  <Text bold>{words.lines([line])}</Text>
+                </BesideBadge>
+              </PressableRow>
+            ))}
+          </Rows>
+        </Section>
+      )}
+    </Screen>
+  );
+}

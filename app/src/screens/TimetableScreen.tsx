@@ -1,0 +1,128 @@
+import type { Arrival, UtcOffsets } from '@transit/core/model';
+import { cityDate, cityTime, shiftDate } from '@transit/core/time';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RequestFailure } from '@/components/backend';
+import { BesideBadge, DayPicker, HourRow, useStopWords } from '@/components/stops';
+import {
+  EmptyState,
+  Heading,
+  ListScreen,
+  Loading,
+  PressableRow,
+  sentence,
+  Text,
+} from '@/components/ui';
+import { useCities, useCity } from '@/hooks/useCities';
+import { useFailure } from '@/hooks/useFailure';
+import { useNow } from '@/hooks/useNow';
+import { useStop, useTimetable } from '@/hooks/useWithCopy';
+import { formatDay, useLanguage } from '@/i18n';
+import type { ScreenProps } from '@/navigation';
+import { byHour } from '@/services/departures';
+
+const NEXT_SHOWN = 3;
+
+/** Saves scrolling to the present hour. */
+function NextDepartures({ departures, offsets }: { departures: Arrival[]; offsets: UtcOffsets }) {
+  const { t } = useTranslation();
+  const nowMs = useNow();
+  const times = departures
+    .flatMap(({ scheduledAt, isCancelled }) => (isCancelled ? [] : Date.parse(scheduledAt)))
+    .filter((atMs) => atMs > nowMs)
+    .slice(0, NEXT_SHOWN)
+    .map((atMs) => cityTime(atMs, offsets));
+  return times.length > 0 && <Text bold>{t('timetable.next', { times: sentence(...times) })}</Text>;
+}
+
+export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>) {
+  const { stopId, lineId } = route.params;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const words = useStopWords();
+  const city = useCity(stopId);
+  const cityRequest = useCities().query;
+  const { stop, query: stopQuery } = useStop(stopId);
+
+  const [openedAtMs] = useState(Date.now);
+  const [chosenDate, setChosenDate] = useState<string>();
+  const today = city && cityDate(openedAtMs, city.utcOffsets);
+  const date = chosenDate ?? today;
+  const { departures, isFromCopy, query } = useTimetable(stopId, lineId, date);
+  const request = city ? query : cityRequest;
+  const failure = useFailure(request);
+
+  const offsets = city?.utcOffsets;
+  const hours = useMemo(() => byHour(departures ?? [], offsets ?? []), [departures, offsets]);
+  const headsigns = [...new Set(departures?.map(({ headsign }) => headsign))];
+  const towards = headsigns.length === 1 && words.towards(headsigns.join());
+  const line = stop?.lines.find(({ id }) => id === lineId);
+
+  const header = (
+    <>
+      {stop && line && (
+        <PressableRow
+          card
+          label={sentence(words.lines([line]), words.spoken(sentence(towards, stop.name)))}
+          hint={t('line.openHint')}
+          onPress={() => navigation.push('Line', { lineId })}
+        >
+          <BesideBadge line={line}>
+            <Text bold>{`${words.lines([line])} ${towards || ''}`.trim()}</Text>
+            <Text>{stop.name}</Text>
+            <Text tone="accent">{t('line.open')}</Text>
+          </BesideBadge>
+        </PressableRow>
+      )}
+      {city && today && date && (
+        <DayPicker
+          date={date}
+          min={shiftDate(today, -1)}
+          max={city.lastDate}
+          onChange={setChosenDate}
+        />
+      )}
+      <RequestFailure
+        query={request}
+        offlineBody={isFromCopy ? t('stop.fromCopy') : undefined}
+        onRetry={() => void stopQuery.refetch()}
+      />
+      {date && offsets && !!departures?.length && (
+        <View className="pt-2">
+          <Heading>{formatDay(date, language)}</Heading>
+          <Text tone="muted">{t('timetable.departures', { count: departures.length })}</Text>
+          {date === today && <NextDepartures departures={departures} offsets={offsets} />}
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <ListScreen
+      title={t('timetable.title')}
+      header={header}
+      data={hours}
+      keyOf={({ startMs }) => String(startMs)}
+      renderItem={(hour) => (
+        <HourRow
+          hour={hour}
+          isAfterMidnight={!!date && hour.date > date}
+          showsHeadsigns={headsigns.length > 1}
+        />
+      )}
+      empty={
+        departures ? (
+          <EmptyState
+            icon={CalendarOff}
+            title={t('timetable.emptyTitle')}
+            body={t('timetable.emptyBody')}
+          />
+        ) : (
+          !failure && <Loading />
+        )
+      }
+    />
+  );
+}

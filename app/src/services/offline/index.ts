@@ -1,0 +1,2 @@
+export { readLineCopy, readStopCopy, type StopCopy } from './copies';
+export { refreshOfflineCopies } from './refresh';
