@@ -41,7 +41,7 @@ function isAcronym(word: Word, usage: LocalUsage): boolean {
   if (isPlaceNoun(word.small)) return false;
   const votes = usage.asAcronym(word.small);
   if (votes !== 0) return votes > 0 && word.small.length <= 7;
-  return word.small.length <= 3 || looksLikeAcronym(word.small);
+  return looksLikeAcronym(word.small);
 }
 
 /** Bulgarian capitalises the first word of a name, and after it only names within the name. */

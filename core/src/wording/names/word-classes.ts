@@ -46,7 +46,7 @@ export const MENS_NAMES_IN_A = wordSet(
 );
 
 /** Acronyms that could pass for words: company forms, schools, power stations and the like. */
-const WORDLIKE_ACRONYMS = wordSet('ад еад оод еоод ет оу су соу ну одз тец вец аец бан цум');
+const WORDLIKE_ACRONYMS = wordSet('еад соу тец вец аец бан цум тир');
 
 // The consonants that can open a Bulgarian word, and those that can close one.
 const OPENING =
@@ -56,15 +56,15 @@ const CLOSING =
 
 const isPronounceable = (small: string) => OPENING.test(small) && CLOSING.test(small);
 
+/** Of an acronym: whether it is said letter by letter, like НДК, and not as a word, like ЦУМ. */
+export const isSpeltOut = (small: string): boolean =>
+  /^(?:[^юя].|[^аеиоуъюя][^аеиоуъюярлв][аиу]|е?оод)$/.test(small) || !isPronounceable(small);
+
 /** Judged by its sounds alone: no Bulgarian word could be spelt so. */
 export const looksLikeAcronym = (small: string): boolean =>
   WORDLIKE_ACRONYMS.has(small) ||
   /^[ун]?[мс]бал|^[^аеиоуъюя]+$/.test(small) ||
-  (small.length <= 5 && !isPronounceable(small));
-
-/** Of an acronym: whether it is said letter by letter, like НДК, and not as a word, like ЦУМ. */
-export const isSpeltOut = (small: string): boolean =>
-  /^(?:..|..[аеиоу]|е?оод)$/.test(small) || !isPronounceable(small);
+  (small.length <= 5 && isSpeltOut(small));
 
 export const looksLikeSurname = (small: string): boolean =>
   /..(?:[ое]ва?|[сцчшж]ки|ич)$/.test(small);
