@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { noteWrite, useStorageTrouble } from './trouble';
@@ -57,6 +58,15 @@ export function storedState<T extends object>(
   const ready = load()
     .catch(() => useStorageTrouble.setState({ hasUnreadable: true }))
     .then(() => void (hasLoaded = true));
+
+  // Otherwise two browser tabs would each write over what the other had saved.
+  function followOtherTab({ key: changedKey, newValue }: StorageEvent) {
+    if (changedKey !== key || newValue === null) return;
+    const state = unpackState(newValue, schema);
+    isSafeToWrite = state !== undefined;
+    if (state) store.setState(state, true);
+  }
+  if (Platform.OS === 'web') window.addEventListener('storage', followOtherTab);
 
   function write(state: T) {
     lastWrite = Promise.all([ready, lastWrite])
