@@ -1,7 +1,12 @@
 import { DAY_MS, SECOND_MS } from '@transit/core/time';
 
-/** How far the search looks for stops from each end. The next is tried when one finds too little. */
-export const REACHES_M = [1000, 2000, 4000];
+/** How far to look for stops from each end: farther, until they have more calls a day than this. */
+export const REACHES = [
+  { limitM: 1000, dailyCalls: 250 },
+  { limitM: 2000, dailyCalls: 0 },
+  { limitM: 4000, dailyCalls: 0 },
+];
+export const WIDEST_REACH = REACHES.slice(-1);
 export const LONGEST_CHANGE_M = 500;
 export const LONGEST_WALK_M = 5000;
 export const MOST_RIDES = 6;
@@ -12,6 +17,9 @@ export const BOARDING_MARGIN_SECONDS = 30;
 export const CHANGE_MARGIN_SECONDS = 60;
 /** A later vehicle is preferred only if its change still has this much more in hand. */
 export const SPARE_CHANGE_SECONDS = 120;
+
+/** A nearer stop counts this many calls back along the line; one beyond that is round a loop. */
+export const NEARER_STOP_CALLS = 5;
 
 /** A ride that gains no time has to save more walking than this. */
 export const RIDE_EFFORT_M = 100;

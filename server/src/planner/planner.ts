@@ -32,11 +32,12 @@ export function openPlanner(parts: PlannerParts): Planner {
     const [nearFrom, nearTo] = [fromStop, toStop].map((stop) =>
       walksAround(parts.changes, stop, USUAL_MOBILITY.avoidSteps),
     );
-    const { layout, forward } = router(atMs, USUAL_MOBILITY, nearFrom, nearTo);
-    const startAt = Math.ceil((atMs - layout.originMs) / SECOND_MS);
+    const askedMs = Math.ceil(atMs / SECOND_MS) * SECOND_MS;
+    const wishes = { ...USUAL_MOBILITY, askedMs, arriveBy: false };
+    const { layout, course, askedAt: startAt } = router(wishes, nearFrom, nearTo);
     const walk = nearFrom.find(({ stop }) => stop === toStop);
     const onFootAt = walk ? startAt + walkSeconds(walk, USUAL_MOBILITY.pace) : NEVER;
-    const { finishAt } = sweep(forward, startAt, Math.min(onFootAt, startAt + HORIZON_SECONDS));
+    const { finishAt } = sweep(course, startAt, Math.min(onFootAt, startAt + HORIZON_SECONDS));
     const arrivalAt = Math.min(finishAt, onFootAt);
     return arrivalAt === NEVER ? undefined : layout.originMs + arrivalAt * SECOND_MS;
   }

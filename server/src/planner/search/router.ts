@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@transit/core/time';
 import { walkSeconds, type ReachedStop } from '../../streets/index.ts';
 import type { Timetable } from '../../timetable/index.ts';
 import type { ChangeData } from '../changes/change-data.ts';
@@ -5,20 +6,25 @@ import { changeTableOf, type ChangeTable, type Mobility } from '../changes/chang
 import { groupIndexes, type Groups } from '../grouping.ts';
 import { BOARDING_MARGIN_SECONDS } from '../limits.ts';
 import { layoutKeeper, type Layout } from '../network/layout.ts';
-import type { Approach, Course } from './course.ts';
+import { boardingAtNearest, exitsByCall, type Approach, type Course } from './course.ts';
 
 export interface Courses {
   layout: Layout;
-  forward: Course;
-  mirrored: Course;
+  /** The time asked, on the clock of `course`. */
+  askedAt: number;
+  /** The direction that starts at the time asked. */
+  course: Course;
+  opposite(): Course;
 }
 
-export type Router = (
-  atMs: number,
-  mobility: Mobility,
-  nearStart: ReachedStop[],
-  nearDestination: ReachedStop[],
-) => Courses;
+/** When and how a rider wants to go. */
+export interface Wishes extends Mobility {
+  /** In whole seconds. */
+  askedMs: number;
+  arriveBy: boolean;
+}
+
+export type Router = (wishes: Wishes, nearFrom: ReachedStop[], nearTo: ReachedStop[]) => Courses;
 
 function approachesTo(near: ReachedStop[], segments: Groups, { pace }: Mobility, margin: number) {
   const approaches: Approach[] = [];
@@ -49,15 +55,25 @@ export function openRouter(timetable: Timetable, data: ChangeData): Router {
     return tables;
   }
 
-  return (atMs, mobility, nearStart, nearDestination) => {
-    const layout = layoutAt(atMs);
-    const [onward, backward] = tablesFor(mobility);
-    const first = approachesTo(nearStart, leaving, mobility, BOARDING_MARGIN_SECONDS);
-    const last = approachesTo(nearDestination, arriving, mobility, 0);
-    return {
-      layout,
-      forward: { network: layout.forward, changes: onward, entries: first, exits: last },
-      mirrored: { network: layout.mirrored, changes: backward, entries: last, exits: first },
-    };
+  return (wishes, nearFrom, nearTo) => {
+    const layout = layoutAt(wishes.askedMs);
+    const networks = [layout.forward, layout.mirrored];
+    const ends = [
+      approachesTo(nearFrom, leaving, wishes, BOARDING_MARGIN_SECONDS),
+      approachesTo(nearTo, arriving, wishes, 0),
+    ];
+    const courseOf = (own: number, other: number): Course => ({
+      network: networks[own],
+      changes: tablesFor(wishes)[own],
+      entries: ends[own],
+      exits: ends[other],
+      callExit: exitsByCall(networks[other], ends[other]),
+    });
+    const forward = () => courseOf(0, 1);
+    const mirrored = () => courseOf(1, 0);
+    const seconds = (wishes.askedMs - layout.originMs) / SECOND_MS;
+    return wishes.arriveBy
+      ? { layout, askedAt: -seconds, course: boardingAtNearest(mirrored()), opposite: forward }
+      : { layout, askedAt: seconds, course: forward(), opposite: mirrored };
   };
 }

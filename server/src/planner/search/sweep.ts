@@ -1,6 +1,6 @@
 import { MOST_RIDES } from '../limits.ts';
 import { alightTime, firstRunFrom, NEVER } from '../network/network.ts';
-import type { Course } from './course.ts';
+import { NO_EXIT, type Course } from './course.ts';
 import { LaneQueue } from './lane-queue.ts';
 
 /** The earliest times by segment, or NEVER. */
@@ -18,7 +18,7 @@ export interface Sweep {
  * `limit`, nor, unless `isExhaustive`, than the best finish so far.
  */
 export function sweep(course: Course, startAt: number, limit: number, isExhaustive = false): Sweep {
-  const { network, changes } = course;
+  const { network, changes, exits, callExit } = course;
   const { laneCallStart, laneRunStart, boardSegment, alightSegment } = network;
   const queue = new LaneQueue(network);
   const { roundOf } = queue;
@@ -27,6 +27,12 @@ export function sweep(course: Course, startAt: number, limit: number, isExhausti
   const arrivedInRound = new Uint8Array(roundOf.length);
   let finishAt = NEVER;
   let round = 1;
+
+  function exitAt(time: number) {
+    if (time > limit || time >= finishAt) return;
+    finishAt = time;
+    if (!isExhaustive) limit = time;
+  }
 
   function ride(lane: number, firstCall: number) {
     const noRun = laneRunStart[lane + 1];
@@ -39,6 +45,7 @@ export function sweep(course: Course, startAt: number, limit: number, isExhausti
           arrivedAt[cameBy] = time;
           arrivedInRound[cameBy] = round;
         }
+        if (callExit[call] !== NO_EXIT) exitAt(time + exits[callExit[call]].seconds);
       }
       const leaveBy = boardSegment[call];
       if (leaveBy >= 0 && roundOf[leaveBy] === round) {
@@ -63,11 +70,6 @@ export function sweep(course: Course, startAt: number, limit: number, isExhausti
   }
   for (; ; round++) {
     queue.drain(ride);
-    for (const { segment, seconds } of course.exits) {
-      const time = arrivedAt[segment] + seconds;
-      if (time < finishAt && time <= limit) finishAt = time;
-    }
-    if (!isExhaustive) limit = Math.min(limit, finishAt);
     if (round === MOST_RIDES || !arrivedInRound.includes(round)) break;
     for (let segment = 0; segment < arrivedAt.length; segment++) {
       if (arrivedInRound[segment] === round && arrivedAt[segment] < limit) changeFrom(segment);

@@ -1,7 +1,7 @@
 import { MOST_RIDES, RIDE_EFFORT_M } from '../limits.ts';
 import { alightTime, firstRunFrom, NEVER } from '../network/network.ts';
 import { finishTime } from './clock.ts';
-import type { Course } from './course.ts';
+import { NO_EXIT, type Course } from './course.ts';
 import { Labels, NO_LABEL } from './labels.ts';
 import { LaneQueue } from './lane-queue.ts';
 import type { Sweep } from './sweep.ts';
@@ -36,7 +36,7 @@ const labels = new Labels();
  * `latest` is the opposite direction's sweep from the deadline, which bounds the times worth having.
  */
 export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?: Route): Route[] {
-  const { network, changes } = course;
+  const { network, changes, exits, callExit } = course;
   const { laneCallStart, laneRunStart, boardSegment, alightSegment } = network;
   const queue = new LaneQueue(network);
   const segmentCount = queue.roundOf.length;
@@ -45,7 +45,7 @@ export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?
   const finishBag = 2 * segmentCount;
   labels.clear(finishBag + 1);
 
-  const leastExitM = course.exits.reduce((least, { metres }) => Math.min(least, metres), NEVER);
+  const leastExitM = exits.reduce((least, { metres }) => Math.min(least, metres), NEVER);
   const routes = onFoot ? [onFoot] : [];
   if (onFoot) labels.offer(finishBag, onFoot.finishAt, onFoot.walkM, NO_LABEL);
   let round = 1;
@@ -82,17 +82,25 @@ export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?
     aboardCount = kept + 1;
   }
 
+  function getOff(each: number, call: number, bag: number, time: number, walkM: number): boolean {
+    const waited = aboardLabel[each];
+    const label = labels.offer(bag, time, labels.effort[waited] + walkM, waited);
+    if (label === NO_LABEL) return false;
+    labels.run[label] = aboardRun[each];
+    labels.boardCall[label] = aboardCall[each];
+    labels.alightCall[label] = call;
+    return true;
+  }
+
   function alightAll(segment: number, call: number) {
     for (let each = 0; each < aboardCount; each++) {
       const time = alightTime(network, aboardRun[each], call);
       if (time > -latest.readyAt[segment]) continue;
-      const waited = aboardLabel[each];
-      const label = labels.offer(arrivedBags + segment, time, labels.effort[waited], waited);
-      if (label === NO_LABEL) continue;
-      labels.run[label] = aboardRun[each];
-      labels.boardCall[label] = aboardCall[each];
-      labels.alightCall[label] = call;
-      arrivedInRound[segment] = round;
+      if (getOff(each, call, arrivedBags + segment, time, 0)) arrivedInRound[segment] = round;
+      if (callExit[call] === NO_EXIT) continue;
+      const { seconds, metres } = exits[callExit[call]];
+      const finishAt = finishTime(time, seconds);
+      if (finishAt <= span.deadline) getOff(each, call, finishBag, finishAt, metres);
     }
   }
 
@@ -131,7 +139,7 @@ export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?
 
   function routeTo(finish: number): Route {
     const rides: RouteRide[] = [];
-    for (let label = labels.parent[finish]; label !== NO_LABEL;) {
+    for (let label = finish; label !== NO_LABEL;) {
       const waited = labels.parent[label];
       const before = labels.parent[waited];
       rides.unshift({
@@ -155,14 +163,6 @@ export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?
     queue.drain(ride);
     if (labels.count === firstArrived) break;
 
-    for (const { segment, seconds, metres } of course.exits) {
-      let label = labels.firstIn[arrivedBags + segment];
-      for (; label !== NO_LABEL; label = labels.next[label]) {
-        const time = finishTime(labels.time[label], seconds);
-        if (label < firstArrived || time > span.deadline) continue;
-        labels.offer(finishBag, time, labels.effort[label] + metres, label);
-      }
-    }
     for (let label = labels.firstIn[finishBag]; label !== NO_LABEL; label = labels.next[label]) {
       if (label >= firstArrived) routes.push(routeTo(label));
     }

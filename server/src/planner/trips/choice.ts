@@ -19,7 +19,7 @@ export interface Choice {
   /** The winners among the routes that can be started at the time asked. */
   fromNow(): Winner[];
   /** Where the fastest route need not be started for over an hour: the winners around that time. */
-  afterWait?: () => Winner[];
+  afterWait?: Winner[];
 }
 
 export const earliestFinishOf = (course: Course, askedAt: number): number =>
@@ -38,7 +38,7 @@ export function chooseRoutes({
   if (earliestFinish === NEVER) return undefined;
   const fastestBy = wholeMinuteFrom(earliestFinish);
 
-  function winnersFrom(startAt: number, countFrom: number): Winner[] {
+  function routesFrom(startAt: number, countFrom: number): Route[] {
     const deadline = windowEnd(countFrom, fastestBy);
     const latest = sweep(opposite, -deadline, -startAt, true);
     const onFoot: Route | undefined = walk && {
@@ -46,15 +46,15 @@ export function chooseRoutes({
       finishAt: finishTime(startAt, walk.seconds),
       walkM: walk.metres,
     };
-    const routes = findTradeOffs(course, { startAt, earliestFinish, deadline }, latest, onFoot);
-    return rankRoutes(routes, countFrom);
+    return findTradeOffs(course, { startAt, earliestFinish, deadline }, latest, onFoot);
   }
 
-  const fromNow = () => winnersFrom(askedAt, askedAt);
+  const fromNow = () => rankRoutes(routesFrom(askedAt, askedAt), askedAt);
   const longWaitEnd = askedAt + LONG_WAIT_SECONDS;
   if (earliestFinish < byVehicle || fastestBy <= longWaitEnd) return { fromNow };
   const latestStart = -sweep(opposite, -fastestBy, -longWaitEnd).finishAt;
   if (latestStart <= longWaitEnd) return { fromNow };
   // A nearer stop or a slower line may call for an earlier start than the fastest does.
-  return { fromNow, afterWait: () => winnersFrom(latestStart - WINDOW_SECONDS, latestStart) };
+  const routes = routesFrom(latestStart - WINDOW_SECONDS, latestStart);
+  return routes.length ? { fromNow, afterWait: rankRoutes(routes, latestStart) } : { fromNow };
 }

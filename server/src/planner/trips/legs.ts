@@ -2,16 +2,14 @@ import type { Language, Leg, WalkLeg } from '@transit/core/model';
 import { MINUTE_MS, SECOND_MS, toIso } from '@transit/core/time';
 import type { Walk } from '../../streets/index.ts';
 import type { Ride } from '../../timetable/index.ts';
-import type { Mobility } from '../changes/change-table.ts';
+
 import { BOARDING_MARGIN_SECONDS } from '../limits.ts';
+import type { Wishes } from '../search/router.ts';
 import type { PlannerParts } from '../types.ts';
 import { spotAtStop, type Ends, type Spot } from './ends.ts';
 
 /** A request with its defaults filled in and its ends found. */
-export interface TripAsked extends Ends, Mobility {
-  /** In whole seconds. */
-  askedMs: number;
-  arriveBy: boolean;
+export interface TripAsked extends Ends, Wishes {
   lang: Language;
 }
 

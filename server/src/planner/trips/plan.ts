@@ -4,7 +4,13 @@ import { DAY_MS, SECOND_MS } from '@transit/core/time';
 import { RequestFault } from '../../faults.ts';
 import { walkSeconds } from '../../streets/index.ts';
 import type { Timetable } from '../../timetable/index.ts';
-import { HORIZON_SECONDS, LONG_WAIT_SECONDS, LONGEST_WALK_M, REACHES_M } from '../limits.ts';
+import {
+  HORIZON_SECONDS,
+  LONG_WAIT_SECONDS,
+  LONGEST_WALK_M,
+  REACHES,
+  WIDEST_REACH,
+} from '../limits.ts';
 import { NEVER } from '../network/network.ts';
 import type { Router } from '../search/router.ts';
 import type { PlannerParts } from '../types.ts';
@@ -15,8 +21,6 @@ import { legMaker, type TripAsked } from './legs.ts';
 import type { Winner } from './ranking.ts';
 import { ridesOf } from './rides.ts';
 
-const WIDEST_REACH_M = REACHES_M.slice(-1);
-
 /** Why an instant is outside the timetable, if it is. */
 function outsideTimetable(timetable: Timetable, atMs: number): ErrorCode | undefined {
   const { firstDate, lastDate, latestSeconds } = timetable.data;
@@ -26,15 +30,19 @@ function outsideTimetable(timetable: Timetable, atMs: number): ErrorCode | undef
   return undefined;
 }
 
-function questionOf(parts: PlannerParts, router: Router, asked: TripAsked, reachesM: number[]) {
-  const { from, to, askedMs, arriveBy, avoidSteps, pace } = asked;
-  const [nearFrom, nearTo] = [from, to].map((end) => stopsNear(parts, end, avoidSteps, reachesM));
-  const { layout, forward, mirrored } = router(askedMs, asked, nearFrom, nearTo);
-  const [course, opposite] = arriveBy ? [mirrored, forward] : [forward, mirrored];
+function questionOf(
+  parts: PlannerParts,
+  router: Router,
+  asked: TripAsked,
+  reaches: typeof REACHES,
+) {
+  const { from, to, avoidSteps, pace } = asked;
+  const [nearFrom, nearTo] = [from, to].map((end) => stopsNear(parts, end, avoidSteps, reaches));
+  const { layout, askedAt, course, opposite } = router(asked, nearFrom, nearTo);
   const question: Question = {
     course,
-    opposite,
-    askedAt: (course.network.sign * (askedMs - layout.originMs)) / SECOND_MS,
+    opposite: opposite(),
+    askedAt,
     walkWithin(seconds) {
       const limitM = Math.min(LONGEST_WALK_M, seconds * WALKING_SPEED[pace]);
       if (metresBetween(from.point, to.point) > limitM) return undefined;
@@ -45,8 +53,13 @@ function questionOf(parts: PlannerParts, router: Router, asked: TripAsked, reach
   return { layout, question };
 }
 
-function optionsFor(parts: PlannerParts, router: Router, asked: TripAsked, reachesM: number[]) {
-  const { layout, question } = questionOf(parts, router, asked, reachesM);
+function optionsFor(
+  parts: PlannerParts,
+  router: Router,
+  asked: TripAsked,
+  reaches: typeof REACHES,
+) {
+  const { layout, question } = questionOf(parts, router, asked, reaches);
   const choice = chooseRoutes(question);
   if (!choice) return undefined;
   const legsOf = legMaker(parts, asked);
@@ -58,7 +71,7 @@ function optionsFor(parts: PlannerParts, router: Router, asked: TripAsked, reach
     );
 
   if (choice.afterWait) {
-    const cards = cardsFor(choice.afterWait());
+    const cards = cardsFor(choice.afterWait);
     const waitMs = waitMsBefore(cards, asked);
     if (waitMs > LONG_WAIT_SECONDS * SECOND_MS) return withDurations(cards, asked, waitMs);
   }
@@ -66,7 +79,7 @@ function optionsFor(parts: PlannerParts, router: Router, asked: TripAsked, reach
 }
 
 function whyNoOptions(parts: PlannerParts, router: Router, asked: TripAsked): ErrorCode {
-  const withSteps = questionOf(parts, router, { ...asked, avoidSteps: false }, WIDEST_REACH_M);
+  const withSteps = questionOf(parts, router, { ...asked, avoidSteps: false }, WIDEST_REACH);
   const { opposite, askedAt, course } = withSteps.question;
   if (asked.avoidSteps && chooseRoutes(withSteps.question)) return 'noStepFreeRoute';
   // The timetable's edge is to blame only if the trip can be made on the other side of the time asked.
@@ -79,7 +92,7 @@ export function planTrip(parts: PlannerParts, router: Router, asked: TripAsked):
   const edge = outsideTimetable(parts.timetable, asked.askedMs);
   if (edge) throw new RequestFault(edge);
   const options =
-    optionsFor(parts, router, asked, REACHES_M) ?? optionsFor(parts, router, asked, WIDEST_REACH_M);
+    optionsFor(parts, router, asked, REACHES) ?? optionsFor(parts, router, asked, WIDEST_REACH);
   if (!options) throw new RequestFault(whyNoOptions(parts, router, asked));
   return options;
 }
