@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenTrip } from '@/components/trip';
 import { useSettings } from '@/stores/settings';
 import { useSizing, useTheme } from '@/theme';
 import { CrashBoundary } from './CrashBoundary';
@@ -79,6 +80,7 @@ function RootStack() {
 }
 
 export function AppNavigator() {
+  useOpenTrip();
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const theme = useMemo(

@@ -19,11 +19,13 @@ import { StopDetailScreen } from '@/screens/StopDetailScreen';
 import { StopLinesScreen } from '@/screens/StopLinesScreen';
 import { StopsScreen } from '@/screens/StopsScreen';
 import { TimetableScreen } from '@/screens/TimetableScreen';
+import { TripScreen } from '@/screens/TripScreen';
 import type { ScreenProps } from './navigate';
 import type { ScreenName } from './routes';
 
 export const SCREENS: { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> } = {
   Plan: PlanScreen,
+  Trip: TripScreen,
   Onboarding: OnboardingScreen,
   Stops: StopsScreen,
   StopDetail: StopDetailScreen,

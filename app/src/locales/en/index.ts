@@ -6,3 +6,4 @@ export * from './saved';
 export * from './settings';
 export * from './onboarding';
 export * from './plan';
+export * from './trip';

@@ -97,6 +97,7 @@ export interface NotificationAbility {
   /** Takes a notice back, whether it is waiting or shown. */
   cancel(id: string): Promise<void>;
   pendingIds(): Promise<string[]>;
+  shownIds(): Promise<string[]>;
   onAction(listener: (action: NoticeAction) => void): Unsubscribe;
 }
 

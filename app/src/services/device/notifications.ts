@@ -120,6 +120,12 @@ export const notifications: NotificationAbility = {
     inTurn(async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
     ),
+  shownIds: () =>
+    inTurn(async () =>
+      (await Notifications.getPresentedNotificationsAsync()).map(
+        ({ request }) => request.identifier,
+      ),
+    ),
   onAction(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
       const action = ACTIONS.find((known) => known === response.actionIdentifier);

@@ -47,5 +47,6 @@ export const notifications: NotificationAbility = {
   post: async (notice) => showWhenDue(notice),
   cancel: async (id) => forget(id),
   pendingIds: async () => [...timers.keys()],
+  shownIds: async () => [],
   onAction: () => () => undefined,
 };

@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 import type { Unsubscribe } from './abilities';
 
@@ -34,3 +35,7 @@ export const foreground = {
     return () => subscription.remove();
   },
 };
+
+/** Google's map crashes the app, or stays blank, in a build that was given no key for it. */
+export const hasMapKey = (): boolean =>
+  Constants.expoConfig?.extra?.hasMapKey?.[Platform.OS] === true;

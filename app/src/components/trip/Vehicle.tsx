@@ -1,0 +1,26 @@
+import type { LineLabel } from '@transit/core/model';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { LineBadge } from '@/components/transit';
+import { Group, Inline } from '@/components/ui';
+
+export const Rule = () => <View className="border-t-card border-divider" />;
+
+interface VehicleProps {
+  line: LineLabel | null | undefined;
+  spoken: string;
+  large?: boolean;
+  children: ReactNode;
+}
+
+/** A line's badge with words about it, as one stop for a screen reader. */
+export function Vehicle({ line, spoken, large, children }: VehicleProps) {
+  return (
+    <Group spoken={spoken}>
+      <Inline>
+        {line && <LineBadge line={line} large={large} decorative />}
+        <View className="max-w-full shrink grow">{children}</View>
+      </Inline>
+    </Group>
+  );
+}

@@ -1,0 +1,74 @@
+import type { WaitCard } from '@transit/core/guidance';
+import { MINUTE_MS, toIso } from '@transit/core/time';
+import { counted, spokenDuration, spokenLine } from '@transit/core/wording';
+import { useTranslation } from 'react-i18next';
+import { useStopWords } from '@/components/stops';
+import { Card, Group, sentence, Text } from '@/components/ui';
+import { useLanguage } from '@/i18n';
+import { statusOf } from '@/services/departures';
+import { useTrip } from '@/stores/trip';
+import { LineHeading } from './LineHeading';
+import { useCard, useCityClock } from './trip-parts';
+import { Rule, Vehicle } from './Vehicle';
+
+function Countdown({ at, estimateMadeAt }: NonNullable<WaitCard['departure']>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const clock = useCityClock();
+  const count = useTrip(({ trip }) => Math.floor((at - (trip?.nowMs ?? at)) / MINUTE_MS));
+  const estimate =
+    estimateMadeAt === null
+      ? { estimatedAt: null, estimateMadeAt }
+      : { estimatedAt: toIso(at), estimateMadeAt: toIso(estimateMadeAt) };
+  const status = useTrip(({ trip }) =>
+    statusOf({ ...estimate, isCancelled: false }, trip?.nowMs ?? at),
+  );
+  const isDue = count < 1;
+  const lead = t(isDue ? 'trip.wait.due' : 'trip.wait.dueIn');
+  const detail = sentence(t('stop.at', { time: clock(at) }), t(`stop.status.${status}`));
+  const wait = isDue ? t('stop.now') : spokenDuration(count, language);
+  return (
+    <Group spoken={sentence(`${lead} ${wait}`, detail)}>
+      <Text size="title">{lead}</Text>
+      <Text size="instruction">{isDue ? wait : t('stop.minutes', { count })}</Text>
+      <Text tone="muted">{detail}</Text>
+    </Group>
+  );
+}
+
+export function WaitPanel() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const words = useStopWords();
+  const card = useCard('wait', (whole) => whole);
+  if (!card) return null;
+  const { stopName, departure, comesFirst, stopCount, exitName, line } = card;
+  const stops = counted(stopCount, line?.mode === 'metro' ? 'station' : 'stop', language);
+  const rideTo = t('trip.wait.rideTo', { stops, name: exitName });
+  const letPass =
+    comesFirst && t('trip.wait.comesFirst', { line: spokenLine(comesFirst, language) });
+  return (
+    <Card>
+      <Group spoken={`${t('trip.wait.at')} ${words.spoken(stopName)}`}>
+        <Text tone="muted">{t('trip.wait.at')}</Text>
+        <Text size="title">{stopName}</Text>
+      </Group>
+      <LineHeading line={line} lineName={card.lineName} headsign={card.headsign} />
+      <Rule />
+      {departure ? (
+        <Countdown {...departure} />
+      ) : (
+        <Text size="title">{t('trip.wait.unknown')}</Text>
+      )}
+      <Text spoken={words.spoken(rideTo)}>{rideTo}</Text>
+      {letPass && (
+        <>
+          <Rule />
+          <Vehicle line={comesFirst} spoken={letPass}>
+            <Text>{letPass}</Text>
+          </Vehicle>
+        </>
+      )}
+    </Card>
+  );
+}

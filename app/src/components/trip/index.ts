@@ -1,0 +1,13 @@
+export { ArrivalPanel } from './ArrivalPanel';
+export { MapCard } from './MapCard';
+export { NextArrivals } from './NextArrivals';
+export { PracticeNotice, PracticeSpeeds } from './PracticePanel';
+export { RidePanel } from './RidePanel';
+export { Cautions, TripBanners } from './TripBanners';
+export { TripBar, TripSheets, type TripSheet } from './TripBar';
+export { LastWords, TripControls } from './TripControls';
+export { UpcomingStops } from './UpcomingStops';
+export { useOpenTrip } from './useOpenTrip';
+export { useTripStarter } from './useTripStarter';
+export { WaitPanel } from './WaitPanel';
+export { WalkPanel } from './WalkPanel';

@@ -1,0 +1,115 @@
+import { plannedGuidance, type Fix } from '@transit/core/guidance';
+import type { Itinerary } from '@transit/core/model';
+import { HOUR_MS } from '@transit/core/time';
+import { i18n } from '@/i18n';
+import { foreground, tracking } from '@/services/device';
+import { countEvent } from '@/services/diagnostics';
+import { advance, findVoices, hush, say } from '@/services/speaker';
+import { newId } from '@/services/storage';
+import type { Hindrance } from '@/stores/trip';
+import { guidedSession, isGuiding } from './guided-session';
+import { checkAlarms, checkPermissions, checkVoice, wordsFor } from './hindrances';
+import { forgetTrip, loadTrip } from './saved-trip';
+import {
+  closeSession,
+  currentSession,
+  guidanceSettings,
+  openSession,
+  send,
+  speak,
+} from './session';
+import { clearScheduled, clearShown, postFailure, rescheduleAlerts } from './trip-notices';
+
+/** A trip that has not run for this long was abandoned, and would only startle its rider. */
+const RESUME_WITHIN_MS = 3 * HOUR_MS;
+
+/** Whether this process has started location. One woken in the background has not, and can't. */
+let hasStartedTracking = false;
+
+async function startTracking(): Promise<boolean> {
+  hasStartedTracking = await tracking.start(i18n.t('trip.running', { returnObjects: true })).then(
+    () => true,
+    () => false,
+  );
+  return hasStartedTracking;
+}
+
+function warnOf(hindrances: Hindrance[]): void {
+  const session = currentSession();
+  if (!session) return;
+  void speak(
+    session,
+    hindrances.map((hindrance) => wordsFor(session, hindrance)),
+  );
+}
+
+/** Replaces any running trip. False, with that trip untouched, when location won't start. */
+export async function startTrip(itinerary: Itinerary): Promise<boolean> {
+  await findVoices();
+  const state = plannedGuidance(itinerary, await guidanceSettings());
+  if (!(await startTracking())) return false;
+  if (isGuiding()) countEvent('tripEnded');
+  closeSession();
+  hush();
+  forgetTrip();
+  const session = guidedSession({ id: newId(), state, unsaid: [] });
+  openSession(session);
+  void clearShown();
+  countEvent('tripStarted');
+  warnOf(checkVoice(session));
+  checkAlarms(session);
+  send({ type: 'start' });
+  warnOf(await checkPermissions(true));
+  return true;
+}
+
+/** The rider may have been in the system's settings, to mend something or to take it away. */
+export async function reviewPhone(): Promise<void> {
+  if (!isGuiding()) return;
+  if (!hasStartedTracking) await startTracking();
+  rescheduleAlerts();
+  warnOf(await checkPermissions(hasStartedTracking));
+}
+
+export async function reviewSettings(): Promise<void> {
+  const settings = await guidanceSettings();
+  const session = currentSession();
+  if (!session) return;
+  send({ type: 'settings', settings });
+  warnOf(checkVoice(session));
+}
+
+/** Picks up a trip whose process died, or else clears away whatever one left running. */
+export async function resumeTrip(): Promise<void> {
+  const saved = loadTrip();
+  await clearScheduled();
+  if (typeof saved === 'object' && Date.now() - saved.savedAtMs < RESUME_WITHIN_MS) {
+    const session = guidedSession(saved);
+    openSession(session);
+    checkVoice(session);
+    send({ type: 'tick' });
+    void reviewSettings();
+    if (foreground.isActive()) await reviewPhone();
+    return;
+  }
+  if (saved === 'unreadable') {
+    const { title, body } = i18n.t('trip.lost', { returnObjects: true });
+    postFailure(title, body);
+    say(`${title}. ${body}`);
+  } else if (saved !== 'none') {
+    forgetTrip();
+    await clearShown();
+  }
+  await tracking.stop();
+}
+
+export function receiveFixes(fixes: Fix[]): void {
+  if (isGuiding()) send(fixes.length > 0 ? { type: 'fixes', fixes } : { type: 'tick' });
+  else advance();
+}
+
+/** Closes the Arrival card. */
+export function dismissTrip(): void {
+  closeSession();
+  void clearShown();
+}

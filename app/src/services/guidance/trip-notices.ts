@@ -1,0 +1,74 @@
+import type { Cue, CueKind, ScheduledAlert } from '@transit/core/guidance';
+import { i18n } from '@/i18n';
+import { notifications, type Notice, type NoticeChannel } from '@/services/device';
+import { useSettings } from '@/stores/settings';
+
+/** Tells a trip's notifications from reminders, also in a process that did not post them. */
+const PREFIX = 'trip:';
+
+const scheduled = new Map<string, Notice>();
+
+// Speech and vibration carry on whatever happens to a notification.
+const ignore = () => undefined;
+const post = (notice: Notice) => void notifications.post(notice).catch(ignore);
+const cancel = (id: string) => void notifications.cancel(id).catch(ignore);
+
+function alertChannel(kind?: CueKind): NoticeChannel {
+  if (!useSettings.getState().vibration) return 'still';
+  if (kind === 'getReady') return 'getReady';
+  return kind === 'getOff' || kind === 'arriving' ? 'getOff' : 'problem';
+}
+
+export function setUpNotices(): void {
+  notifications.setUp(i18n.t('trip.notices', { returnObjects: true })).catch(ignore);
+}
+
+export function postCue({ notification, kind, shownText }: Cue): void {
+  if (!notification) return;
+  const channel = notification.channel === 'alert' ? alertChannel(kind) : 'progress';
+  post({ id: PREFIX + notification.id, title: notification.title, body: shownText, channel });
+}
+
+export const postFailure = (title: string, body: string): void =>
+  post({ id: `${PREFIX}failure`, title, body, channel: alertChannel() });
+
+/** Makes what is left with the system match `alerts`, touching only what differs. */
+export function scheduleAlerts(alerts: ScheduledAlert[]): void {
+  const wanted = alerts.map(({ id, title, text, kind, at }) => ({
+    id: PREFIX + id,
+    title,
+    body: text,
+    channel: alertChannel(kind),
+    atMs: at,
+  }));
+  for (const [id, { atMs = 0 }] of scheduled) {
+    if (wanted.some((notice) => notice.id === id)) continue;
+    scheduled.delete(id);
+    // One that has already rung stays in the list, to be read.
+    if (atMs > Date.now()) cancel(id);
+  }
+  for (const notice of wanted) {
+    const before = scheduled.get(notice.id);
+    if (JSON.stringify(before) === JSON.stringify(notice) || notice.atMs <= Date.now()) continue;
+    // It rang and is wanted later after all, so what it said no longer holds.
+    if ((before?.atMs ?? Infinity) <= Date.now()) cancel(notice.id);
+    scheduled.set(notice.id, notice);
+    post(notice);
+  }
+}
+
+/** Android makes an alarm exact only when it is set, so a new grant needs each one set again. */
+export const rescheduleAlerts = (): void =>
+  scheduled.forEach((notice) => (notice.atMs ?? 0) > Date.now() && post(notice));
+
+async function cancelOurs(listing: Promise<string[]>): Promise<void> {
+  const ids = await listing.catch((): string[] => []);
+  ids.filter((id) => id.startsWith(PREFIX)).forEach(cancel);
+}
+
+export function clearScheduled(): Promise<void> {
+  scheduled.clear();
+  return cancelOurs(notifications.pendingIds());
+}
+
+export const clearShown = (): Promise<void> => cancelOurs(notifications.shownIds());
