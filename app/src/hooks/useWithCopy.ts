@@ -6,7 +6,7 @@ import { useLanguage } from '@/i18n';
 import { backend, hasLeftFeed } from '@/services/backend';
 import { arrivalsInCopy } from '@/services/departures';
 import { readLineCopy, readStopCopy } from '@/services/offline';
-import { useCity } from './useCities';
+import { useCities, useCity } from './useCities';
 import { useFailure } from './useFailure';
 import { useArrivals } from './useStopData';
 
@@ -28,9 +28,15 @@ export function useStop(stopId: string) {
     queryFn: ({ signal }) => backend.stop(stopId, signal),
     staleTime: HOUR_MS,
   });
-  const failure = useFailure(query);
-  const isGone = hasLeftFeed(failure);
-  return { query, failure, isGone, stop: isGone ? undefined : (query.data ?? copy?.stop) };
+  const isGone = hasLeftFeed(useFailure(query));
+  return { query, isGone, stop: isGone ? undefined : (query.data ?? copy?.stop) };
+}
+
+/** A stop and its city, whose clocks its times are shown in. `request` is for whichever is missing. */
+export function useStopInCity(stopId: string) {
+  const { stop, query } = useStop(stopId);
+  const cityQuery = useCities().query;
+  return { stop, city: useCity(stopId), request: stop ? cityQuery : query };
 }
 
 export function useLine(lineId: string) {
@@ -44,9 +50,8 @@ export function useLine(lineId: string) {
     queryFn: ({ signal }) => backend.line(lineId, signal),
     staleTime: HOUR_MS,
   });
-  const failure = useFailure(query);
-  const isGone = hasLeftFeed(failure);
-  return { query, failure, isGone, line: isGone ? undefined : (query.data ?? copy?.line) };
+  const isGone = hasLeftFeed(useFailure(query));
+  return { query, isGone, line: isGone ? undefined : (query.data ?? copy?.line) };
 }
 
 /** A stop's coming arrivals: from now, or from a chosen instant. */
@@ -79,5 +84,5 @@ export function useTimetable(stopId: string, lineId: string, date: string | unde
       needsCopy && copy && date ? departuresInWeek(copy.week, copy.stop, date) : undefined;
     return day?.filter((departure) => departure.lineId === lineId);
   }, [needsCopy, copy, date, lineId]);
-  return { query, failure, isFromCopy: !!failure && !!inCopy, departures: query.data ?? inCopy };
+  return { query, isFromCopy: !!failure && !!inCopy, departures: query.data ?? inCopy };
 }

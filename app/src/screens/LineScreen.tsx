@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequestFailure } from '@/components/backend';
+import { Awaiting } from '@/components/backend';
 import { SaveButton, StorageNotice } from '@/components/saved';
 import { BesideBadge, useStopWords } from '@/components/stops';
 import {
@@ -8,7 +8,6 @@ import {
   ChoiceGroup,
   Heading,
   ListScreen,
-  Loading,
   PressableRow,
   sentence,
   Text,
@@ -20,7 +19,7 @@ import { saveLine } from '@/stores/saved';
 export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
   const { t } = useTranslation();
   const words = useStopWords();
-  const { line, query, failure } = useLine(route.params.lineId);
+  const { line, query } = useLine(route.params.lineId);
   const [chosen, setChosen] = useState(0);
   const name = line ? words.lines([line]) : t('line.title');
   const direction = line?.directions[chosen] ?? line?.directions[0];
@@ -72,7 +71,7 @@ export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
           {stop.isRequestStop && <Text tone="muted">{t('stops.onRequest')}</Text>}
         </PressableRow>
       )}
-      empty={!line && (failure ? <RequestFailure query={query} /> : <Loading />)}
+      empty={!line && <Awaiting query={query} />}
     />
   );
 }

@@ -5,7 +5,7 @@ import { cityDate, cityInstant, cityTime, MINUTE_MS } from '@transit/core/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RequestFailure } from '@/components/backend';
+import { Awaiting, RequestFailure } from '@/components/backend';
 import { DeliveryNotice, DepartureChoice } from '@/components/reminders';
 import { StorageNotice } from '@/components/saved';
 import { useStopWords } from '@/components/stops';
@@ -20,10 +20,9 @@ import {
   sentence,
   Text,
 } from '@/components/ui';
-import { useCity } from '@/hooks/useCities';
 import { useNow } from '@/hooks/useNow';
 import { usePosition } from '@/hooks/usePosition';
-import { useDepartures, useStop } from '@/hooks/useWithCopy';
+import { useDepartures, useStopInCity } from '@/hooks/useWithCopy';
 import type { ScreenProps } from '@/navigation';
 import { directionKey, soonestFirst } from '@/services/departures';
 import {
@@ -111,8 +110,7 @@ function Departures({ stop, city, walkMinutes }: DeparturesProps) {
 export function ReminderScreen({ route }: ScreenProps<'Reminder'>) {
   const { t } = useTranslation();
   const words = useStopWords();
-  const { stop, query, failure } = useStop(route.params.stopId);
-  const city = useCity(route.params.stopId);
+  const { stop, city, request } = useStopInCity(route.params.stopId);
   const measured = useWalkMinutes(stop);
   const [typed, setTyped] = useState<string>();
   const text = typed ?? String(measured ?? ASSUMED_WALK_MINUTES);
@@ -121,7 +119,7 @@ export function ReminderScreen({ route }: ScreenProps<'Reminder'>) {
   if (!stop || !city || measured === undefined) {
     return (
       <Screen title={t('reminders.title')}>
-        {failure && !stop ? <RequestFailure query={query} /> : <Loading />}
+        {stop && city ? <Loading /> : <Awaiting query={request} />}
       </Screen>
     );
   }

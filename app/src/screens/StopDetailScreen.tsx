@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { Arrival, City, Stop } from '@transit/core/model';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
-import { RequestFailure } from '@/components/backend';
+import { Awaiting, RequestFailure } from '@/components/backend';
 import { StorageNotice } from '@/components/saved';
 import {
   DirectionRow,
@@ -12,11 +12,10 @@ import {
   useStopWords,
 } from '@/components/stops';
 import { Banner, EmptyState, Loading, Rows, Screen, Section } from '@/components/ui';
-import { useCities, useCity } from '@/hooks/useCities';
 import { useFailure } from '@/hooks/useFailure';
 import { useNow } from '@/hooks/useNow';
 import { useStopAlerts } from '@/hooks/useStopData';
-import { useDepartures, useStop } from '@/hooks/useWithCopy';
+import { useDepartures, useStopInCity } from '@/hooks/useWithCopy';
 import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { directionKey, nextByDirection } from '@/services/departures';
 import { findSaved, useSaved } from '@/stores/saved';
@@ -61,21 +60,13 @@ export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
   const { stopId } = route.params;
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const { stop, ...stopRequest } = useStop(stopId);
-  const city = useCity(stopId);
-  const cityRequest = useCities().query;
+  const { stop, city, request } = useStopInCity(stopId);
   const alerts = useStopAlerts(stopId, isFocused);
   const alertsFailure = useFailure(alerts);
   const { arrivals, isFromCopy, ...live } = useDepartures(stopId, isFocused);
   const savedLabel = useSaved((saved) => findSaved(saved, 'stop', stopId)?.label);
 
   const title = stop?.name ?? savedLabel ?? t('stop.title');
-  const essential = stop ? cityRequest : stopRequest.query;
-  const essentialFailure = useFailure(essential);
-  const retryAll = () =>
-    [stopRequest.query, cityRequest, alerts, live.query].forEach(
-      ({ refetch }) => void refetch({ cancelRefetch: false }),
-    );
   // Nothing shows before the alerts do, or a screen reader would start beyond them.
   const areAlertsSettled = !!alerts.data || !!alertsFailure;
 
@@ -93,17 +84,16 @@ export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
             <RequestFailure
               query={live.query}
               offlineBody={isFromCopy ? t('stop.fromCopy') : undefined}
-              onRetry={retryAll}
             />
             {arrivals && <Arrivals stop={stop} arrivals={arrivals} city={city} />}
             {!arrivals && !live.failure && <Loading />}
           </Section>
           <StopActions stop={stop} />
         </>
-      ) : essentialFailure && !(stop && city) ? (
-        <RequestFailure query={essential} onRetry={retryAll} />
-      ) : (
+      ) : stop && city ? (
         <Loading />
+      ) : (
+        <Awaiting query={request} />
       )}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { RequestFailure } from '@/components/backend';
+import { Awaiting } from '@/components/backend';
 import { BesideBadge, useStopWords } from '@/components/stops';
-import { Loading, PressableRow, Rows, Screen, Section, Text } from '@/components/ui';
+import { PressableRow, Rows, Screen, Section, Text } from '@/components/ui';
 import { useStop } from '@/hooks/useWithCopy';
 import type { ScreenProps } from '@/navigation';
 
@@ -10,10 +10,10 @@ export function StopLinesScreen({ route, navigation }: ScreenProps<'StopLines'>)
   const { stopId } = route.params;
   const { t } = useTranslation();
   const words = useStopWords();
-  const { stop, query, failure } = useStop(stopId);
+  const { stop, query } = useStop(stopId);
   return (
     <Screen title={t('timetable.title')}>
-      {!stop && (failure ? <RequestFailure query={query} /> : <Loading />)}
+      {!stop && <Awaiting query={query} />}
       {stop && (
         <Section title={t('timetable.chooseLine')}>
           <Rows>

@@ -44,7 +44,7 @@ export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>)
   const words = useStopWords();
   const city = useCity(stopId);
   const cityRequest = useCities().query;
-  const { stop, query: stopQuery } = useStop(stopId);
+  const { stop } = useStop(stopId);
 
   const [openedAtMs] = useState(Date.now);
   const [chosenDate, setChosenDate] = useState<string>();
@@ -84,11 +84,7 @@ export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>)
           onChange={setChosenDate}
         />
       )}
-      <RequestFailure
-        query={request}
-        offlineBody={isFromCopy ? t('stop.fromCopy') : undefined}
-        onRetry={() => void stopQuery.refetch()}
-      />
+      <RequestFailure query={request} offlineBody={isFromCopy ? t('stop.fromCopy') : undefined} />
       {date && offsets && !!departures?.length && (
         <View className="pt-2">
           <Heading>{formatDay(date, language)}</Heading>

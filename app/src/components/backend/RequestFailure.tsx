@@ -1,23 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Query } from '@tanstack/react-query';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui';
+import { Banner, Loading } from '@/components/ui';
 import { useFailure, type Request } from '@/hooks/useFailure';
-import { failureCode } from '@/services/backend';
+import { failureCode, queryClient } from '@/services/backend';
 import { say } from '@/services/speaker';
 
 interface RequestFailureProps {
   query: Request;
   /** Replaces the advice under "No connection". */
   offlineBody?: string;
-  /** Other requests of the screen that Retry should repeat. */
-  onRetry?: () => void;
 }
 
+const hasFailed = ({ state }: Query) => state.status === 'error';
+
 /** Shows and speaks why a request failed: once, and again after each Retry that fails. */
-export function RequestFailure({ query, offlineBody, onRetry }: RequestFailureProps) {
+export function RequestFailure({ query, offlineBody }: RequestFailureProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const failure = useFailure(query);
@@ -31,8 +32,13 @@ export function RequestFailure({ query, offlineBody, onRetry }: RequestFailurePr
   if (code !== 'noConnection') return <Banner kind="alert" title={title} />;
 
   async function retry() {
-    onRetry?.();
-    const { error } = await query.refetch();
+    const attempt = query.refetch();
+    // Whatever else the screen lacks failed for the same reason.
+    void queryClient.refetchQueries(
+      { type: 'active', predicate: hasFailed },
+      { cancelRefetch: false },
+    );
+    const { error } = await attempt;
     if (error && failureCode(error) === 'noConnection') say(t('common.noConnection'));
   }
   return (
@@ -50,4 +56,9 @@ export function RequestFailure({ query, offlineBody, onRetry }: RequestFailurePr
       }}
     />
   );
+}
+
+/** Stands in for what a request has not brought yet. */
+export function Awaiting(props: RequestFailureProps) {
+  return useFailure(props.query) ? <RequestFailure {...props} /> : <Loading />;
 }

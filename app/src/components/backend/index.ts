@@ -1,1 +1,1 @@
-export { RequestFailure } from './RequestFailure';
+export { Awaiting, RequestFailure } from './RequestFailure';

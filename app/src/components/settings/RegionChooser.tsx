@@ -1,9 +1,8 @@
 import { languageSchema } from '@transit/core/model';
 import { useTranslation } from 'react-i18next';
-import { RequestFailure } from '@/components/backend';
-import { ChoiceGroup, Loading, Section, Text } from '@/components/ui';
+import { Awaiting } from '@/components/backend';
+import { ChoiceGroup, Section, Text } from '@/components/ui';
 import { useCities, useCity } from '@/hooks/useCities';
-import { useFailure } from '@/hooks/useFailure';
 import { useLanguage } from '@/i18n';
 import { changeSettings } from '@/stores/settings';
 
@@ -13,13 +12,15 @@ export const LANGUAGE_NAMES = { bg: 'Български', en: 'English' };
 function CityChooser({ offlineBody }: { offlineBody?: string }) {
   const { t } = useTranslation();
   const { cities, query } = useCities();
-  const failure = useFailure(query);
   const chosen = useCity();
   if (!chosen) {
     return (
       <Section title={t('settings.city')}>
-        <RequestFailure query={query} offlineBody={offlineBody} />
-        {!failure && (query.data ? <Text>{t('settings.noCities')}</Text> : <Loading />)}
+        {query.data ? (
+          <Text>{t('settings.noCities')}</Text>
+        ) : (
+          <Awaiting query={query} offlineBody={offlineBody} />
+        )}
       </Section>
     );
   }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { RequestFailure } from '@/components/backend';
-import { LinkRow, Loading, Rows, Screen, Section, Text } from '@/components/ui';
+import { Awaiting } from '@/components/backend';
+import { LinkRow, Rows, Screen, Section, Text } from '@/components/ui';
 import { useCities } from '@/hooks/useCities';
-import { useFailure } from '@/hooks/useFailure';
 import { formatDay, useLanguage } from '@/i18n';
 
 /** The address comes from a feed, so only a web page is opened. */
@@ -15,10 +14,9 @@ export function CreditsScreen() {
   const { t } = useTranslation();
   const language = useLanguage();
   const { cities, query } = useCities();
-  const failure = useFailure(query);
   return (
     <Screen title={t('settings.credits')}>
-      {cities.length === 0 && (failure ? <RequestFailure query={query} /> : <Loading />)}
+      {cities.length === 0 && <Awaiting query={query} />}
       {cities.map(({ id, name, credits, lastDate }) => (
         <Section key={id} title={name}>
           <Text tone="muted">
