@@ -24,9 +24,6 @@ export function unlabelledControls(): string[] {
 
 // Every state that any test passes through is checked, so no screen needs a test of its own for it.
 const lapses = new Set<string>();
-function noteLapses() {
-  if (!screen.isDetached) for (const lapse of unlabelledControls()) lapses.add(lapse);
-}
 
 beforeAll(() => storesReady);
 afterEach(() => {
@@ -37,11 +34,17 @@ afterEach(() => {
 });
 
 export function renderInProviders(element: ReactElement) {
+  let isMounted = false;
+  const noteLapses = () => {
+    if (isMounted && !screen.isDetached)
+      for (const lapse of unlabelledControls()) lapses.add(lapse);
+  };
   const result = render(
     <Profiler id="labels" onRender={noteLapses}>
       <Providers>{element}</Providers>
     </Profiler>,
   );
+  isMounted = true;
   noteLapses();
   return result;
 }

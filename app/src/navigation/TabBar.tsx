@@ -2,6 +2,7 @@ import {
   BottomTabBarHeightCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import Navigation from 'lucide-react-native/icons/navigation';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import Signpost from 'lucide-react-native/icons/signpost';
@@ -10,7 +11,9 @@ import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { cn, Control, Icon, Text } from '@/components/ui';
+import { useIsTripRunning } from '@/stores/trip';
 import { fontSizeAt, textWidth, useSizing } from '@/theme';
+import { navigationRef } from './navigate';
 import { TABS } from './routes';
 
 const ICONS = { Plan: Route, Stops: Signpost, Saved: Star, Settings };
@@ -19,11 +22,33 @@ const MAX_ICON_SIZE = 30;
 /** Between a label and the edges of its tab, both sides together. */
 const LABEL_MARGIN = 4;
 
+/** Part of the tab bar, so that it is on every tab and counts toward the height of pinned bars. */
+function BackToTrip() {
+  const { t } = useTranslation();
+  return (
+    <Control
+      role="button"
+      ring="header"
+      label={t('plan.backToTrip')}
+      hint={t('plan.backToTripHint')}
+      onPress={() => navigationRef.navigate('Trip')}
+      className="flex-row items-center justify-center gap-2 bg-buttonFill px-2 active:bg-buttonPressed"
+    >
+      <Icon icon={Navigation} tone="buttonText" size={24} />
+      <Text bold tone="buttonText" maxFontSize={MAX_LABEL_SIZE} className="shrink">
+        {t('plan.backToTrip')}
+      </Text>
+    </Control>
+  );
+}
+
 /** One row while the labels fit it, and two by two after that. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { scale, width, iconSize, isShort } = useSizing();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
+
+  const hasTrip = useIsTripRunning();
 
   const room = width - insets.left - insets.right;
   const glyphSize = Math.min(iconSize, MAX_ICON_SIZE);
@@ -38,6 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     ? wanted
     : Math.min(wanted, Math.floor((room / 2 - LABEL_MARGIN) / widestEms));
   const isIconBeside = isShort && fitsRow(glyphSize + 24);
+  const hasIcons = !hasTrip || (isOneRow && (!isShort || isIconBeside));
 
   return (
     <View
@@ -46,6 +72,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="border-t-card border-divider bg-surface"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
+      {hasTrip && <BackToTrip />}
       <View role="tablist" aria-label={t('tabs.name')} className="flex-row flex-wrap">
         {TABS.map((tab, index) => {
           const route = state.routes[index];
@@ -72,7 +99,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               )}
             >
               {isOn && <View className="absolute inset-x-0 top-0 h-1 bg-accent" />}
-              <Icon icon={ICONS[tab]} tone={isOn ? 'accent' : 'muted'} size={glyphSize} />
+              {hasIcons && (
+                <Icon icon={ICONS[tab]} tone={isOn ? 'accent' : 'muted'} size={glyphSize} />
+              )}
               <Text size="tab" bold={isOn} tone={isOn ? 'accent' : 'muted'} maxFontSize={fontSize}>
                 {t(`tabs.${tab}`)}
               </Text>

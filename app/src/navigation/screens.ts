@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
+import { DetailsScreen } from '@/screens/DetailsScreen';
 import { LineScreen } from '@/screens/LineScreen';
 import { OnboardingScreen } from '@/screens/OnboardingScreen';
+import { OptionsScreen } from '@/screens/OptionsScreen';
 import { PlanScreen } from '@/screens/PlanScreen';
 import { ReminderScreen } from '@/screens/ReminderScreen';
 import { SavedEditScreen } from '@/screens/SavedEditScreen';
@@ -15,6 +17,7 @@ import {
   SettingsScreen,
   VoiceScreen,
 } from '@/screens/settings';
+import { SearchScreen } from '@/screens/SearchScreen';
 import { StopDetailScreen } from '@/screens/StopDetailScreen';
 import { StopLinesScreen } from '@/screens/StopLinesScreen';
 import { StopsScreen } from '@/screens/StopsScreen';
@@ -25,6 +28,9 @@ import type { ScreenName } from './routes';
 
 export const SCREENS: { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> } = {
   Plan: PlanScreen,
+  Search: SearchScreen,
+  Options: OptionsScreen,
+  Details: DetailsScreen,
   Trip: TripScreen,
   Onboarding: OnboardingScreen,
   Stops: StopsScreen,

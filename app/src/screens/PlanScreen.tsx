@@ -1,14 +1,96 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Mic from 'lucide-react-native/icons/mic';
+import Search from 'lucide-react-native/icons/search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LookChooser } from '@/components/look';
-import { BadgeLegend } from '@/components/transit';
-import { Screen } from '@/components/ui';
+import { RequestFailure } from '@/components/backend';
+import {
+  EndField,
+  ExampleTrip,
+  LocationNotice,
+  PlaceChips,
+  TimeChooser,
+  useEndName,
+  useWhereabouts,
+} from '@/components/routing';
+import { announce, Button, Card, IconButton, Screen } from '@/components/ui';
+import { useCities, useCity } from '@/hooks/useCities';
+import { useAppNavigation } from '@/navigation';
+import { changeDraft, usePlanDraft, type DraftEnd } from '@/stores/plan-draft';
 
 export function PlanScreen() {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const city = useCity();
+  const { query: citiesQuery } = useCities();
+  const { trouble, canStartHere } = useWhereabouts();
+  const nameOf = useEndName();
+  const [wasTried, setTried] = useState(false);
+
+  const usable = (end: DraftEnd) => (end === 'here' && !canStartHere ? null : end);
+  const from = usable(usePlanDraft((draft) => draft.from));
+  const to = usable(usePlanDraft((draft) => draft.to));
+
+  const swap = () => {
+    changeDraft({ from: to, to: from });
+    announce(
+      t('plan.swapped', {
+        from: nameOf(to) ?? t('plan.chooseFrom'),
+        to: nameOf(from) ?? t('plan.chooseTo'),
+      }),
+    );
+  };
+  const search = () => {
+    if (from && to) navigation.navigate('Options');
+    // The errors speak for themselves when they first appear.
+    else if (wasTried) announce(t(from ? 'plan.missingTo' : 'plan.missingFrom'));
+    setTried(!from || !to);
+  };
+  const example = city && <ExampleTrip city={city} />;
+
   return (
-    <Screen title={t('tabs.Plan')}>
-      <LookChooser />
-      <BadgeLegend />
+    <Screen title={t('plan.title')}>
+      {trouble && <LocationNotice trouble={trouble} />}
+      {!canStartHere && example}
+      {!city && <RequestFailure query={citiesQuery} />}
+      <Card>
+        <EndField
+          side="from"
+          end={from}
+          error={wasTried && !from ? t('plan.missingFrom') : undefined}
+          trailing={
+            <IconButton
+              icon={ArrowUpDown}
+              label={t('plan.swap')}
+              hint={t('plan.swapHint')}
+              onPress={swap}
+            />
+          }
+        />
+        <EndField
+          side="to"
+          end={to}
+          error={wasTried && !to ? t('plan.missingTo') : undefined}
+          trailing={
+            <IconButton
+              icon={Mic}
+              label={t('plan.voice')}
+              hint={t('plan.voiceHint')}
+              onPress={() => navigation.navigate('Search', { purpose: 'to', byVoice: true })}
+            />
+          }
+        />
+        <PlaceChips />
+      </Card>
+      {city && <TimeChooser city={city} />}
+      <Button
+        icon={Search}
+        label={t('plan.search')}
+        hint={t('plan.searchHint')}
+        onPress={search}
+        className="min-h-14"
+      />
+      {canStartHere && city?.isSample && example}
     </Screen>
   );
 }

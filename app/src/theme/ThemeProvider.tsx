@@ -13,10 +13,7 @@ function useChosenTheme(): Theme {
   const wantsContrast = useSystemLook((system) => system.wantsContrast);
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const name = choice !== 'system' ? choice : wantsContrast ? 'highContrast' : scheme;
-  const theme = useMemo(() => ({ name, colors: COLORS[name], isDark: name !== 'light' }), [name]);
-
-  useLayoutEffect(() => dressSystem(theme, choice === 'system'), [theme, choice]);
-  return theme;
+  return useMemo(() => ({ name, colors: COLORS[name], isDark: name !== 'light' }), [name]);
 }
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
@@ -28,6 +25,12 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
     () => sizingFor({ textScale, fontScale, width, height, isBoldText, reduceMotion }),
     [textScale, fontScale, width, height, isBoldText, reduceMotion],
   );
+  const followsSystem = useSettings((settings) => settings.theme === 'system');
+  useLayoutEffect(
+    () => dressSystem(theme, followsSystem, sizing.scale),
+    [theme, followsSystem, sizing.scale],
+  );
+
   return (
     <ThemeContext value={theme}>
       <SizingContext value={sizing}>

@@ -16,7 +16,7 @@ export interface Action extends Labelled {
 
 export interface ControlProps extends Action {
   role: 'button' | 'link' | 'radio' | 'switch' | 'tab';
-  /** Chosen, for a radio or tab; on, for a switch. */
+  /** Chosen, for a radio or tab; on, for a switch; expanded, for a button. */
   isOn?: boolean;
   disabled?: boolean;
   busy?: boolean;
@@ -46,6 +46,7 @@ export function Control(props: ControlProps) {
       aria-label={label}
       aria-selected={role === 'tab' ? isOn : undefined}
       aria-checked={role === 'radio' || role === 'switch' ? isOn : undefined}
+      aria-expanded={role === 'button' ? isOn : undefined}
       aria-busy={busy}
       accessibilityLanguage={language}
       disabled={disabled}

@@ -4,17 +4,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { formatDay, useLanguage } from '@/i18n';
 import { useTheme } from '@/theme';
 import { Button } from './Button';
-import { cn } from './cn';
-import { Control, type Labelled } from './Control';
-import { FIELD_CLASSES, FieldLabel } from './Field';
-import { Icon } from './Icon';
-import { sentence } from './PressableRow';
+import type { Labelled } from './Control';
+import { PickerField } from './Field';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 /** Values are `YYYY-MM-DD` or `HH:MM` on the city's clocks, so the phone's zone plays no part. */
 export interface DateTimeFieldProps extends Labelled {
@@ -78,23 +74,19 @@ export function DateTimeField({
   );
 
   return (
-    <View className="gap-1">
-      <FieldLabel>{label}</FieldLabel>
-      <Control
-        role="button"
-        label={sentence(label, shown)}
+    <>
+      <PickerField
+        label={label}
         hint={hint}
+        icon={icon}
+        value={shown}
         onPress={() => setOpen(true)}
-        className={cn(FIELD_CLASSES, 'flex-row items-center gap-2')}
-      >
-        <Text className="flex-1">{shown}</Text>
-        <Icon icon={icon} tone="accent" />
-      </Control>
+      />
       {isDialog && isOpen && picker}
       <Sheet open={!isDialog && isOpen} title={label} onClose={close}>
         {picker}
         <Button label={t('common.done')} hint={t('common.closeHint')} onPress={close} />
       </Sheet>
-    </View>
+    </>
   );
 }

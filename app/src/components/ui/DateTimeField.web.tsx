@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { FONTS, fontSizeAt, useSizing } from '@/theme';
 import type { DateTimeFieldProps } from './DateTimeField';
-import { FIELD_CLASSES, FieldLabel } from './Field';
+import { FIELD_CLASSES, FieldFrame } from './Field';
 import { idOfHint } from './platform.web';
 
 /** A browser's date or time cannot wrap: it needs this many ems, and its edges and padding. */
@@ -23,8 +22,7 @@ export function DateTimeField({
   // Typing passes through values that are incomplete or out of range; only a valid one is passed on.
   const [typing, setTyping] = useState<string | null>(null);
   return (
-    <View className="gap-1">
-      <FieldLabel>{label}</FieldLabel>
+    <FieldFrame label={label}>
       <input
         required
         type={mode}
@@ -44,6 +42,6 @@ export function DateTimeField({
           fontSize: Math.min(fontSizeAt('body', scale), room / EMS[mode]),
         }}
       />
-    </View>
+    </FieldFrame>
   );
 }

@@ -1,63 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, fontSizeAt, useSizing, useTheme } from '@/theme';
 import { cn } from './cn';
-import type { Labelled } from './Control';
+import { Control, type Action, type Labelled } from './Control';
 import { Icon } from './Icon';
 import { announce, controlProps } from './platform';
+import { sentence } from './PressableRow';
 import { Text } from './Text';
 
 export const FIELD_CLASSES =
   'min-h-12 rounded-lg border-control border-border bg-surface px-3 py-2';
 
-/** A field's visible name. The field itself says it to screen readers. */
-export function FieldLabel({ children }: { children: string }) {
-  return (
-    <View aria-hidden>
-      <Text bold>{children}</Text>
-    </View>
-  );
-}
-
-interface FieldProps extends Labelled, Omit<TextInputProps, 'style' | 'className'> {
+interface Trimmings {
   error?: string | null;
-  /** Buttons that act on the field. */
+  /** A button that acts on the field. */
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hint, error, trailing, ...input }: FieldProps) {
-  const { colors, isDark } = useTheme();
-  const { scale, isBoldText, isCramped } = useSizing();
+/** A field's name above it and its error below. The field itself says both to screen readers. */
+export function FieldFrame({
+  label,
+  error,
+  trailing,
+  children,
+}: Trimmings & { label: string; children: ReactNode }) {
+  const { isCramped } = useSizing();
   useEffect(() => {
     if (error) announce(error);
   }, [error]);
 
   return (
     <View className="gap-1">
-      <FieldLabel>{label}</FieldLabel>
+      <View aria-hidden>
+        <Text bold>{label}</Text>
+      </View>
       <View className={cn('gap-2', !isCramped && 'flex-row')}>
-        <TextInput
-          {...controlProps({ hint: error ? `${error} ${hint}` : hint })}
-          aria-label={label}
-          aria-invalid={!!error}
-          allowFontScaling={false}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
-          {...input}
-          className={cn(
-            FIELD_CLASSES,
-            'min-w-0 text-text',
-            !isCramped && 'flex-1',
-            error && 'border-danger',
-          )}
-          style={{
-            fontFamily: isBoldText ? FONTS.bold : FONTS.regular,
-            fontSize: fontSizeAt('body', scale),
-          }}
-        />
+        <View className={isCramped ? undefined : 'flex-1'}>{children}</View>
         {trailing}
       </View>
       {!!error && (
@@ -69,5 +49,67 @@ export function Field({ label, hint, error, trailing, ...input }: FieldProps) {
         </View>
       )}
     </View>
+  );
+}
+
+const withError = (hint: string, error?: string | null) => (error ? `${error} ${hint}` : hint);
+
+interface FieldProps extends Labelled, Trimmings, Omit<TextInputProps, 'style' | 'className'> {
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, hint, error, trailing, ...input }: FieldProps) {
+  const { colors, isDark } = useTheme();
+  const { scale, isBoldText } = useSizing();
+  return (
+    <FieldFrame label={label} error={error} trailing={trailing}>
+      <TextInput
+        {...controlProps({ hint: withError(hint, error) })}
+        aria-label={label}
+        aria-invalid={!!error}
+        allowFontScaling={false}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        {...input}
+        className={cn(FIELD_CLASSES, 'w-full text-text', error && 'border-danger')}
+        style={{
+          fontFamily: isBoldText ? FONTS.bold : FONTS.regular,
+          fontSize: fontSizeAt('body', scale),
+        }}
+      />
+    </FieldFrame>
+  );
+}
+
+interface PickerFieldProps extends Action, Trimmings {
+  icon: LucideIcon;
+  value?: string;
+  detail?: string;
+  spokenValue?: string;
+  placeholder?: string;
+}
+
+/** Looks like a field, and opens a screen or a picker to fill it. Its value wraps. */
+export function PickerField(props: PickerFieldProps) {
+  const { label, hint, error, trailing, icon, value, detail, spokenValue, placeholder, onPress } =
+    props;
+  const { isCramped } = useSizing();
+  return (
+    <FieldFrame label={label} error={error} trailing={trailing}>
+      <Control
+        role="button"
+        label={sentence(label, spokenValue ?? value ?? placeholder)}
+        hint={withError(hint, error)}
+        onPress={onPress}
+        className={cn(FIELD_CLASSES, 'flex-row items-center gap-2', error && 'border-danger')}
+      >
+        {!isCramped && <Icon icon={icon} tone={value ? 'accent' : 'muted'} />}
+        <View className="flex-1">
+          <Text tone={value ? 'text' : 'muted'}>{value ?? placeholder}</Text>
+          {!!detail && <Text tone="muted">{detail}</Text>}
+        </View>
+      </Control>
+    </FieldFrame>
   );
 }

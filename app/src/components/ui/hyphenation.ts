@@ -5,6 +5,8 @@ const SOUNDS = /дж|дз|ьо|йо|sht|[zcstpwg]h|ts|ck|qu|tion|sion|y[aou]|ee|
 const STARTS_SYLLABLE = /^(йо|tion|sion|y[aou])$/;
 /** Pairs of consonants that a reader expects to find together at the start of a syllable. */
 const ONSET = /^([бвгдкптфх]р|[бгкпф]л|с[кт]|[bcdfgkpt]r|[bcfgkp]l|s[kt])$/;
+/** Keeps English from "ti-metable" and "schedu-led". */
+const SILENT_E = /^e([sd]?$|[^aeiou][aeiou])/i;
 const MIN_PART = 2;
 /** A run that a line keeps whole: up to a space, or to just after a hyphen. */
 const UNBROKEN = /[^ \n-]+-?/g;
@@ -12,19 +14,19 @@ const UNBROKEN = /[^ \n-]+-?/g;
 const isVowel = (sound: string) => VOWEL.test(sound) && sound !== 'qu';
 
 /**
- * Where a word may break, by the Bulgarian rule: a lone consonant goes to the next line, and of
- * several at least one stays behind. Romanised names follow it too, as English patterns would not.
+ * Where a word may break: between syllables, each starting with one consonant or a familiar pair.
+ * It suits Bulgarian and romanised names alike, where pattern tables would add 230 kB of source.
  */
 function breakOffsets(word: string): number[] {
   const sounds = word.toLowerCase().match(SOUNDS) ?? [];
   const offsets: number[] = [];
   let offset = 0;
   let consonants: string[] | null = null;
-  for (const [index, sound] of sounds.entries()) {
-    const isSilentE = index === sounds.length - 1 && sound === 'e';
+  for (const sound of sounds) {
     if (!isVowel(sound)) consonants?.push(sound);
     else {
-      if (consonants && !isSilentE) offsets.push(offset - carriedOver(consonants, sound).length);
+      const isSilent = SILENT_E.test(word.slice(offset));
+      if (consonants && !isSilent) offsets.push(offset - carriedOver(consonants, sound).length);
       consonants = [];
     }
     offset += sound.length;
@@ -35,7 +37,7 @@ function breakOffsets(word: string): number[] {
 function carriedOver(consonants: string[], vowel: string): string {
   if (STARTS_SYLLABLE.test(vowel)) return '';
   const pair = consonants.slice(-2).join('');
-  return consonants.length > 2 && ONSET.test(pair) ? pair : (consonants.at(-1) ?? '');
+  return ONSET.test(pair) ? pair : (consonants.at(-1) ?? '');
 }
 
 /** `text` cut at each point where one of its too wide words may take a hyphen. */

@@ -1,0 +1,49 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import House from 'lucide-react-native/icons/house';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { announce, Chip, ChipRow, sentence } from '@/components/ui';
+import { useAppNavigation } from '@/navigation';
+import { changeDraft } from '@/stores/plan-draft';
+import { findPlace, useSaved } from '@/stores/saved';
+import { endOfPlace } from './trip-ends';
+
+export const PLACE_ICONS = { home: House, work: Briefcase, custom: MapPin };
+
+function PlaceChip({ kind }: { kind: 'home' | 'work' }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const place = useSaved((saved) => findPlace(saved, kind));
+  if (!place) {
+    return (
+      <Chip
+        icon={Plus}
+        label={t(`plan.setPlace.${kind}`)}
+        hint={t('plan.setPlaceHint')}
+        onPress={() => navigation.navigate('Search', { purpose: kind })}
+      />
+    );
+  }
+  const choose = () => {
+    changeDraft({ to: endOfPlace(place) });
+    announce(sentence(t('plan.to'), place.label));
+  };
+  return (
+    <Chip
+      icon={PLACE_ICONS[kind]}
+      label={place.label}
+      hint={t('plan.placeHint')}
+      onPress={choose}
+    />
+  );
+}
+
+export function PlaceChips() {
+  return (
+    <ChipRow>
+      <PlaceChip kind="home" />
+      <PlaceChip kind="work" />
+    </ChipRow>
+  );
+}

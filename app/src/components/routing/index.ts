@@ -1,0 +1,12 @@
+export { EndField, useEndName } from './EndField';
+export { ExampleTrip } from './ExampleTrip';
+export { ItinerarySummary } from './ItinerarySummary';
+export { LocationNotice } from './LocationNotice';
+export { NoTripPlanned } from './NoTripPlanned';
+export { PlaceChips } from './PlaceChips';
+export { ResultRow } from './ResultRow';
+export { SavedEnds, SearchTip } from './SavedEnds';
+export { TimeChooser } from './TimeChooser';
+export { Timeline } from './Timeline';
+export { endOfResult, planRequest } from './trip-ends';
+export { useWhereabouts } from './useWhereabouts';

@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { isInside } from '@transit/core/geo';
+import { useCity } from '@/hooks/useCities';
+import { usePosition } from '@/hooks/usePosition';
+
+export type LocationTrouble = 'denied' | 'outside' | 'imprecise';
+
+/** Roughly where the rider is, and whether a trip can start there. It never asks for permission. */
+export function useWhereabouts() {
+  const city = useCity();
+  const { access, position } = usePosition(useIsFocused());
+
+  let trouble: LocationTrouble | undefined;
+  if (access?.status === 'denied') trouble = 'denied';
+  else if (city && position && !isInside(city.bounds, position)) trouble = 'outside';
+  else if (access?.status === 'granted' && !access.isPrecise) trouble = 'imprecise';
+
+  const canStartHere = trouble !== 'denied' && trouble !== 'outside';
+  return { trouble, canStartHere, position: canStartHere ? position : undefined };
+}
