@@ -1,0 +1,6 @@
+import type { Scene } from '../scene.ts';
+import { PLAN_SCENES } from './plan.ts';
+import { RIDER_SCENES } from './rider.ts';
+import { STOP_SCENES } from './stops.ts';
+
+export const SCENES: Scene[] = [...PLAN_SCENES, ...STOP_SCENES, ...RIDER_SCENES];
