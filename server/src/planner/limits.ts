@@ -27,6 +27,9 @@ export const RIDE_EFFORT_M = 100;
 /** A change turns back if one from the stop before to the stop after takes at most this much more. */
 export const TURN_BACK_SECONDS = 150;
 
+/** A route loops when it goes away from a stop and comes back. A loop may spare this much walking. */
+export const LOOP = { awayM: 300, backWithinM: 120, worthM: 250 };
+
 /** The other options may take this much longer than the fastest, or half again if that is more. */
 export const WINDOW_SECONDS = 20 * 60;
 export const LONG_WAIT_SECONDS = 60 * 60;

@@ -4,6 +4,7 @@ import type { Run, RunTimes } from './runs.ts';
 
 export interface Lane {
   /** By position, as in `Network`. */
+  stops: Uint32Array;
   boardSegments: number[];
   alightSegments: number[];
   runs: Run[];
@@ -32,6 +33,7 @@ export function laneSorter(data: TimetableData, changes: ChangeData, times: RunT
     const allows = (position: number, rule: number) =>
       (data.callRules[first + position] & rule) !== 0 && !run.skipped.includes(position);
     return {
+      stops: data.callStop.subarray(first, end),
       boardSegments: segments.map((segment, at) => (allows(at, CAN_BOARD) ? segment : -1)),
       alightSegments: segments.map((_, at) => (allows(at, CAN_ALIGHT) ? segments[at - 1] : -1)),
       runs: [run],

@@ -31,12 +31,13 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
   });
   const byCall = () => new Int32Array(laneCallStart[lanes.length]);
   const byRun = () => new Int32Array(laneRunStart[lanes.length]);
-  const [callLane, boardSegment, alightSegment] = [byCall(), byCall(), byCall()];
-  const [runRow, runShift, runTrip] = [byRun(), byRun(), byRun()];
+  const [callLane, callStop, boardSegment, alightSegment] = Array.from({ length: 4 }, byCall);
+  const [runRow, runShift, runTrip] = Array.from({ length: 3 }, byRun);
   const runDay: ServiceDay[] = [];
-  lanes.forEach(({ boardSegments, alightSegments, runs }, lane) => {
+  lanes.forEach(({ stops, boardSegments, alightSegments, runs }, lane) => {
     const firstCall = laneCallStart[lane];
     callLane.fill(lane, firstCall, laneCallStart[lane + 1]);
+    callStop.set(stops, firstCall);
     boardSegment.set(boardSegments, firstCall);
     alightSegment.set(alightSegments, firstCall);
     for (const { day, trip, row, shift } of runs) {
@@ -51,6 +52,7 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
     laneCallStart,
     laneRunStart,
     callLane,
+    callStop,
     boardSegment,
     alightSegment,
     boardings: groupIndexes(boardSegment, segmentCount),

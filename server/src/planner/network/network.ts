@@ -15,6 +15,7 @@ export interface Network {
   laneCallStart: Int32Array;
   laneRunStart: Int32Array;
   callLane: Int32Array;
+  callStop: Int32Array;
   /** The segment that a rider leaves on, or comes in on, at a call; -1 where that is not allowed. */
   boardSegment: Int32Array;
   alightSegment: Int32Array;
@@ -72,6 +73,7 @@ export function mirrorOf(network: Network): Network {
     laneCallStart: mirroredStarts(network.laneCallStart),
     laneRunStart: mirroredStarts(network.laneRunStart),
     callLane: network.callLane.toReversed().map((lane) => lastLane - lane),
+    callStop: network.callStop.toReversed(),
     boardSegment,
     alightSegment: network.boardSegment.toReversed(),
     boardings: groupIndexes(boardSegment, network.boardings.start.length - 1),

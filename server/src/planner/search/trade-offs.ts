@@ -4,22 +4,8 @@ import { finishTime } from './clock.ts';
 import { NO_EXIT, type Course } from './course.ts';
 import { Labels, NO_LABEL } from './labels.ts';
 import { LaneQueue } from './lane-queue.ts';
+import type { Route, RouteRide } from './route.ts';
 import type { Sweep } from './sweep.ts';
-
-export interface RouteRide {
-  run: number;
-  boardCall: number;
-  alightCall: number;
-  /** The walk or change that comes before the ride, margin included. */
-  secondsBefore: number;
-}
-
-/** A way from end to end, in the terms of the course that it was found on. */
-export interface Route {
-  rides: RouteRide[];
-  finishAt: number;
-  walkM: number;
-}
 
 export interface Span {
   startAt: number;
@@ -47,7 +33,7 @@ export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?
 
   const leastExitM = exits.reduce((least, { metres }) => Math.min(least, metres), NEVER);
   const routes = onFoot ? [onFoot] : [];
-  if (onFoot) labels.offer(finishBag, onFoot.finishAt, onFoot.walkM, NO_LABEL);
+  if (onFoot) labels.offer(finishBag, onFoot.finishAt, onFoot.lastWalkM, NO_LABEL);
   let round = 1;
   let firstWaiting = 0;
   const arrivedInRound = new Uint8Array(segmentCount);
@@ -142,17 +128,18 @@ export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?
     for (let label = finish; label !== NO_LABEL;) {
       const waited = labels.parent[label];
       const before = labels.parent[waited];
+      const isFirst = before === NO_LABEL;
       rides.unshift({
         run: labels.run[label],
         boardCall: labels.boardCall[label],
         alightCall: labels.alightCall[label],
-        secondsBefore:
-          labels.time[waited] - (before === NO_LABEL ? span.startAt : labels.time[before]),
+        secondsBefore: labels.time[waited] - (isFirst ? span.startAt : labels.time[before]),
+        metresBefore: labels.effort[waited] - (isFirst ? 0 : labels.effort[before]) - RIDE_EFFORT_M,
       });
       label = before;
     }
-    const walkM = labels.effort[finish] - rides.length * RIDE_EFFORT_M;
-    return { rides, finishAt: labels.time[finish], walkM };
+    const lastWalkM = labels.effort[finish] - labels.effort[labels.parent[finish]];
+    return { rides, lastWalkM, finishAt: labels.time[finish] };
   }
 
   for (const { segment, seconds, metres } of course.entries) {

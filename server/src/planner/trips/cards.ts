@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Itinerary, Leg, UtcOffsets } from '@transit/core/model';
 import { DAY_MS, MINUTE_MS } from '@transit/core/time';
-import type { Route } from '../search/trade-offs.ts';
+import { transfersOf, type Route } from '../search/route.ts';
 import type { TripAsked } from './legs.ts';
-import { transfersOf, type Winner } from './ranking.ts';
+import type { Winner } from './ranking.ts';
 
 /** An option whose duration has yet to be counted. */
 export type Card = Omit<Itinerary, 'durationMin'>;

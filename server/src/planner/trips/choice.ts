@@ -1,9 +1,12 @@
+import type { Point } from '@transit/core/model';
 import { HORIZON_SECONDS, LONG_WAIT_SECONDS, WINDOW_SECONDS } from '../limits.ts';
 import { NEVER } from '../network/network.ts';
 import { finishTime, wholeMinuteFrom } from '../search/clock.ts';
 import type { Course } from '../search/course.ts';
+import type { Route } from '../search/route.ts';
 import { sweep } from '../search/sweep.ts';
-import { findTradeOffs, type Route } from '../search/trade-offs.ts';
+import { findTradeOffs } from '../search/trade-offs.ts';
+import { withoutLoops } from './loops.ts';
 import { rankRoutes, windowEnd, type Winner } from './ranking.ts';
 
 /** A trip on the clock of its own course, so that arrive-by reads just like depart-at. */
@@ -11,6 +14,7 @@ export interface Question {
   course: Course;
   opposite: Course;
   askedAt: number;
+  stops: readonly Point[];
   /** The walk all the way, if there is one that takes no longer than this. */
   walkWithin(seconds: number): { seconds: number; metres: number } | undefined;
 }
@@ -26,35 +30,34 @@ export const earliestFinishOf = (course: Course, askedAt: number): number =>
   sweep(course, askedAt, askedAt + HORIZON_SECONDS).finishAt;
 
 /** Gives nothing when there is no way at all. */
-export function chooseRoutes({
-  course,
-  opposite,
-  askedAt,
-  walkWithin,
-}: Question): Choice | undefined {
+export function chooseRoutes(question: Question): Choice | undefined {
+  const { course, opposite, askedAt, stops, walkWithin } = question;
   const byVehicle = earliestFinishOf(course, askedAt);
   const walk = walkWithin(windowEnd(askedAt, wholeMinuteFrom(byVehicle)) - askedAt);
   const earliestFinish = Math.min(byVehicle, walk ? askedAt + walk.seconds : NEVER);
   if (earliestFinish === NEVER) return undefined;
   const fastestBy = wholeMinuteFrom(earliestFinish);
 
-  function routesFrom(startAt: number, countFrom: number): Route[] {
+  function winnersFrom(startAt: number, countFrom: number): Winner[] | undefined {
     const deadline = windowEnd(countFrom, fastestBy);
     const latest = sweep(opposite, -deadline, -startAt, true);
     const onFoot: Route | undefined = walk && {
       rides: [],
       finishAt: finishTime(startAt, walk.seconds),
-      walkM: walk.metres,
+      lastWalkM: walk.metres,
     };
-    return findTradeOffs(course, { startAt, earliestFinish, deadline }, latest, onFoot);
+    const routes = findTradeOffs(course, { startAt, earliestFinish, deadline }, latest, onFoot);
+    if (!routes.length) return undefined;
+    return rankRoutes(routes, countFrom, (route) =>
+      withoutLoops(route, { course, startAt, stops }),
+    );
   }
 
-  const fromNow = () => rankRoutes(routesFrom(askedAt, askedAt), askedAt);
+  const fromNow = () => winnersFrom(askedAt, askedAt)!;
   const longWaitEnd = askedAt + LONG_WAIT_SECONDS;
   if (earliestFinish < byVehicle || fastestBy <= longWaitEnd) return { fromNow };
   const latestStart = -sweep(opposite, -fastestBy, -longWaitEnd).finishAt;
   if (latestStart <= longWaitEnd) return { fromNow };
   // A nearer stop or a slower line may call for an earlier start than the fastest does.
-  const routes = routesFrom(latestStart - WINDOW_SECONDS, latestStart);
-  return routes.length ? { fromNow, afterWait: rankRoutes(routes, latestStart) } : { fromNow };
+  return { fromNow, afterWait: winnersFrom(latestStart - WINDOW_SECONDS, latestStart) };
 }

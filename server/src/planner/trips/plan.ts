@@ -43,6 +43,7 @@ function questionOf(
     course,
     opposite: opposite(),
     askedAt,
+    stops: parts.timetable.data.stops,
     walkWithin(seconds) {
       const limitM = Math.min(LONGEST_WALK_M, seconds * WALKING_SPEED[pace]);
       if (metresBetween(from.point, to.point) > limitM) return undefined;

@@ -1,17 +1,13 @@
 import { planOptionSchema, type PlanOption } from '@transit/core/model';
 import { WINDOW_SECONDS } from '../limits.ts';
-import type { Route } from '../search/trade-offs.ts';
+import { effortOf, transfersOf, walkMetresOf, type Route } from '../search/route.ts';
 
-type Measure = (route: Route) => number;
+const finishOf = ({ finishAt }: Route) => finishAt;
 
-export const transfersOf: Measure = ({ rides }) => Math.max(0, rides.length - 1);
-const finish: Measure = ({ finishAt }) => finishAt;
-const walking: Measure = ({ walkM }) => walkM;
-
-const SORTS: Record<PlanOption, Measure[]> = {
-  fastest: [finish, transfersOf, walking],
-  fewerTransfers: [transfersOf, finish, walking],
-  lessWalking: [walking, finish, transfersOf],
+const SORTS: Record<PlanOption, ((route: Route) => number)[]> = {
+  fastest: [finishOf, transfersOf, walkMetresOf],
+  fewerTransfers: [transfersOf, finishOf, walkMetresOf],
+  lessWalking: [walkMetresOf, finishOf, transfersOf],
 };
 
 function bestFor(option: PlanOption, routes: Route[]): Route {
@@ -22,6 +18,11 @@ function bestFor(option: PlanOption, routes: Route[]): Route {
   return routes.reduce((best, route) => (isBetter(route, best) ? route : best));
 }
 
+const makesNeedless = (simpler: Route, route: Route) =>
+  simpler.rides.length < route.rides.length &&
+  simpler.finishAt <= route.finishAt &&
+  effortOf(simpler) <= effortOf(route);
+
 /** The latest finish that the other options may have, when the fastest has the one given. */
 export const windowEnd = (countFrom: number, finishAt: number): number =>
   finishAt + Math.max(WINDOW_SECONDS, Math.floor((finishAt - countFrom) / 2));
@@ -31,9 +32,27 @@ export interface Winner {
   route: Route;
 }
 
-/** Each option's route, in order. One route can win more than once. */
-export function rankRoutes(routes: Route[], countFrom: number): Winner[] {
+/**
+ * Each option's route, in order. One route can win more than once. `mend` is costly, so only winners
+ * get it; when it changes one, the ranking is done again.
+ */
+export function rankRoutes(
+  routes: Route[],
+  countFrom: number,
+  mend: (route: Route) => Route,
+): Winner[] {
   const deadline = windowEnd(countFrom, bestFor('fastest', routes).finishAt);
-  const inWindow = routes.filter(({ finishAt }) => finishAt <= deadline);
-  return planOptionSchema.options.map((option) => ({ option, route: bestFor(option, inWindow) }));
+  const eligible = routes.filter(
+    (route) => route.finishAt <= deadline && !routes.some((other) => makesNeedless(other, route)),
+  );
+  const winners = planOptionSchema.options.map((option) => ({
+    option,
+    route: bestFor(option, eligible),
+  }));
+  for (const route of new Set(winners.map((winner) => winner.route))) {
+    const mended = mend(route);
+    if (mended !== route)
+      return rankRoutes(routes.with(routes.indexOf(route), mended), countFrom, mend);
+  }
+  return winners;
 }

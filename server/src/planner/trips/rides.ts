@@ -2,9 +2,9 @@ import type { Ride } from '../../timetable/index.ts';
 import { SPARE_CHANGE_SECONDS } from '../limits.ts';
 import type { Layout } from '../network/layout.ts';
 import { boardTime, firstRunFrom, mirroredCall, mirroredRun } from '../network/network.ts';
-import type { RouteRide } from '../search/trade-offs.ts';
+import type { RouteRide } from '../search/route.ts';
 
-type RunRide = Omit<RouteRide, 'secondsBefore'>;
+type RunRide = Pick<RouteRide, 'run' | 'boardCall' | 'alightCall'>;
 
 /** Moves each ride to the last vehicle that still makes the next, so the wait is spent at home. */
 function startedLate({ forward, mirrored }: Layout, rides: RouteRide[]): RunRide[] {
