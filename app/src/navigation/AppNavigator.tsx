@@ -16,16 +16,15 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator<AppParams>();
 const Tab = createBottomTabNavigator<TabParams>();
 
-const stackScreen = (name: ScreenName) =>
-  SCREENS[name] && (
-    <Stack.Screen
-      key={name}
-      name={name}
-      component={SCREENS[name] as ComponentType}
-      // A stray swipe must not take a rider out of a trip.
-      options={{ gestureEnabled: name !== 'Trip' }}
-    />
-  );
+const stackScreen = (name: ScreenName) => (
+  <Stack.Screen
+    key={name}
+    name={name}
+    component={SCREENS[name] as ComponentType}
+    // A stray swipe must not take a rider out of a trip.
+    options={{ gestureEnabled: name !== 'Trip' }}
+  />
+);
 
 const guarded = ({ children }: { children: ReactElement }) => (
   <CrashBoundary>{children}</CrashBoundary>
@@ -66,7 +65,7 @@ function RootStack() {
   const isOnboarded = useSettings((settings) => settings.isOnboarded);
   return (
     <Stack.Navigator {...useStackProps()}>
-      {isOnboarded || !SCREENS.Onboarding ? (
+      {isOnboarded ? (
         <>
           <Stack.Screen name="Tabs" component={Tabs} />
           {stackScreen('Trip')}

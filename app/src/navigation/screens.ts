@@ -26,7 +26,7 @@ import { TripScreen } from '@/screens/TripScreen';
 import type { ScreenProps } from './navigate';
 import type { ScreenName } from './routes';
 
-export const SCREENS: { [Name in ScreenName]?: ComponentType<ScreenProps<Name>> } = {
+export const SCREENS: { [Name in ScreenName]: ComponentType<ScreenProps<Name>> } = {
   Plan: PlanScreen,
   Search: SearchScreen,
   Options: OptionsScreen,

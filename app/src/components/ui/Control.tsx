@@ -1,7 +1,7 @@
 import { createContext, use, useRef, type ReactNode } from 'react';
 import { Pressable, type HostInstance, type View } from 'react-native';
 import { cn } from './cn';
-import { controlProps, type Ring } from './platform';
+import { controlProps, followLink, type Ring } from './platform';
 
 /** What every control must tell a screen reader. */
 export interface Labelled {
@@ -14,7 +14,10 @@ export interface Action extends Labelled {
   onPress: () => void;
 }
 
-export interface ControlProps extends Action {
+/** A control runs a function, or leads to an address outside the app. */
+export type Deed = { onPress: () => void; href?: never } | { href: string; onPress?: never };
+
+interface ControlProps extends Labelled {
   role: 'button' | 'link' | 'radio' | 'switch' | 'tab';
   /** Chosen, for a radio or tab; on, for a switch; expanded, for a button. */
   isOn?: boolean;
@@ -30,14 +33,15 @@ export interface ControlProps extends Action {
 export const PressReport = createContext<((control: HostInstance | null) => void) | null>(null);
 
 /** The app's only Pressable. */
-export function Control(props: ControlProps) {
+export function Control(props: ControlProps & Deed) {
   const { label, hint, role, isOn, disabled, busy, language, ring, className, children } = props;
   const element = useRef<View>(null);
   const reportPress = use(PressReport);
   const press = () => {
     if (disabled || busy) return;
     reportPress?.(element.current);
-    props.onPress();
+    if (props.href === undefined) props.onPress();
+    else followLink(props.href);
   };
   return (
     <Pressable
@@ -52,7 +56,7 @@ export function Control(props: ControlProps) {
       disabled={disabled}
       onPress={press}
       className={cn('min-h-12 min-w-12 active:bg-pressed', className)}
-      {...controlProps({ hint, role, ring, onPress: press })}
+      {...controlProps({ hint, role, ring, href: props.href, onPress: press })}
     >
       {children}
     </Pressable>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSizing } from '@/theme';
 import { CARD_CLASSES } from './Card';
 import { cn } from './cn';
-import { Control, type Action } from './Control';
+import { Control, type Deed, type Labelled } from './Control';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -40,9 +40,8 @@ export function RowBody({ leading, trailing, children }: RowBodyProps) {
 
 export const ROW_CLASSES = 'min-h-14 justify-center px-card py-3';
 
-interface PressableRowProps extends Action {
+interface PressableRowProps extends Labelled {
   icon?: LucideIcon;
-  role?: 'button' | 'link';
   /** Stands alone as a card, rather than inside `Rows`. */
   card?: boolean;
   children: ReactNode;
@@ -51,16 +50,16 @@ interface PressableRowProps extends Action {
 /** A whole row that opens something. `label` is the full sentence that it is read as. */
 export function PressableRow({
   icon,
-  role = 'button',
+
   card,
   children,
   ...action
-}: PressableRowProps) {
+}: PressableRowProps & Deed) {
   const { isCramped } = useSizing();
   return (
     <Control
       {...action}
-      role={role}
+      role={action.href ? 'link' : 'button'}
       ring="inside"
       className={cn(ROW_CLASSES, card ? CARD_CLASSES : 'rounded-[10px]')}
     >
@@ -82,7 +81,7 @@ interface LinkRowProps extends Omit<PressableRowProps, 'label' | 'children'> {
 export const sentence = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(', ');
 
-export function LinkRow({ title, detail, ...row }: LinkRowProps) {
+export function LinkRow({ title, detail, ...row }: LinkRowProps & Deed) {
   return (
     <PressableRow {...row} label={sentence(title, detail)}>
       <View>

@@ -21,6 +21,9 @@ export function moveFocusTo(element: HTMLElement): void {
   element.focus({ preventScroll: true });
 }
 
+/** The control is an anchor, which the browser follows by itself. */
+export function followLink(): void {}
+
 export const joinAtSoftHyphens = (parts: string[]): ReactNode =>
   parts.map((part, index) => (
     <Fragment key={index}>
@@ -48,7 +51,7 @@ function stepWithinGroup(control: HTMLElement, step: number): void {
 function pressKey(event: KeyboardEvent<HTMLElement>, { role, onPress }: ControlNeeds): void {
   const step = role === 'radio' || role === 'tab' ? ARROW_STEPS.get(event.key) : undefined;
   if (step) stepWithinGroup(event.currentTarget, step);
-  else if (event.key === ' ' && onPress && role !== 'button') onPress();
+  else if (event.key === ' ' && onPress && role !== 'button' && role !== 'link') onPress();
   else return;
   event.preventDefault();
 }
@@ -70,6 +73,9 @@ export function idOfHint(hint: string): string {
 export const controlProps = (needs: ControlNeeds) => ({
   'aria-describedby': idOfHint(needs.hint),
   dataSet: { ring: needs.ring },
+  href: needs.href,
+  // Leaving the page would end a running trip.
+  hrefAttrs: needs.href?.startsWith('http') ? { target: '_blank', rel: 'noreferrer' } : undefined,
   onKeyDown: (event: KeyboardEvent<HTMLElement>) => pressKey(event, needs),
 });
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   AccessibilityInfo,
+  Linking,
   type AccessibilityProps,
   type HostInstance,
   type Role,
@@ -14,6 +15,8 @@ export const announce = (text: string): void =>
 export const moveFocusTo = (element: HostInstance): void =>
   AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
 
+export const followLink = (href: string): void => void Linking.openURL(href);
+
 export const joinAtSoftHyphens = (parts: string[]): ReactNode => parts.join('\u00AD');
 
 /** Where the keyboard's focus ring is drawn. */
@@ -23,6 +26,7 @@ export interface ControlNeeds {
   hint: string;
   role?: Role;
   ring?: Ring;
+  href?: string;
   onPress?: () => void;
 }
 
