@@ -12,6 +12,7 @@ import { useStopWords } from '@/components/stops';
 import {
   Card,
   DateTimeField,
+  Disclosure,
   EmptyState,
   Field,
   Loading,
@@ -67,7 +68,7 @@ function Departures({ stop, city, walkMinutes }: DeparturesProps) {
 
   return (
     <>
-      <Card>
+      <Disclosure label={t('reminders.otherTime')} hint={t('reminders.otherTimeHint')}>
         <DateTimeField
           mode="time"
           label={t('reminders.fromTime')}
@@ -83,7 +84,7 @@ function Departures({ stop, city, walkMinutes }: DeparturesProps) {
           min={cityDate(nowMs, offsets)}
           onChange={(next) => setChosenMs(cityInstant(next, time, offsets))}
         />
-      </Card>
+      </Disclosure>
       {walkMinutes !== undefined && (
         <Section title={t('reminders.choose')}>
           <RequestFailure query={query} offlineBody={isFromCopy ? t('stop.fromCopy') : undefined} />

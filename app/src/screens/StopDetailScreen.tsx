@@ -30,7 +30,7 @@ function Arrivals({ stop, arrivals, city }: { stop: Stop; arrivals: Arrival[]; c
       stop.lineIds.indexOf(a.lineId) - stop.lineIds.indexOf(b.lineId) ||
       a.headsign.localeCompare(b.headsign),
   );
-  if (directions.length === 0) {
+  if (arrivals.length === 0) {
     return (
       <EmptyState
         icon={CalendarOff}
@@ -39,6 +39,8 @@ function Arrivals({ stop, arrivals, city }: { stop: Stop; arrivals: Arrival[]; c
       />
     );
   }
+  // An old answer whose vehicles have all gone says nothing about what is due now.
+  if (directions.length === 0) return null;
   return (
     <Rows>
       {directions.map((direction) => (

@@ -1,5 +1,5 @@
 import type { Arrival, Stop, UtcOffsets } from '@transit/core/model';
-import { cityTime } from '@transit/core/time';
+import { cityTime, MINUTE_MS } from '@transit/core/time';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import { useState } from 'react';
@@ -47,10 +47,14 @@ export function DepartureChoice({
   const leaveMs = reminder ? Date.parse(reminder.leaveAt) : leaveAtMs(arrival, walkMinutes);
   const time = cityTime(leaveMs, offsets);
   const advice = reminder ? 'isSet' : leaveMs > nowMs ? 'leaveAt' : 'tooLate';
+  const scheduled = cityTime(Date.parse(arrival.scheduledAt), offsets);
+  const isLate = expectedMs(arrival) - Date.parse(arrival.scheduledAt) >= MINUTE_MS;
   const departs = sentence(
     words.day(expectedMs(arrival), nowMs, offsets),
     t('stop.at', { time: cityTime(expectedMs(arrival), offsets) }),
     t(`stop.status.${statusOf(arrival, nowMs)}`),
+    // Explains a time to leave that looks too early.
+    isLate && t('reminders.mayCatchUp', { time: scheduled }),
   );
 
   async function toggle() {

@@ -20,11 +20,11 @@ import { useSizing } from '@/theme';
 
 const PLACE_ICONS = { home: House, work: Briefcase, custom: MapPin };
 
-interface EditableRowProps extends ComponentProps<typeof PressableRow> {
+type EditableRowProps = ComponentProps<typeof PressableRow> & {
   id: string;
   /** Enough to tell this row's Edit button from every other. */
   name: string;
-}
+};
 
 function EditableRow({ id, name, ...row }: EditableRowProps) {
   const { t } = useTranslation();

@@ -62,10 +62,9 @@ export function StopActions({ stop: { id: stopId, name, lineIds } }: { stop: Sto
         {Platform.OS === 'web' && (
           <LinkRow
             icon={Smartphone}
-            role="link"
             title={t('stop.openInApp')}
             hint={t('stop.openInAppHint')}
-            onPress={() => window.location.assign(appLinkTo(stopId))}
+            href={appLinkTo(stopId)}
           />
         )}
       </Rows>

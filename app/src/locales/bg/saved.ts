@@ -68,6 +68,7 @@ export const reminders: typeof en.reminders = {
   otherTimeHint: 'Показва дата и час, от които да започне списъкът',
   fromTime: 'Тръгвания след',
   fromTimeHint: 'Показва тръгванията от този час нататък',
+  mayCatchUp: 'но може да навакса до {{time}}',
   leaveAt: 'Тръгнете в {{time}}',
   isSet: 'Ще ви напомним в {{time}}',
   tooLate: 'Късно е за тръгване',

@@ -1,7 +1,6 @@
 import type * as en from '../en/settings';
 
 export const settings: typeof en.settings = {
-  display: 'Екран',
   look: 'Тема и размер на текста',
   lookHint: 'Променя цветовете и размера на текста',
   legend: 'Форми на линиите',
@@ -15,7 +14,6 @@ export const settings: typeof en.settings = {
   announceStopsHint: 'Казва името на всяка спирка по време на пътуване',
   shake: 'Разклатете за местоположение',
   shakeHint: 'Казва къде сте, когато разклатите телефона',
-  walking: 'Ходене',
   avoidSteps: 'Без стълби',
   avoidStepsHint: 'Заобикаля стълбите, които са на картата',
   avoidStepsDetail: 'Знаем само стълбите на картата',

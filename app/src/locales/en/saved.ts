@@ -66,6 +66,7 @@ export const reminders = {
   otherTimeHint: 'Shows a date and a time to list departures from',
   fromTime: 'Departures from',
   fromTimeHint: 'Lists departures from this time on',
+  mayCatchUp: 'but may catch up to {{time}}',
   leaveAt: 'Leave at {{time}}',
   isSet: 'Reminder set for {{time}}',
   tooLate: 'Too late to leave',

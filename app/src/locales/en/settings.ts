@@ -1,5 +1,4 @@
 export const settings = {
-  display: 'Display',
   look: 'Theme and text size',
   lookHint: 'Changes the colours and the size of text',
   legend: 'Line shapes',
@@ -13,7 +12,6 @@ export const settings = {
   announceStopsHint: 'Says each stop’s name during a ride',
   shake: 'Shake to locate',
   shakeHint: 'Says where you are when you shake the phone',
-  walking: 'Walking',
   avoidSteps: 'Avoid steps',
   avoidStepsHint: 'Plans walks around mapped steps',
   avoidStepsDetail: 'Only steps on the map are known',

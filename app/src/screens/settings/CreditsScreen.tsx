@@ -1,13 +1,18 @@
+import type { City } from '@transit/core/model';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Awaiting } from '@/components/backend';
-import { LinkRow, Rows, Screen, Section, Text } from '@/components/ui';
+import { LinkRow, Rows, Screen, Section, sentence, Text } from '@/components/ui';
 import { useCities } from '@/hooks/useCities';
 import { formatDay, useLanguage } from '@/i18n';
 
-/** The address comes from a feed, so only a web page is opened. */
-function openPage(url: string) {
-  if (/^https?:\/\//i.test(url)) Linking.openURL(url).catch(() => {});
+function Credit({ name, licence, url }: City['credits'][number]) {
+  const { t } = useTranslation();
+  // The address can come from a feed, so only a web page is linked to.
+  return /^https?:\/\//i.test(url) ? (
+    <LinkRow title={name} detail={licence} hint={t('settings.creditHint')} href={url} />
+  ) : (
+    <Text className="px-card py-3">{sentence(name, licence)}</Text>
+  );
 }
 
 export function CreditsScreen() {
@@ -25,15 +30,8 @@ export function CreditsScreen() {
             })}
           </Text>
           <Rows>
-            {credits.map((credit) => (
-              <LinkRow
-                key={credit.name}
-                role="link"
-                title={credit.name}
-                detail={credit.licence}
-                hint={t('settings.creditHint')}
-                onPress={() => openPage(credit.url)}
-              />
+            {credits.map((credit, index) => (
+              <Credit key={index} {...credit} />
             ))}
           </Rows>
         </Section>
