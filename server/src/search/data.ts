@@ -47,7 +47,7 @@ export interface SearchData {
   entryLabelStart: Uint32Array;
 
   labelEntry: Uint32Array;
-  /** Bits for the words that name it, leaving out such as "ул." and "на". */
+  /** Bits for the words that name it, leaving out such as "ул.", "Проф." and "на". */
   labelNamingWords: Uint16Array;
 
   /** Sorted by UTF-16 code unit, so that those with one prefix lie together. */
@@ -60,11 +60,13 @@ export interface SearchData {
   /** The addresses whose number is that term. */
   termAddressStart: Uint32Array;
   termAddresses: Uint32Array;
+  /** Whether it is the address's block number. "12 бл. 7" has one of each sort. */
+  termAddressIsBlock: Uint8Array;
 
   /** The distinct house numbers, as shown. */
   houseNumbers: string[];
   addressNumber: Uint32Array;
-  addressIsBlock: Uint8Array;
+
   /** The entry of its street or estate, or NONE. */
   addressParent: Int32Array;
   addressPoints: Float64Array;

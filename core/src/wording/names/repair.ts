@@ -9,6 +9,7 @@ const swapped = (text: string, from: string, to: string): string =>
 
 /** Typists mix letters that look alike, which a voice and a search both stumble on. */
 export function inOneScript(word: string): string {
+  if (/^(?:[А-я]+|[a-z]+)$/.test(word)) return word;
   const numeral = swapped(word, 'ІХ', 'IX');
   if (/[IVІ]/.test(word) && romanValue(numeral)) return numeral;
   if (!hasCyrillic(word) || !/[a-z]/i.test(word)) return word;

@@ -25,6 +25,7 @@ export const searchForm = (word: string): string =>
 
 /** Every search form that a typed word could mean. The first is its own. */
 export function possibleSearchForms(word: string): string[] {
+  if (/^[а-ик-щюя]*$/.test(word)) return [...new Set([undoubled(word), word])];
   let forms = [''];
   for (const letters of word.match(SOUND) ?? []) {
     const stems = forms;
@@ -32,7 +33,9 @@ export function possibleSearchForms(word: string): string[] {
       .flatMap((reading) => stems.map((stem) => stem + reading))
       .slice(0, MOST_FORMS);
   }
-  return [...new Set(forms.map(undoubled))];
+  // The doubled letter may itself be the typo, so that form is kept to measure from.
+  const [first = '', ...others] = forms;
+  return [...new Set([undoubled(first), first, ...others.map(undoubled)])];
 }
 
 /** How words start if the last sound is only half typed: "vitos" is on its way to "витош". */

@@ -4,6 +4,7 @@ import { nearestAmong } from './proximity.ts';
 
 const ACRONYM = /(?<!\p{L})\p{Lu}{2,6}(?!\p{L})/gu;
 const NAMED_AFTER_M = 700;
+const MOST_PLACES_AROUND = 100;
 const LEAST_IMPORTANCE = 0.45;
 
 /** The name up to its patron or its title in quotes. */
@@ -34,7 +35,7 @@ export function spellOutStopAcronyms(entries: Entry[]): void {
   for (const stop of entries) {
     if (stop.kind !== STOP) continue;
     for (const acronym of stop.name.match(ACRONYM) ?? []) {
-      const inFull = nearestPlaces(stop, Infinity, NAMED_AFTER_M)
+      const inFull = nearestPlaces(stop, MOST_PLACES_AROUND, NAMED_AFTER_M)
         .map((index) => entries[index].name)
         .find((name) => initialsOf(name) === acronym);
       if (inFull) stop.otherNames.push(stop.name.replace(acronym, () => mainPart(inFull)));

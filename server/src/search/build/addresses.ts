@@ -1,16 +1,15 @@
-import type { Point } from '@transit/core/model';
+import type { Language, Point } from '@transit/core/model';
 import type { Address } from '../../streets/index.ts';
 import { ADDRESSES_ONLY, AREA, NONE, STREET } from '../data.ts';
 import { INDOOR_TERMS, isBlockTerm } from '../text/vocabulary.ts';
 import { termsOf } from '../text/words.ts';
-import { shownName, streetKindWords, type Entry } from './entries.ts';
+import { shownName, shownStreet, streetKindWords, type Entry } from './entries.ts';
 
 export interface HouseNumber {
   index: number;
   shown: string;
   /** Each number that it answers to: "12-14" has two. */
-  terms: string[];
-  isBlock: boolean;
+  terms: { term: string; isBlock: boolean }[];
 }
 
 export interface House extends Point {
@@ -19,19 +18,22 @@ export interface House extends Point {
   entrance?: Point;
 }
 
+const UNMAPPED_PARENT = { kind: ADDRESSES_ONLY, otherNames: [], importance: 0.3 };
+
 function readNumber(mapped: string, index: number): HouseNumber {
   const joined = mapped.replace(/(?<=\d)[ -]+(?=\p{L}(?![\p{L}.]))/gu, '');
   const words = termsOf(joined);
   const indoors = words.findIndex((term) => INDOOR_TERMS.has(term));
+  const blockAt = words.findIndex(isBlockTerm);
   const terms = words
     .slice(0, indoors < 0 ? undefined : indoors)
-    .filter((term) => /^\d/.test(term));
-  const shown = shownName(joined).replace(/Бл\./, 'бл.');
-  return { index, shown, terms: [...new Set(terms)], isBlock: words.some(isBlockTerm) };
+    .map((term, at) => ({ term, isBlock: blockAt >= 0 && at > blockAt }))
+    .filter(({ term }) => /^\d/.test(term));
+  return { index, shown: shownName(joined).replace(/Бл\./, 'бл.'), terms };
 }
 
 /** Ties each address to its street or estate, adding to `entries` those that the map lacks. */
-export function readHouses(addresses: Address[], entries: Entry[]) {
+export function readHouses(addresses: Address[], entries: Entry[], language: Language) {
   const parents = new Map<string, number>();
   entries.forEach(({ kind, name, importance }, index) => {
     if (kind !== STREET && kind !== AREA) return;
@@ -45,20 +47,13 @@ export function readHouses(addresses: Address[], entries: Entry[]) {
     const mapped = street ?? place;
     if (!mapped) return NONE;
     const kind = street ? STREET : AREA;
-    let parent = parents.get(`${kind} ${mapped}`) ?? parents.get(`${kind} ${shownName(mapped)}`);
-    if (parent === undefined) {
-      const [name, kindWords] = [shownName(mapped), street ? streetKindWords(street) : 'квартал'];
-      parent = entries.length;
-      entries.push({
-        kind: ADDRESSES_ONLY,
-        name,
-        otherNames: [],
-        kindWords,
-        importance: 0.3,
-        lat,
-        lon,
-      });
-    }
+    const known = parents.get(`${kind} ${mapped}`);
+    if (known !== undefined) return known;
+
+    const name = street ? shownStreet(street, language) : shownName(mapped);
+    const kindWords = street ? streetKindWords(street) : 'квартал';
+    const parent = parents.get(`${kind} ${name}`) ?? entries.length;
+    entries[parent] ??= { ...UNMAPPED_PARENT, name, kindWords, lat, lon };
     parents.set(`${kind} ${mapped}`, parent);
     return parent;
   }
@@ -70,7 +65,7 @@ export function readHouses(addresses: Address[], entries: Entry[]) {
     numbers.set(address.number, number);
     const parent = parentOf(address);
     // A bare number on no street is nothing that a rider could ask for.
-    if (number.terms.length === 0 || (parent === NONE && !number.isBlock)) continue;
+    if (!number.terms.some(({ isBlock }) => isBlock || parent !== NONE)) continue;
     houses.push({ lat: address.lat, lon: address.lon, entrance: address.entrance, number, parent });
   }
   return { houses, houseNumbers: Array.from(numbers.values(), (number) => number.shown) };

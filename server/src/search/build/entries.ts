@@ -1,10 +1,10 @@
-import { metresBetween } from '@transit/core/geo';
-import type { Point } from '@transit/core/model';
+import type { Language, Point } from '@transit/core/model';
 import { repairedBulgarian } from '@transit/core/wording';
 import type { Gazetteer, NamedPlace, NamedStreet, Neighbourhood } from '../../streets/index.ts';
-import type { StopRecord } from '../../timetable/index.ts';
+import type { StopRecord, TimetableData } from '../../timetable/index.ts';
 import { CATEGORIES, categoryIndexOf, UNCATEGORISED_IMPORTANCE } from '../categories.ts';
 import { AREA, PLACE, STOP, STREET } from '../data.ts';
+import { nearestAmong } from './proximity.ts';
 
 /** Something that can be searched for by name. */
 export interface Entry extends Point {
@@ -23,6 +23,7 @@ export interface Entry extends Point {
 
 /** Poles of one name this close are one stop to a rider. */
 const SAME_STOP_M = 400;
+const MOST_POLES_AROUND = 40;
 const LONGEST_STREET_M = 5000;
 
 const LIVED_IN_IMPORTANCE = new Map([
@@ -39,15 +40,20 @@ const LIVED_IN_IMPORTANCE = new Map([
 export const shownName = (name: string): string =>
   /[а-я]/i.test(name) ? repairedBulgarian(name) : name.trim();
 
+/** Bulgarian maps leave out "ул.", which a street that has only a number can't do without. */
+export const shownStreet = (name: string, language: Language): string =>
+  language === 'bg' && /^\d+(?:-..)?$/.test(name) ? `ул. ${name}` : shownName(name);
+
 /** From 0 to 1, rising alike for each doubling. */
 const logShare = (amount: number, most: number) =>
   Math.min(1, Math.log1p(amount) / Math.log1p(Math.max(1, most)));
 
 function stopEntries(stops: StopRecord[]): Entry[] {
-  const namesakes = Map.groupBy(stops, (stop) => stop.name);
+  const nearestStops = nearestAmong(stops);
   const callsAround = stops.map((stop) =>
-    (namesakes.get(stop.name) ?? [])
-      .filter((other) => metresBetween(stop, other) < SAME_STOP_M)
+    nearestStops(stop, MOST_POLES_AROUND, SAME_STOP_M)
+      .map((index) => stops[index])
+      .filter((other) => other.name === stop.name)
       .reduce((sum, other) => sum + other.dailyCalls, 0),
   );
   const most = callsAround.reduce((a, b) => Math.max(a, b), 0);
@@ -77,8 +83,9 @@ const mapped = ({ name, otherNames, lat, lon }: NamedStreet | NamedPlace | Neigh
 
 export const streetKindWords = (name: string): string => (/^(бул|пл)\./i.test(name) ? '' : 'улица');
 
-const streetEntry = (street: NamedStreet): Entry => ({
+const streetEntry = (street: NamedStreet, language: Language): Entry => ({
   ...mapped(street),
+  name: shownStreet(street.name, language),
   kind: STREET,
   kindWords: streetKindWords(street.name),
   importance: 0.25 + 0.5 * logShare(street.lengthM / 200, LONGEST_STREET_M / 200),
@@ -105,9 +112,9 @@ const areaEntry = (area: Neighbourhood): Entry => ({
   isLivedIn: LIVED_IN_IMPORTANCE.has(area.kind),
 });
 
-export const entriesOf = (stops: StopRecord[], gazetteer: Gazetteer): Entry[] => [
+export const entriesOf = ({ stops, language }: TimetableData, gazetteer: Gazetteer): Entry[] => [
   ...stopEntries(stops),
-  ...gazetteer.streets.map(streetEntry),
+  ...gazetteer.streets.map((street) => streetEntry(street, language)),
   ...gazetteer.places.map(placeEntry),
   ...gazetteer.neighbourhoods.map(areaEntry),
 ];

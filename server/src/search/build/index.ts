@@ -31,10 +31,10 @@ function centreOf(stops: StopRecord[]): Point {
 }
 
 /** The timetable's names must already be in display form. */
-export function buildSearch({ stops }: TimetableData, gazetteer: Gazetteer): SearchData {
-  const entries = entriesOf(stops, gazetteer);
+export function buildSearch(timetable: TimetableData, gazetteer: Gazetteer): SearchData {
+  const entries = entriesOf(timetable, gazetteer);
   spellOutStopAcronyms(entries);
-  const { houses, houseNumbers } = readHouses(gazetteer.addresses, entries);
+  const { houses, houseNumbers } = readHouses(gazetteer.addresses, entries, timetable.language);
   const cities = gazetteer.neighbourhoods.filter(({ kind }) => kind === 'city');
 
   return {
@@ -48,12 +48,12 @@ export function buildSearch({ stops }: TimetableData, gazetteer: Gazetteer): Sea
     ...indexTerms(entries, houses),
     houseNumbers,
     addressNumber: Uint32Array.from(houses, ({ number }) => number.index),
-    addressIsBlock: Uint8Array.from(houses, ({ number }) => Number(number.isBlock)),
+
     addressParent: Int32Array.from(houses, ({ parent }) => parent),
     addressPoints: packPoints(houses),
     addressEntrances: packPoints(houses.map(({ entrance }) => entrance)),
     addressAreas: areasOf(houses, entries),
     cityTerms: cities.flatMap(({ name }) => termsOf(name)),
-    centre: centreOf(stops),
+    centre: centreOf(timetable.stops),
   };
 }

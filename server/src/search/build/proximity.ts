@@ -11,7 +11,10 @@ const AREA_DOUBT_M = 1200;
 type Nearest = (point: Point, count: number, withinM: number) => number[];
 
 /** Finds the nearest of the entries that pass a test, and gives their indexes. */
-export function nearestAmong(entries: Entry[], isWanted: (entry: Entry) => unknown): Nearest {
+export function nearestAmong<Item extends Point>(
+  entries: Item[],
+  isWanted: (entry: Item) => unknown = () => true,
+): Nearest {
   const wanted = [...entries.keys()].filter((index) => isWanted(entries[index]));
   if (wanted.length === 0) return () => [];
   const eastScale = metresPerDegreeEast(entries[wanted[0]].lat);

@@ -27,7 +27,7 @@ function labelOf(words: Word[]): Label {
     const [term, bit] = [termOf(word), 1 << Math.min(at, MOST_LABEL_WORDS - 1)];
     add(term, bit);
     if (word.isShort) add(SHORT_MARK + term, bit);
-    if (!isOptionalTerm(term)) namingWords |= bit;
+    if (!word.isShort && !isOptionalTerm(term)) namingWords |= bit;
   });
   return { terms, namingWords: namingWords || (1 << Math.min(words.length, MOST_LABEL_WORDS)) - 1 };
 }
@@ -52,34 +52,37 @@ function wholeNameTerms(entry: Entry): string[] {
   return [...new Set([...codes, ...initials])].filter((term) => term !== '');
 }
 
-/** Lays lists end to end, in the order of their keys. */
-function flatten(keys: string[], lists: Map<string, number[]>) {
-  const start = new Uint32Array(keys.length + 1);
-  keys.forEach((key, at) => (start[at + 1] = start[at] + (lists.get(key)?.length ?? 0)));
-  const items = new Uint32Array(start[keys.length]);
-  keys.forEach((key, at) => items.set(lists.get(key) ?? [], start[at]));
-  return { start, items };
-}
+/** For each term, what has it and one number more about each. */
+class PairsByTerm {
+  readonly lists = new Map<string, number[]>();
 
-function append(lists: Map<string, number[]>, key: string, item: number) {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
+  add(term: string, owner: number, detail: number) {
+    const list = this.lists.get(term);
+    if (list) list.push(owner, detail);
+    else this.lists.set(term, [owner, detail]);
+  }
+
+  /** Lays the lists end to end, in the order of `terms`. */
+  flatten(terms: string[]) {
+    const start = new Uint32Array(terms.length + 1);
+    const owners: number[] = [];
+    const details: number[] = [];
+    terms.forEach((term, index) => {
+      this.lists.get(term)?.forEach((item, at) => (at % 2 ? details : owners).push(item));
+      start[index + 1] = owners.length;
+    });
+    return { start, owners, details };
+  }
 }
 
 export function indexTerms(entries: Entry[], houses: House[]) {
   const [labelsOfName, termsOfKind] = [remembering(labelsOf), remembering(termsOf)];
-  const [labelsByTerm, wordsByTerm, housesByTerm] = [1, 2, 3].map(
-    () => new Map<string, number[]>(),
-  );
+  const [labels, numbers] = [new PairsByTerm(), new PairsByTerm()];
   const entryLabelStart = new Uint32Array(entries.length + 1);
   const labelEntry: number[] = [];
   const labelNamingWords: number[] = [];
 
-  const post = (term: string, words: number) => {
-    append(labelsByTerm, term, labelEntry.length);
-    append(wordsByTerm, term, words);
-  };
+  const post = (term: string, words: number) => labels.add(term, labelEntry.length, words);
   entries.forEach((entry, index) => {
     const wholeNames = wholeNameTerms(entry);
     for (const label of [entry.name, ...entry.otherNames].flatMap(labelsOfName)) {
@@ -92,11 +95,11 @@ export function indexTerms(entries: Entry[], houses: House[]) {
     entryLabelStart[index + 1] = labelEntry.length;
   });
   houses.forEach(({ number }, index) => {
-    for (const term of number.terms) append(housesByTerm, term, index);
+    for (const { term, isBlock } of number.terms) numbers.add(term, index, Number(isBlock));
   });
 
-  const terms = [...new Set([...labelsByTerm.keys(), ...housesByTerm.keys()])].sort();
-  const [postings, addresses] = [flatten(terms, labelsByTerm), flatten(terms, housesByTerm)];
+  const terms = [...new Set([...labels.lists.keys(), ...numbers.lists.keys()])].sort();
+  const [postings, addresses] = [labels.flatten(terms), numbers.flatten(terms)];
   return {
     entryLabelStart,
     labelEntry: Uint32Array.from(labelEntry),
@@ -104,9 +107,10 @@ export function indexTerms(entries: Entry[], houses: House[]) {
     terms,
     termLetters: Int32Array.from(terms, lettersOf),
     termPostingStart: postings.start,
-    postingLabel: postings.items,
-    postingWords: Uint16Array.from(flatten(terms, wordsByTerm).items),
+    postingLabel: Uint32Array.from(postings.owners),
+    postingWords: Uint16Array.from(postings.details),
     termAddressStart: addresses.start,
-    termAddresses: addresses.items,
+    termAddresses: Uint32Array.from(addresses.owners),
+    termAddressIsBlock: Uint8Array.from(addresses.details),
   };
 }

@@ -9,7 +9,7 @@ export const QUALITY = {
   exact: 100,
   synonym: 94,
   tag: 92,
-  withoutArticle: 90,
+  otherArticle: 90,
   /** The name has only the start of the word: "К. Величков". */
   cutShort: 86,
   /** 15А for 15, or 15 for 15А. */
@@ -19,7 +19,7 @@ export const QUALITY = {
   prefix: 72,
   prefixSpan: 20,
   shortCode: 60,
-  twoTypos: 56,
+  moreTypos: 56,
   typoInPrefix: 54,
   numberPrefix: 45,
 };
@@ -29,14 +29,17 @@ const EARLIER_PREFIX_LOSS = 6;
 const FORMS_TRIED_FOR_TYPOS = 6;
 const SHORTEST_TAG_PREFIX = 4;
 const LONGEST_ABBREVIATION = 7;
-const ARTICLE = /(?<=...)(?:т[аое]|[ая]т|а)$/;
+/** The definite article, in search form. Stops are named with and without it. */
+const ARTICLES = ['та', 'то', 'те', 'ат', 'ят', 'а'];
+const SHORTEST_NOUN = 4;
 
 export type OnTerm = (term: number, quality: number) => void;
 
+/** Adds the bits in pairs, then in fours, then all bytes at once. */
 export function countBits(bits: number): number {
-  let count = 0;
-  for (; bits !== 0; bits &= bits - 1) count++;
-  return count;
+  const pairs = bits - ((bits >>> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
 /** Finds the terms that a typed word may mean. */
@@ -63,8 +66,10 @@ export class Dictionary {
 
   match(word: QueryWord, found: OnTerm): void {
     for (const form of word.forms) {
+      // A first letter is the start of a name, not the O of "O'Neill".
+      if (word.share === 1 && !word.isNumber && word.text.length === 1) break;
       this.exactly(form, QUALITY.exact, found);
-      const isShortCode = word.isNumber && form.length < 3;
+      const isShortCode = word.isNumber && form.length < 3 && word.share < 1;
       this.exactly(TAG_MARK + form, isShortCode ? QUALITY.shortCode : QUALITY.tag, found);
       if (word.isNumber) this.similarNumbers(form, word.isLast, found);
       else this.relatedWords(form, found);
@@ -116,8 +121,12 @@ export class Dictionary {
   }
 
   private relatedWords(form: string, found: OnTerm) {
-    const bare = form.replace(ARTICLE, '');
-    if (bare !== form) this.exactly(bare, QUALITY.withoutArticle, found);
+    for (const article of form.length < SHORTEST_NOUN ? [] : ARTICLES) {
+      this.exactly(form + article, QUALITY.otherArticle, found);
+      const bare = form.slice(0, -article.length);
+      if (form.endsWith(article) && bare.length >= SHORTEST_NOUN)
+        this.exactly(bare, QUALITY.otherArticle, found);
+    }
     for (const synonym of synonymsOf(form)) {
       this.exactly(synonym, QUALITY.synonym, found);
       this.exactly(TAG_MARK + synonym, QUALITY.tag, found);
@@ -128,7 +137,7 @@ export class Dictionary {
     const least = QUALITY.prefix - (isLast ? 0 : EARLIER_PREFIX_LOSS);
     const complete = (prefix: string) =>
       this.eachWithPrefix(prefix, (index, term) =>
-        found(index, least + Math.floor((QUALITY.prefixSpan * prefix.length) / term.length)),
+        found(index, least + Math.floor((QUALITY.prefixSpan * (prefix.length - 1)) / term.length)),
       );
     for (const form of new Set([...forms, ...halfTypedSearchForms(text)])) {
       complete(form);
@@ -144,13 +153,12 @@ export class Dictionary {
       const swapped = form.slice(0, at - 1) + form[at] + form[at - 1] + form.slice(at + 1);
       this.exactly(swapped, QUALITY.oneTypo, found);
     }
-    const allowed = form.length >= 7 ? 2 : 1;
+    const allowed = form.length >= 12 ? 3 : form.length >= 7 ? 2 : 1;
     const letters = lettersOf(form);
     for (let index = this.firstWord; index < terms.length; index++) {
-      // Each letter that the term lacks takes a slip. This clears that many bits without a loop.
-      let lacking = letters & ~termLetters[index];
-      lacking &= lacking - 1;
-      if ((allowed === 2 ? lacking & (lacking - 1) : lacking) !== 0) continue;
+      // Each letter that one has and the other lacks takes a slip.
+      const lacking = countBits(letters & ~termLetters[index]);
+      if (lacking > allowed) continue;
 
       const term = terms[index];
       const isAlike =
@@ -158,8 +166,8 @@ export class Dictionary {
         countBits(termLetters[index] & ~letters) <= allowed;
       const slips = isAlike ? distance(form, term) : Infinity;
       if (slips <= allowed && term.length > 3) {
-        found(index, slips === 2 ? QUALITY.twoTypos : QUALITY.oneTypo);
-      } else if (isLast && lacking === 0 && form.length >= 5 && startsAlike(term, form)) {
+        found(index, slips > 1 ? QUALITY.moreTypos : QUALITY.oneTypo);
+      } else if (isLast && lacking <= 1 && form.length >= 5 && startsAlike(term, form)) {
         found(index, QUALITY.typoInPrefix);
       }
     }

@@ -1,11 +1,13 @@
 import { AREAS_EACH, KIND_WORD, NONE, WHOLE_NAME, type SearchData } from '../data.ts';
-import { countBits, type Dictionary } from './dictionary.ts';
+import { countBits, QUALITY, type Dictionary } from './dictionary.ts';
 import { MOST_QUERY_WORDS, type QueryWord } from './readings.ts';
 
 /** What a word is worth when only the neighbourhood has it, from the nearest to the farthest. */
 const AREA_WORTH = [0.88, 0.84, 0.8, 0.78];
 /** A kind word such as "аптека" says less than the same word in the name. */
 const KIND_WORTH = 0.95;
+/** Alone, it asks for any of its kind, whatever the name. */
+const KIND_COVERAGE = 0.7;
 
 /** How well a label, with the neighbourhood around it, answers a query. */
 export interface Fit {
@@ -51,11 +53,10 @@ export class LabelMatches {
     this.isFound.fill(0);
     this.quality.fill(0, 0, words.length * this.labelCount);
     words.forEach((word, at) => {
-      this.dictionary.match(word, (term, quality) =>
-        this.note(at, term, quality, !word.isOptional),
+      this.dictionary.match(word, (term, quality) => this.note(at, term, quality, 'word'));
+      this.dictionary.matchCutShort(word, (term, quality) =>
+        this.note(at, term, quality, 'abbreviation'),
       );
-      // An initial fits too many words to find a name by itself.
-      this.dictionary.matchCutShort(word, (term, quality) => this.note(at, term, quality, false));
     });
   }
 
@@ -84,7 +85,7 @@ export class LabelMatches {
       area: NONE,
     };
     const namingWords = label === NONE ? 0 : this.data.labelNamingWords[label];
-    let used = 0;
+    let [used, said] = [0, 0];
     for (let at = 0; at < words.length; at++) {
       const cell = at * labelCount + label;
       const isOpen = label !== NONE && at !== takenWord && this.quality[cell] > 0;
@@ -96,13 +97,14 @@ export class LabelMatches {
       if (words[at].isOptional) fit.optionalWords++;
       else if (fit.answered === 0) fit.startsAlike = bit === (namingWords & -namingWords);
       used |= bit & ~KIND_WORD;
+      if (ownQuality[at] > QUALITY.numberPrefix) said |= bit;
       fit.quality += ownQuality[at] * words[at].share;
       fit.answered += words[at].share;
     }
     fit.byWholeName = (used & WHOLE_NAME) !== 0;
-    fit.coverage = fit.byWholeName
-      ? 1
-      : countBits(used & namingWords) / (countBits(namingWords) || 1);
+    if (fit.byWholeName) fit.coverage = 1;
+    else if (said === KIND_WORD) fit.coverage = KIND_COVERAGE;
+    else fit.coverage = countBits(said & namingWords) / (countBits(namingWords) || 1);
     if (words.length > 1) this.addArea(fit, areas, owner, takenWord);
     return fit;
   }
@@ -110,32 +112,38 @@ export class LabelMatches {
   /** Lets the best of the neighbourhoods answer the words that the name does not. */
   private addArea(fit: Fit, areas: Int32Array, owner: number, takenWord: number) {
     const { words, ownQuality, labelCount } = this;
-    let [bestGain, bestAnswered] = [0, 0];
+    let [bestGain, bestAnswered, bestOptional] = [0, 0, 0];
     for (let rank = 0; rank < AREAS_EACH; rank++) {
       const area = areas[owner * AREAS_EACH + rank];
       if (area === NONE) break;
       const label = this.data.entryLabelStart[area];
       if (!this.isFound[label]) continue;
-      let [gain, answered, isNamed] = [0, 0, false];
+      let [gain, answered, optional, isNamed] = [0, 0, 0, false];
       for (let at = 0; at < words.length; at++) {
         const quality = this.quality[at * labelCount + label] * AREA_WORTH[rank];
-        if (at === takenWord || ownQuality[at] > 0 || quality === 0 || words[at].isOptional)
-          continue;
+        if (at === takenWord || ownQuality[at] > 0 || quality === 0) continue;
+        if (words[at].isOptional) optional++;
+        else isNamed ||= !words[at].isNumber;
         gain += quality * words[at].share;
         answered += words[at].share;
-        isNamed ||= !words[at].isNumber;
       }
-      if (isNamed && gain > bestGain) [bestGain, bestAnswered, fit.area] = [gain, answered, area];
+      if (!isNamed || gain <= bestGain) continue;
+      [bestGain, bestAnswered, bestOptional, fit.area] = [gain, answered, optional, area];
     }
     fit.quality += bestGain;
     fit.answered += bestAnswered;
+    fit.optionalWords += bestOptional;
   }
 
-  private note(word: number, term: number, quality: number, finds: boolean) {
+  private note(word: number, term: number, quality: number, source: 'word' | 'abbreviation') {
+    // An initial fits too many words to find a name by itself.
+    const finds = source === 'word' && !this.words[word].isOptional;
     const { termPostingStart, postingLabel, postingWords } = this.data;
     for (let at = termPostingStart[term]; at < termPostingStart[term + 1]; at++) {
       const label = postingLabel[at];
       const cell = word * this.labelCount + label;
+      // In "Ген. Генев", a typed "гене" belongs to the surname.
+      if (source === 'abbreviation' && this.quality[cell] > QUALITY.moreTypos) continue;
       if (quality > this.quality[cell]) {
         this.quality[cell] = quality;
         this.labelWords[cell] = postingWords[at];

@@ -11,18 +11,25 @@ const POINTS = {
   importance: 22,
   nearRider: 18,
   nearCentre: 10,
-  optionalWord: 7,
+  optionalWord: 9,
   startsAlike: 4,
   ownName: 3,
+  /** In "ул. 5 12", the house is 12. */
+  numberLast: 2,
   entrance: 0.5,
+  /** For leaving a word of the query unanswered. */
+  partial: -12,
+  /** A block's estate is its address, not only its surroundings. */
+  estate: 20,
+  /** For needing the neighbourhood to answer a word. */
+  surroundings: -5,
   /** For a block when a house was asked for, or the other way round. */
   otherKindOfNumber: -9,
 };
 
 /** Nearness is worth half its points at this distance. */
 const HALF_NEAR_M = 2000;
-/** A row must answer more than this share of the query. */
-const LEAST_ANSWERED = 0.5;
+
 /** Rows this far behind the best are noise. */
 export const MARGIN = 42;
 const BLOCK_IMPORTANCE = 0.35;
@@ -64,7 +71,7 @@ export class Ranking {
       this.dictionary.match({ ...word, isLast: false }, (term, quality) => {
         hasNumber = this.addAddresses(reading, at, term, quality) || hasNumber;
       });
-      if (hasNumber) return;
+      if (hasNumber || reading.asksForBlock) return;
       for (const step of NEIGHBOURS) {
         const term = this.dictionary.indexOf(`${parseInt(word.text) + step}`);
         if (term !== undefined)
@@ -73,43 +80,47 @@ export class Ranking {
     });
   }
 
-  private addEntries({ doubt }: Reading) {
+  private addEntries({ doubt, asksForBlock }: Reading) {
     const { data, matches } = this;
     for (const label of matches.found) {
       const entry = data.labelEntry[label];
       if (data.entryKind[entry] === ADDRESSES_ONLY) continue;
       const fit = matches.fit(label, data.entryAreas, entry);
-      if (fit.answered <= LEAST_ANSWERED) continue;
+      if (!answersEnough(fit)) continue;
       const merit =
         POINTS.importance * data.entryImportance[entry] +
-        (label === data.entryLabelStart[entry] ? POINTS.ownName : 0);
+        (label === data.entryLabelStart[entry] ? POINTS.ownName : 0) +
+        (asksForBlock && fit.optionalWords === 0 ? POINTS.otherKindOfNumber : 0);
       this.offer(false, entry, fit, merit - doubt);
     }
   }
 
-  /** Offers the addresses with one number, and says whether any answers the whole query. */
+  /** Offers the addresses with one number, and says whether a house answers the whole query. */
   private addAddresses(reading: Reading, numberAt: number, term: number, quality: number): boolean {
     const { data } = this;
-    const { share } = reading.words[numberAt];
+    const { share, isLast } = reading.words[numberAt];
     const isNeighbour = quality < QUALITY.numberPrefix;
     let isAnswered = false;
     for (let at = data.termAddressStart[term]; at < data.termAddressStart[term + 1]; at++) {
       const address = data.termAddresses[at];
-      const isBlock = data.addressIsBlock[address] === 1;
+      const isBlock = data.termAddressIsBlock[at] === 1;
       // Blocks are numbered as they were built, so the next number may be anywhere.
       if (isNeighbour && isBlock) continue;
-      const fit = this.fitAddress(address, reading, numberAt);
+      const fit =
+        this.fitByStreet(address, numberAt) ??
+        (isBlock ? this.fitByEstate(address, reading, numberAt) : undefined);
       if (!fit) continue;
       fit.quality += quality * share;
       fit.answered += share;
-      const isWhole = fit.answered > 0.999;
-      if (isNeighbour ? !isWhole : fit.answered <= LEAST_ANSWERED) continue;
-      isAnswered ||= isWhole;
+      if (!(isNeighbour ? isWhole(fit.answered) : answersEnough(fit))) continue;
+      isAnswered ||= !isBlock && isWhole(fit.answered);
 
       const parent = data.addressParent[address];
       if (isBlock && reading.asksForBlock) fit.optionalWords++;
       const merit =
         POINTS.importance * (parent === NONE ? BLOCK_IMPORTANCE : data.entryImportance[parent]) +
+        (isLast ? POINTS.numberLast : 0) +
+        (isBlock && fit.area !== NONE ? POINTS.estate : 0) +
         (isBlock === reading.asksForBlock ? 0 : POINTS.otherKindOfNumber) +
         (Number.isNaN(data.addressEntrances[2 * address]) ? 0 : POINTS.entrance);
       this.offer(true, address, fit, merit - reading.doubt);
@@ -117,32 +128,33 @@ export class Ranking {
     return isAnswered;
   }
 
-  /** A house is asked for by its street. A block is also asked for by its estate, or by itself. */
-  private fitAddress(address: number, { words }: Reading, numberAt: number): Fit | undefined {
+  private fitByStreet(address: number, numberAt: number): Fit | undefined {
     const { data, matches } = this;
     const parent = data.addressParent[address];
-    if (matches.findsEntry(parent)) {
-      let best: Fit | undefined;
-      for (
-        let label = data.entryLabelStart[parent];
-        label < data.entryLabelStart[parent + 1];
-        label++
-      ) {
-        const fit = matches.fit(label, data.addressAreas, address, numberAt);
-        if (fit.coverage > 0 && (!best || pointsOf(fit) > pointsOf(best))) best = fit;
-      }
-      if (best) return best;
+    if (!matches.findsEntry(parent)) return undefined;
+    let best: Fit | undefined;
+    for (
+      let label = data.entryLabelStart[parent];
+      label < data.entryLabelStart[parent + 1];
+      label++
+    ) {
+      const fit = matches.fit(label, data.addressAreas, address, numberAt);
+      if (fit.coverage > 0 && (!best || pointsOf(fit) > pointsOf(best))) best = fit;
     }
-    if (!data.addressIsBlock[address]) return undefined;
+    return best;
+  }
 
-    const isNumberAlone = words[numberAt].share > 0.999;
+  /** A block is also asked for by its estate, or by its number alone. */
+  private fitByEstate(address: number, reading: Reading, numberAt: number): Fit | undefined {
+    const { data, matches } = this;
+    const isNumberAlone = isWhole(reading.words[numberAt].share);
     let isInArea = false;
     for (let at = address * AREAS_EACH; at < (address + 1) * AREAS_EACH; at++) {
       isInArea ||= matches.findsEntry(data.addressAreas[at]);
     }
     if (!isInArea && !isNumberAlone) return undefined;
     const fit = matches.fit(NONE, data.addressAreas, address, numberAt);
-    fit.coverage = BLOCK_COVERAGE;
+    fit.coverage = reading.asksForBlock ? 1 : BLOCK_COVERAGE;
     return isNumberAlone || fit.area !== NONE ? fit : undefined;
   }
 
@@ -158,8 +170,19 @@ export class Ranking {
   }
 }
 
+// Shares are fractions, which do not always add up to exactly 1.
+const isWhole = (share: number) => share > 0.999;
+
+/** Most of the query; or less of it, the more surely that part is the name. */
+const answersEnough = ({ answered, coverage, quality }: Fit) =>
+  answered > 0.501 ||
+  (answered > 0.499 && coverage >= 0.5) ||
+  (answered > 0.3 && coverage === 1 && quality >= answered * QUALITY.synonym);
+
 const pointsOf = (fit: Fit) =>
   fit.quality +
+  (isWhole(fit.answered) ? 0 : POINTS.partial) +
+  (fit.area === NONE ? 0 : POINTS.surroundings) +
   POINTS.coverage * fit.coverage +
   POINTS.optionalWord * Math.min(2, fit.optionalWords) +
   (fit.startsAlike ? POINTS.startsAlike : 0);

@@ -79,15 +79,20 @@ function parted(word: Word, dictionary: Dictionary): Word[] {
   return [word];
 }
 
+/** A number weighs less than a street's name, so that the street is found when the house is not. */
+const weightOf = ({ text, isNumber }: Word) => Math.min(isNumber ? 4 : 6, 2 + text.length);
+
 function readingOf(words: Word[], doubt: number, cityTerms: string[]): Reading {
   const forms = words.map(possibleTermsOf);
-  const canBeLeftOut = forms.map(
-    (terms) =>
-      isOptionalTerm(terms[0]) ||
-      terms.some((term) => cityTerms.includes(term) || (term.length > 3 && isOptionalTerm(term))),
+  // A far-fetched reading of a short word would too often be a preposition.
+  const canBeLeftOut = forms.map((terms) =>
+    terms.some(
+      (term, at) =>
+        cityTerms.includes(term) || ((at === 0 || term.length > 3) && isOptionalTerm(term)),
+    ),
   );
   const isOptional = canBeLeftOut.includes(false) ? canBeLeftOut : words.map(() => false);
-  const weights = words.map(({ text }, at) => (isOptional[at] ? 0 : Math.min(6, 2 + text.length)));
+  const weights = words.map((word, at) => (isOptional[at] ? 0 : weightOf(word)));
   const total = weights.reduce((sum, weight) => sum + weight, 0);
   return {
     words: words.map((word, at) => ({

@@ -15,8 +15,13 @@ const SAME_ADDRESS_M = 60;
 
 export interface Choice extends Candidate, Point {
   name: string;
+  sound: string;
   isStop: boolean;
 }
+
+/** What is left of a text when it is read aloud. */
+export const lettersAndDigits = (text: string): string =>
+  text.toLowerCase().replace(/[^\p{L}\d]+/gu, '');
 
 function addressName(data: SearchData, address: number): string {
   const number = data.houseNumbers[data.addressNumber[address]];
@@ -29,10 +34,12 @@ function addressName(data: SearchData, address: number): string {
 
 function choiceOf(data: SearchData, candidate: Candidate): Choice {
   const { isAddress, index } = candidate;
+  const name = isAddress ? addressName(data, index) : data.entryNames[index];
   return {
     ...candidate,
     ...pointAt(isAddress ? data.addressPoints : data.entryPoints, index),
-    name: isAddress ? addressName(data, index) : data.entryNames[index],
+    name,
+    sound: lettersAndDigits(name),
     isStop: !isAddress && data.entryKind[index] === STOP,
   };
 }
@@ -40,9 +47,14 @@ function choiceOf(data: SearchData, candidate: Candidate): Choice {
 function isSameThing(a: Choice, b: Choice): boolean {
   if (a.isAddress !== b.isAddress) return false;
   if (a.index === b.index) return true;
-  if (a.isStop || b.isStop || a.name.toLowerCase() !== b.name.toLowerCase()) return false;
+  if (a.isStop || b.isStop || a.sound !== b.sound) return false;
   return metresBetween(a, b) < (a.isAddress ? SAME_ADDRESS_M : SAME_PLACE_M);
 }
+
+/** "пл. Орлов мост" and "метростанция Орлов мост" differ in name, but answer a query alike. */
+const isRepeatOf = (a: Choice, b: Choice) =>
+  a.isStop === b.isStop &&
+  (a.sound === b.sound || (a.isStop && a.fit.coverage === 1 && b.fit.coverage === 1));
 
 /** Picks the rows to show: the best first, each thing once, and no one name crowding out the rest. */
 export function selectRows(data: SearchData, { candidates, bestScore }: Ranking): Choice[] {
@@ -57,11 +69,7 @@ export function selectRows(data: SearchData, { candidates, bestScore }: Ranking)
     if (!candidate) break;
     const choice = choiceOf(data, candidate);
     if (chosen.some((other) => isSameThing(choice, other))) continue;
-    const alike = chosen.filter(
-      (other) =>
-        other.isStop === choice.isStop &&
-        (choice.isStop ? other.fit.coverage === choice.fit.coverage : other.name === choice.name),
-    );
+    const alike = chosen.filter((other) => isRepeatOf(choice, other));
     if (alike.length >= ROWS_BEFORE_OTHERS && !putBack.has(candidate)) {
       putBack.add(candidate);
       queue.push(candidate, REPEAT_LOSS - candidate.score);

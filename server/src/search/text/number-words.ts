@@ -6,7 +6,7 @@ import {
 } from '@transit/core/wording';
 import { numberWord, possibleTermsOf, termsOf, type Word } from './words.ts';
 
-const ENGLISH_CARDINALS = numberWordsByValue(
+export const ENGLISH_CARDINALS = numberWordsByValue(
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen',
   'twenty thirty forty fifty sixty seventy eighty ninety',
   'hundred',

@@ -10,7 +10,7 @@ const groups = (lines: string) =>
 const KIND_GROUPS = groups(`
   улица ул street str, булевард бул boulevard blvd bd, площад пл square sq, блок бл block
   жк квартал кв комплекс кс district, вз, село с village, град гр, местност
-  спирка спирката stop, метро метростанция мс metro subway, номер no number
+  спирка спирката stop, метро метростанция мс metro, номер no number
 `);
 
 const FILLERS = termsOf('на и до за по при в във от към the of and to at in near основно средно');
