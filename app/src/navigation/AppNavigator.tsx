@@ -1,11 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ComponentType, ReactElement } from 'react';
 import { useOpenTrip } from '@/components/trip';
 import { useSettings } from '@/stores/settings';
-import { useSizing, useTheme } from '@/theme';
+import { useSizing } from '@/theme';
 import { CrashBoundary } from './CrashBoundary';
 import { linking } from './linking';
 import { navigationRef, type AppParams, type TabParams } from './navigate';
@@ -78,26 +77,18 @@ function RootStack() {
   );
 }
 
+// Screens paint their own ground, so a change of theme need not redraw the navigators.
+const CLEAR = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
+const FRAMES_SET_TITLES = { enabled: false };
+
 export function AppNavigator() {
   useOpenTrip();
-  const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
-  const theme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: isDark,
-      colors: { ...DefaultTheme.colors, background: colors.background },
-    }),
-    [colors, isDark],
-  );
   return (
     <NavigationContainer
       ref={navigationRef}
-      theme={theme}
+      theme={CLEAR}
       linking={linking}
-      documentTitle={{
-        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' – '),
-      }}
+      documentTitle={FRAMES_SET_TITLES}
     >
       <RootStack />
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/circle-play';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItinerarySummary, NoTripPlanned, Timeline } from '@/components/routing';
 import { useTripStarter } from '@/components/trip';
@@ -10,6 +11,8 @@ export function DetailsScreen() {
   const { t } = useTranslation();
   const itinerary = usePlanDraft((draft) => draft.opened);
   const { start, practise, prompts } = useTripStarter();
+  // The summary answers the tap at once; a long timeline follows a frame later.
+  const hasTimeline = useDeferredValue(true, false);
   return (
     <Screen title={t('details.title')}>
       {itinerary ? (
@@ -33,7 +36,7 @@ export function DetailsScreen() {
             </ButtonRow>
           </Card>
           <Section title={t('details.steps')}>
-            <Timeline itinerary={itinerary} />
+            {hasTimeline && <Timeline itinerary={itinerary} />}
           </Section>
         </>
       ) : (

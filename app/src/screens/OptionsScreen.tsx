@@ -27,6 +27,7 @@ import { useLanguage } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { say } from '@/services/speaker';
 import { changeDraft } from '@/stores/plan-draft';
+import { useSizing } from '@/theme';
 
 const LATE_AFTER_MS = 2 * MINUTE_MS;
 
@@ -65,6 +66,7 @@ function OptionCard({ itinerary, onStart, onOpen }: OptionCardProps) {
 export function OptionsScreen({ navigation }: ScreenProps<'Options'>) {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { isCramped } = useSizing();
   const nowMs = useNow();
   const nameOf = useEndName();
   const { start, prompts } = useTripStarter();
@@ -100,13 +102,17 @@ export function OptionsScreen({ navigation }: ScreenProps<'Options'>) {
   };
   const isLate = itineraries?.some(({ departAt }) => nowMs - Date.parse(departAt) > LATE_AFTER_MS);
   const ends = [`${t('plan.from')}: ${nameOf(from)}`, `${t('plan.to')}: ${nameOf(to)}`] as const;
+  // At the largest sizes it would push the first option off the screen, so there it comes last.
+  const summary = (
+    <Group spoken={spokenName(ends.join('. '), language)} className="px-1">
+      <Text tone="muted">{ends[0]}</Text>
+      <Text bold>{ends[1]}</Text>
+    </Group>
+  );
 
   return (
     <Screen title={t('options.title')}>
-      <Group spoken={spokenName(ends.join('. '), language)} className="px-1">
-        <Text tone="muted">{ends[0]}</Text>
-        <Text bold>{ends[1]}</Text>
-      </Group>
+      {!isCramped && summary}
       {(isLocating || query.isFetching) && (
         <Loading label={t(isLocating ? 'options.locating' : 'options.planning')} />
       )}
@@ -136,6 +142,7 @@ export function OptionsScreen({ navigation }: ScreenProps<'Options'>) {
         />
       ))}
       {itineraries && !isLate && <Button variant="secondary" {...again} />}
+      {isCramped && summary}
       {prompts}
     </Screen>
   );

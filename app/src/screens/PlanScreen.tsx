@@ -1,7 +1,6 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Mic from 'lucide-react-native/icons/mic';
 import Search from 'lucide-react-native/icons/search';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestFailure } from '@/components/backend';
 import {
@@ -25,7 +24,6 @@ export function PlanScreen() {
   const { query: citiesQuery } = useCities();
   const { trouble, canStartHere } = useWhereabouts();
   const nameOf = useEndName();
-  const [wasTried, setTried] = useState(false);
 
   const usable = (end: DraftEnd) => (end === 'here' && !canStartHere ? null : end);
   const from = usable(usePlanDraft((draft) => draft.from));
@@ -40,12 +38,11 @@ export function PlanScreen() {
       }),
     );
   };
-  const search = () => {
-    if (from && to) navigation.navigate('Options');
-    // The errors speak for themselves when they first appear.
-    else if (wasTried) announce(t(from ? 'plan.missingTo' : 'plan.missingFrom'));
-    setTried(!from || !to);
-  };
+  // With an end missing, the next step is to choose it, which beats an error to find and read.
+  const search = () =>
+    from && to
+      ? navigation.navigate('Options')
+      : navigation.navigate('Search', { purpose: from ? 'to' : 'from' });
   const example = city && <ExampleTrip city={city} />;
 
   return (
@@ -57,7 +54,7 @@ export function PlanScreen() {
         <EndField
           side="from"
           end={from}
-          error={wasTried && !from ? t('plan.missingFrom') : undefined}
+
           trailing={
             <IconButton
               icon={ArrowUpDown}
@@ -70,7 +67,7 @@ export function PlanScreen() {
         <EndField
           side="to"
           end={to}
-          error={wasTried && !to ? t('plan.missingTo') : undefined}
+
           trailing={
             <IconButton
               icon={Mic}

@@ -30,6 +30,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
   const purpose = SEARCH_PURPOSES.find((known) => known === params.purpose) ?? 'to';
   const byVoice = params.byVoice === true;
   const isTripEnd = purpose === 'from' || purpose === 'to';
+  const title = t(`search.titles.${purpose}`);
   const hint = t(`search.resultHints.${purpose}`);
 
   const [text, setText] = useState('');
@@ -46,8 +47,10 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
     }, []),
   );
   useEffect(() => {
+    // Focus goes to the field, past the title. Nothing may be read out over an open microphone.
     if (byVoice) void listen();
-  }, [byVoice, listen]);
+    else announce(title);
+  }, [byVoice, listen, title]);
 
   // A question asked aloud is answered aloud; a typed one only through a screen reader.
   const answer = query.isPlaceholderData ? undefined : query.data;
@@ -92,8 +95,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
 
   return (
     <ListScreen
-      title={t(`search.titles.${purpose}`)}
-      // Nothing may be read out while the microphone is open.
+      title={title}
       focusesField
       header={
         <>

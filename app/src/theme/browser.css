@@ -16,6 +16,22 @@
   outline-offset: -3px !important;
 }
 
+input:focus-visible,
+textarea:focus-visible {
+  outline-offset: -2px !important;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+/* High Contrast's yellow ring would vanish on its solid banners. */
+.bg-warningSurface,
+.bg-alertSurface,
+.bg-successSurface {
+  --focus: var(--warningText);
+}
+
 [data-ring='header'] {
   --focus: var(--headerFocus);
 }

@@ -81,10 +81,11 @@ function shapeReadings(): Reading[] {
   return [
     ...[...edged, ...shown('[role=switch] .rounded-full.border-control')].map((control) => ({
       what: `edge of ${nameOf(control)}`,
-      ratio: ratio(
-        getComputedStyle(control).borderLeftColor,
-        control,
-        groundOf(control.parentElement),
+      // On a bright banner it is the dark fill, not the white outline, that marks a button out.
+      ratio: Math.max(
+        ...(['borderLeftColor', 'backgroundColor'] as const).map((part) =>
+          ratio(getComputedStyle(control)[part], control, groundOf(control.parentElement)),
+        ),
       ),
     })),
     ...shown<SVGElement>('svg[stroke]').map((icon) => ({

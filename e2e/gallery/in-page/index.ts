@@ -26,21 +26,28 @@ const checkLayout = () => [
   ...checkBadges(),
 ];
 
+async function scrollTo(top: number): Promise<void> {
+  const area = scroller();
+  if (!area) return;
+  const before = area.scrollTop;
+  area.scrollTop = top;
+  if (area.scrollTop !== before) await settle();
+}
+
 /** A long list draws its last rows only once they are scrolled to. */
 async function checkEndOfList(): Promise<Flaw[]> {
   const area = scroller();
   if (!area?.querySelector('[style*="position: absolute"] > [style*="padding"]')) return [];
-  const [start, text] = [area.scrollTop, stage().textContent];
-  area.scrollTop = area.scrollHeight;
-  await settle();
+  const text = stage().textContent;
+  await scrollTo(area.scrollHeight);
   const flaws = stage().textContent === text ? [] : checkLayout();
-  area.scrollTop = start;
-  await settle();
+  await scrollTo(0);
   return flaws;
 }
 
 async function inspect(textRatio: number) {
   await settle();
+  await scrollTo(0);
   const contrast = checkContrast(textRatio);
   const flaws = [...contrast.flaws, ...checkLayout(), ...checkPinnedBars()];
   flaws.push(...(await checkAxe()), ...(await checkEndOfList()));

@@ -58,11 +58,7 @@ export const PLAN_SCENES: Scene[] = [
     screen: 'Plan',
     state: 'denied',
     position: null,
-    async reach({ press, see }) {
-      await see('plan.denied');
-      await press('plan.search');
-      await see('plan.missingFrom');
-    },
+    reach: ({ see }) => see('plan.denied'),
   },
   {
     screen: 'Plan',

@@ -17,8 +17,6 @@ export function useEndName() {
 interface EndFieldProps {
   side: 'from' | 'to';
   end: DraftEnd;
-  /** Set after a search was tried with this end missing. */
-  error?: string;
   trailing: ReactNode;
 }
 

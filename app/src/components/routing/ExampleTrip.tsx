@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { movedBy } from '@transit/core/geo';
 import type { City, Point } from '@transit/core/model';
 import Play from 'lucide-react-native/icons/circle-play';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestFailure } from '@/components/backend';
 import { LinkRow, Loading } from '@/components/ui';
@@ -23,7 +24,7 @@ async function endNear(point: Point): Promise<ChosenEnd | null> {
 }
 
 /** Leads someone who is not in the city, or knows no place in it, to a trip they can practise. */
-export function ExampleTrip({ city }: { city: City }) {
+export const ExampleTrip = memo(function ExampleTrip({ city }: { city: City }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const query = useQuery({
@@ -53,4 +54,4 @@ export function ExampleTrip({ city }: { city: City }) {
       {query.isFetching ? <Loading /> : <RequestFailure query={query} />}
     </>
   );
-}
+});

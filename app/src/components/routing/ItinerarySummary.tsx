@@ -2,6 +2,7 @@ import type { Itinerary, Leg } from '@transit/core/model';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Equal from 'lucide-react-native/icons/equal';
 import Footprints from 'lucide-react-native/icons/footprints';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LineBadge } from '@/components/transit';
@@ -30,7 +31,11 @@ function LegStrip({ legs }: { legs: Leg[] }) {
 }
 
 /** An option's facts, read as one stop with its warnings included. */
-export function ItinerarySummary({ itinerary }: { itinerary: Itinerary }) {
+export const ItinerarySummary = memo(function ItinerarySummary({
+  itinerary,
+}: {
+  itinerary: Itinerary;
+}) {
   const { t } = useTranslation();
   const { isStacked } = useSizing();
   const { shown, spoken } = useItineraryWords(itinerary);
@@ -73,4 +78,4 @@ export function ItinerarySummary({ itinerary }: { itinerary: Itinerary }) {
       {hasNoPavement && <Banner kind="warning" title={shown.pavement(legs)} />}
     </Group>
   );
-}
+});

@@ -2,6 +2,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announce, Chip, ChipRow, sentence } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
@@ -39,11 +40,11 @@ function PlaceChip({ kind }: { kind: 'home' | 'work' }) {
   );
 }
 
-export function PlaceChips() {
+export const PlaceChips = memo(function PlaceChips() {
   return (
     <ChipRow>
       <PlaceChip kind="home" />
       <PlaceChip kind="work" />
     </ChipRow>
   );
-}
+});

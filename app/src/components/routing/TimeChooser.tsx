@@ -1,5 +1,6 @@
 import type { City } from '@transit/core/model';
 import { cityDate } from '@transit/core/time';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, ChipRow, DateTimeField, Heading } from '@/components/ui';
 import { changeDraft, usePlanDraft, type TripTime } from '@/stores/plan-draft';
@@ -9,7 +10,7 @@ import { suggestedTime } from './trip-ends';
 const KINDS = ['now', 'departAt', 'arriveBy'] as const;
 
 /** Times are the city's, whatever zone the phone is in. */
-export function TimeChooser({ city }: { city: City }) {
+export const TimeChooser = memo(function TimeChooser({ city }: { city: City }) {
   const { t } = useTranslation();
   const nowMs = useNow();
   const when = usePlanDraft((draft) => draft.when);
@@ -52,4 +53,4 @@ export function TimeChooser({ city }: { city: City }) {
       )}
     </Card>
   );
-}
+});

@@ -37,9 +37,7 @@ function Junction({ before, after, shown, spoken }: Wording & { before?: Leg; af
       <Group spoken={sentence(spoken.name(place), ...deeds)}>
         <Text bold>{place}</Text>
         {deeds.map((deed) => (
-          <Text key={deed} tone="accent">
-            {deed}
-          </Text>
+          <Text key={deed}>{deed}</Text>
         ))}
       </Group>
       {off && off.call?.isRequestStop && (

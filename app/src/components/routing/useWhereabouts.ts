@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { isInside } from '@transit/core/geo';
 import { useCity } from '@/hooks/useCities';
 import { usePosition } from '@/hooks/usePosition';
@@ -8,7 +7,7 @@ export type LocationTrouble = 'denied' | 'outside' | 'imprecise';
 /** Roughly where the rider is, and whether a trip can start there. It never asks for permission. */
 export function useWhereabouts() {
   const city = useCity();
-  const { access, position } = usePosition(useIsFocused());
+  const { access, position } = usePosition(true);
 
   let trouble: LocationTrouble | undefined;
   if (access?.status === 'denied') trouble = 'denied';

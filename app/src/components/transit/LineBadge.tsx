@@ -1,5 +1,6 @@
 import { SHAPE_OF_MODE, type LineLabel } from '@transit/core/model';
 import { spokenLine } from '@transit/core/wording';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { Group, sentence } from '@/components/ui';
@@ -18,7 +19,7 @@ interface LineBadgeProps {
 const DRAWN_SIZE = 100;
 
 /** A line's number in its mode's shape. The colour is the theme's, never the feed's. */
-export function LineBadge({ line, large, decorative }: LineBadgeProps) {
+export const LineBadge = memo(function LineBadge({ line, large, decorative }: LineBadgeProps) {
   const { colors } = useTheme();
   const { scale, columnWidth, gutter, padding } = useSizing();
   const language = useLanguage();
@@ -58,7 +59,7 @@ export function LineBadge({ line, large, decorative }: LineBadgeProps) {
       {drawing}
     </Group>
   );
-}
+});
 
 const ROW = 'flex-row flex-wrap items-center gap-2';
 

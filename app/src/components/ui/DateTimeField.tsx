@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
@@ -59,7 +59,7 @@ export function DateTimeField({
       maximumDate={max ? new Date(`${max}T23:59`) : undefined}
       onValueChange={(_event, picked) => {
         if (isDialog) close();
-        onChange(format(picked, pattern));
+        onChange(lightFormat(picked, pattern));
       }}
       onDismiss={close}
       {...(isDialog

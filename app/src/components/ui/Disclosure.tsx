@@ -2,12 +2,15 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSizing } from '@/theme';
+import { cn } from './cn';
 import { Control, type Labelled } from './Control';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** Detail that most riders do not need, one press away. */
 export function Disclosure({ label, hint, children }: Labelled & { children: ReactNode }) {
+  const { isCramped } = useSizing();
   const [isOpen, setOpen] = useState(false);
   return (
     <View>
@@ -17,14 +20,17 @@ export function Disclosure({ label, hint, children }: Labelled & { children: Rea
         hint={hint}
         isOn={isOpen}
         onPress={() => setOpen(!isOpen)}
-        className="max-w-full flex-row flex-wrap content-center items-center gap-x-1 self-start rounded-lg"
+        className={cn(
+          'max-w-full items-center rounded-lg',
+          isCramped ? 'border-control border-border py-1' : 'flex-row gap-1 self-start',
+        )}
       >
-        <Text bold tone="accent">
+        <Text bold tone="accent" centred={isCramped} className="shrink">
           {label}
         </Text>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} tone="accent" />
       </Control>
-      {isOpen && <View className="gap-2">{children}</View>}
+      {isOpen && <View className="gap-2 pt-1">{children}</View>}
     </View>
   );
 }

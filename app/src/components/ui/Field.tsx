@@ -36,9 +36,9 @@ export function FieldFrame({
       <View aria-hidden>
         <Text bold>{label}</Text>
       </View>
-      <View className={cn('gap-2', !isCramped && 'flex-row')}>
-        <View className={isCramped ? undefined : 'flex-1'}>{children}</View>
-        {trailing}
+      <View className="flex-row gap-2">
+        <View className="flex-1">{children}</View>
+        {!isCramped && trailing}
       </View>
       {!!error && (
         <View className={cn('gap-2', !isCramped && 'flex-row')}>
@@ -48,11 +48,10 @@ export function FieldFrame({
           </Text>
         </View>
       )}
+      {isCramped && trailing && <View className="pt-1">{trailing}</View>}
     </View>
   );
 }
-
-const withError = (hint: string, error?: string | null) => (error ? `${error} ${hint}` : hint);
 
 interface FieldProps extends Labelled, Trimmings, Omit<TextInputProps, 'style' | 'className'> {
   ref?: Ref<TextInput>;
@@ -60,18 +59,24 @@ interface FieldProps extends Labelled, Trimmings, Omit<TextInputProps, 'style' |
 
 export function Field({ label, hint, error, trailing, ...input }: FieldProps) {
   const { colors, isDark } = useTheme();
-  const { scale, isBoldText } = useSizing();
+  const { scale, isBoldText, isStacked } = useSizing();
   return (
     <FieldFrame label={label} error={error} trailing={trailing}>
       <TextInput
-        {...controlProps({ hint: withError(hint, error) })}
+        {...controlProps({ hint: error ? `${error} ${hint}` : hint })}
         aria-label={label}
         aria-invalid={!!error}
         allowFontScaling={false}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
+        // Large text wraps, where one line would hide most of what was typed. Return still submits.
+        multiline={isStacked}
+        submitBehavior="blurAndSubmit"
+        // react-native-web knows only the older name.
+        blurOnSubmit
         {...input}
+        onChangeText={(text) => input.onChangeText?.(text.replace(/[\r\n]+/g, ' '))}
         className={cn(FIELD_CLASSES, 'w-full text-text', error && 'border-danger')}
         style={{
           fontFamily: isBoldText ? FONTS.bold : FONTS.regular,
@@ -82,7 +87,7 @@ export function Field({ label, hint, error, trailing, ...input }: FieldProps) {
   );
 }
 
-interface PickerFieldProps extends Action, Trimmings {
+interface PickerFieldProps extends Action, Pick<Trimmings, 'trailing'> {
   icon: LucideIcon;
   value?: string;
   detail?: string;
@@ -92,17 +97,16 @@ interface PickerFieldProps extends Action, Trimmings {
 
 /** Looks like a field, and opens a screen or a picker to fill it. Its value wraps. */
 export function PickerField(props: PickerFieldProps) {
-  const { label, hint, error, trailing, icon, value, detail, spokenValue, placeholder, onPress } =
-    props;
+  const { label, hint, trailing, icon, value, detail, spokenValue, placeholder, onPress } = props;
   const { isCramped } = useSizing();
   return (
-    <FieldFrame label={label} error={error} trailing={trailing}>
+    <FieldFrame label={label} trailing={trailing}>
       <Control
         role="button"
         label={sentence(label, spokenValue ?? value ?? placeholder)}
-        hint={withError(hint, error)}
+        hint={hint}
         onPress={onPress}
-        className={cn(FIELD_CLASSES, 'flex-row items-center gap-2', error && 'border-danger')}
+        className={cn(FIELD_CLASSES, 'flex-row items-center gap-2')}
       >
         {!isCramped && <Icon icon={icon} tone={value ? 'accent' : 'muted'} />}
         <View className="flex-1">

@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { use, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { useSizing } from '@/theme';
 import { cn } from './cn';
 import { PressReport } from './Control';
 import { HeaderBand } from './HeaderBand';
+import { nameWindow } from './platform';
 import { useScreenFocus } from './useScreenFocus';
 
 export interface FrameProps {
@@ -60,7 +61,7 @@ export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => Re
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const { titleRef, reportPress } = useScreenFocus(!focusesField);
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useFocusEffect(useCallback(() => nameWindow(`${title} – ${t('common.appName')}`), [title, t]));
 
   const [headerHeight, measureHeader] = useHeight(0);
   const [footerHeight, measureFooter] = useHeight(0);

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontSizeAt, textWidth, useSizing } from '@/theme';
 import { cn } from './cn';
 import { Control, type Action } from './Control';
-import { unbrokenRuns } from './hyphenation';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -19,14 +18,13 @@ interface HeaderBandProps {
 }
 
 export function HeaderBand({ title, spokenTitle, titleRef, exit, onLayout }: HeaderBandProps) {
-  const { scale, width, iconSize } = useSizing();
+  const { scale, width, iconSize, isCramped } = useSizing();
   const { left, right } = useSafeAreaInsets();
   const fontSize = fontSizeAt('title', scale);
   const exitWidth = iconSize + 24;
   const room = width - left - right - 16;
   const centred = textWidth(title, fontSize) <= room - (exit ? 2 * exitWidth : 16);
-  const isBelowExit =
-    exit && unbrokenRuns(title).some((word) => textWidth(word, fontSize) > room - exitWidth);
+  const isBelowExit = exit && isCramped && textWidth(title, fontSize) > room - exitWidth;
 
   return (
     <View

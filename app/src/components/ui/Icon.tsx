@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useSizing, useTheme, type ColorToken } from '@/theme';
 
@@ -10,7 +11,7 @@ interface IconProps {
 }
 
 /** Always beside words or inside a labelled control, so screen readers pass over it. */
-export function Icon({ icon: Glyph, tone = 'text', size }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, tone = 'text', size }: IconProps) {
   const { colors, name } = useTheme();
   const { iconSize, isBoldText } = useSizing();
   const strokeWidth = isBoldText || name === 'highContrast' ? 2.5 : 2;
@@ -19,4 +20,4 @@ export function Icon({ icon: Glyph, tone = 'text', size }: IconProps) {
       <Glyph color={colors[tone]} size={size ?? iconSize} strokeWidth={strokeWidth} />
     </View>
   );
-}
+});

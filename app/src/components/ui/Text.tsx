@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import { Children, useState, type ReactNode, type Ref } from 'react';
+import { memo, Children, useState, type ReactNode, type Ref } from 'react';
 import { Platform, Text as NativeText, type LayoutChangeEvent } from 'react-native';
 import type { Language } from '@transit/core/model';
 import { FONTS, fontSizeAt, lineHeightOf, textWidth, useSizing, type TextSize } from '@/theme';
@@ -47,6 +47,8 @@ export interface TextProps {
 
 /** No column is narrower than this share of the window, so shorter words need no measuring. */
 const NARROWEST_COLUMN = 0.25;
+/** On short lines, "4 min" would often be parted. */
+const NUMBER_AND_UNIT = /(\b\d{1,3}) (?=(?:m|min|h|м|мин|ч)(?:[ ,.]|$))/g;
 const IS_WEB = Platform.OS === 'web';
 
 function plainText(children: ReactNode): string | null {
@@ -54,7 +56,7 @@ function plainText(children: ReactNode): string | null {
   return parts.every((part) => typeof part !== 'object') ? parts.join('') : null;
 }
 
-export function Text({
+export const Text = memo(function Text({
   children,
   size = 'body',
   tone,
@@ -67,14 +69,15 @@ export function Text({
   className,
   ref,
 }: TextProps) {
-  const { scale, width, gutter, padding, isBoldText } = useSizing();
+  const { scale, width, gutter, padding, isBoldText, isStacked } = useSizing();
   const fontSize = Math.min(fontSizeAt(size, scale), maxFontSize);
   const isBold = bold || isBoldText;
 
   // Only a word wider than its line is hyphenated; any other moves down whole.
   const [measuredRoom, setMeasuredRoom] = useState(Infinity);
   const room = Math.min(measuredRoom, width - 2 * (gutter + padding));
-  const text = plainText(children);
+  const plain = plainText(children);
+  const text = plain && isStacked ? plain.replace(NUMBER_AND_UNIT, '$1\u00A0') : plain;
   const widthOf = (word: string) => textWidth(word, fontSize, isBold);
   const widest = unbrokenRuns(text ?? '').reduce((most, run) => Math.max(most, widthOf(run)), 0);
   const mayBreak = widest > width * NARROWEST_COLUMN;
@@ -92,7 +95,7 @@ export function Text({
       android_hyphenationFrequency={parts ? 'normal' : 'none'}
       textBreakStrategy="simple"
       // Soft hyphens make a screen reader spell a word out in pieces.
-      accessibilityLabel={IS_WEB ? undefined : (spoken ?? (parts && text) ?? undefined)}
+      accessibilityLabel={IS_WEB ? undefined : (spoken ?? (parts && plain) ?? undefined)}
       accessibilityLanguage={language}
       role={headingLevel && 'heading'}
       {...(IS_WEB && { 'aria-level': headingLevel, lang: language })}
@@ -103,10 +106,10 @@ export function Text({
         lineHeight: lineHeightOf(fontSize),
       }}
     >
-      {parts ? joinAtSoftHyphens(parts) : children}
+      {parts ? joinAtSoftHyphens(parts) : (text ?? children)}
     </NativeText>
   );
-}
+});
 
 export function Heading(props: TextProps) {
   return <Text size="title" bold headingLevel={2} {...props} />;

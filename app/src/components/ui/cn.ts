@@ -4,7 +4,11 @@ import { extendTailwindMerge } from 'tailwind-merge';
 const merge = extendTailwindMerge({
   extend: {
     theme: { spacing: ['gutter', 'card'] },
-    classGroups: { 'border-w': [{ border: ['control', 'card'] }] },
+    classGroups: {
+      'border-w': [{ border: ['control', 'card'] }],
+      'border-w-t': ['border-t-card'],
+      'border-w-b': ['border-b-card'],
+    },
   },
 });
 

@@ -17,6 +17,9 @@ export const moveFocusTo = (element: HostInstance): void =>
 
 export const followLink = (href: string): void => void Linking.openURL(href);
 
+/** A phone shows no window title. */
+export function nameWindow(_title: string): void {}
+
 export const joinAtSoftHyphens = (parts: string[]): ReactNode => parts.join('\u00AD');
 
 /** Where the keyboard's focus ring is drawn. */

@@ -24,6 +24,10 @@ export function moveFocusTo(element: HTMLElement): void {
 /** The control is an anchor, which the browser follows by itself. */
 export function followLink(): void {}
 
+export function nameWindow(title: string): void {
+  document.title = title;
+}
+
 export const joinAtSoftHyphens = (parts: string[]): ReactNode =>
   parts.map((part, index) => (
     <Fragment key={index}>

@@ -31,8 +31,6 @@ export const plan: typeof en.plan = {
   timeHint: 'Сменя часа на пътуването',
   search: 'Търси',
   searchHint: 'Показва три начина да стигнете',
-  missingFrom: 'Изберете откъде тръгвате.',
-  missingTo: 'Изберете къде отивате.',
   imprecise: 'Точното местоположение е изключено',
   impreciseBody: 'Пътуването може да започне от грешна спирка.',
   denied: 'Местоположението е изключено',
@@ -109,7 +107,7 @@ export const options: typeof en.options = {
   boarding: '{{time}} от {{stop}}',
   noPavement: '{{distance}} без тротоар',
   someNoPavement: 'Част от пътя е без тротоар',
-  start: 'Тръгни с водач',
+  start: 'Тръгни',
   startHint: 'Води ви с глас, вибрация и на екрана',
   details: 'Детайли',
   detailsHint: 'Показва всяка стъпка и позволява да упражните пътуването',
@@ -129,7 +127,7 @@ export const options: typeof en.options = {
 
 export const details: typeof en.details = {
   title: 'Детайли',
-  practise: 'Упражни пътуването',
+  practise: 'Упражни маршрута',
   practiseHint: 'Пуска указанията за цялото пътуване, без да тръгвате',
   steps: 'Стъпка по стъпка',
   walk: '{{distance}} пеша',

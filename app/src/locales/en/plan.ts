@@ -29,8 +29,6 @@ export const plan = {
   timeHint: 'Changes the time of the trip',
   search: 'Search',
   searchHint: 'Shows three ways to get there',
-  missingFrom: 'Choose where the trip starts.',
-  missingTo: 'Choose where you are going.',
   imprecise: 'Precise location is off',
   impreciseBody: 'Your trip may start from the wrong stop.',
   denied: 'Location is off',

@@ -90,8 +90,10 @@ it('warns when precise location is off', async () => {
 it('empties From when location is denied, and asks for a start instead of planning', async () => {
   phone.location.status = 'denied';
   await searchForMuseum();
+  expect(await screen.findByRole('heading', { name: 'Where from?' })).toBeTruthy();
+  expect(screen.queryByLabelText('Current location')).toBeNull();
+  await press('Back');
   expect(screen.getByLabelText('From, Choose a start')).toBeTruthy();
-  expect(screen.getByText('Choose where the trip starts.')).toBeTruthy();
   expect(plans()).toEqual([]);
 });
 
