@@ -8,6 +8,7 @@ import type {
   ServiceAlert,
   Stop,
 } from '@transit/core/model';
+import { HOUR_MS } from '@transit/core/time';
 import type { TimetableData } from './data.ts';
 
 export interface ServiceDay {
@@ -47,15 +48,18 @@ export interface LiveChanges {
   days: ReadonlyMap<string, ReadonlyMap<number, LiveTrip>>;
 }
 
-/** Every field that is given must match. */
-export interface AlertSelector {
-  stops?: number[];
-  lines?: number[];
-}
+export const NO_CHANGES: LiveChanges = { revision: 0, days: new Map() };
+
+/** An estimate farther than this from the schedule is about some other trip. */
+export const MAX_DELAY_MS = 4 * HOUR_MS;
 
 export interface AlertRecord {
   id: string;
-  selectors: AlertSelector[];
+  /** The stops at which it is shown. */
+  reach: ReadonlySet<number>;
+  /** The stops and lines that it names. */
+  stops: number[];
+  lines: number[];
   /** Ends are exclusive. */
   periods: { fromMs: number; toMs: number }[];
   madeAtMs: number;
@@ -74,8 +78,24 @@ export interface Ride {
   alightPosition: number;
 }
 
+export interface ServiceCalendar {
+  /** The date on the city's calendars. */
+  dateAt(atMs: number): string;
+  /** A date outside the timetable gives a day with no trips. */
+  serviceDay(date: string): ServiceDay;
+  /** The days inside the timetable whose trips can be under way in that span, oldest first. */
+  serviceDaysBetween(fromMs: number, toMs: number): ServiceDay[];
+}
+
+/** All that decides when vehicles run, as it stands for one request. */
+export interface Schedule {
+  data: TimetableData;
+  calendar: ServiceCalendar;
+  live: LiveChanges;
+}
+
 /** Methods that take an id throw a RequestFault when it is unknown. */
-export interface Timetable {
+export interface Timetable extends ServiceCalendar {
   data: TimetableData;
   stopIndex(id: string): number | undefined;
   stop(index: number, lang: Language): Stop;
@@ -89,10 +109,6 @@ export interface Timetable {
   departures(lineId: string, stopId: string, date: string, lang: Language): Arrival[];
   alerts(stopId: string, atMs: number, lang: Language): ServiceAlert[];
 
-  /** A date outside the timetable gives a day with no trips. */
-  serviceDay(date: string): ServiceDay;
-  /** The days inside the timetable whose trips can be under way in that span, oldest first. */
-  serviceDaysBetween(fromMs: number, toMs: number): ServiceDay[];
   live(): LiveChanges;
   follow(source: LiveSource): void;
   rideLeg(ride: Ride, lang: Language): RideLeg;

@@ -1,10 +1,11 @@
 import { posix } from 'node:path';
 import { crc32 } from 'node:zlib';
-import yauzl, { type Entry, type ZipFile } from 'yauzl';
+import type { Entry, ZipFile } from 'yauzl';
 import { causeOf } from '../../faults.ts';
 import type { ReportProgress } from '../../progress.ts';
 import { FeedFault, shown } from './feed-fault.ts';
 import { counted, FEED_LIMITS } from './limits.ts';
+import { openZip } from './open-zip.ts';
 
 /** Nothing else in a feed is opened, so nothing else can stop an import. */
 const FEED_FILES = [
@@ -53,12 +54,12 @@ export async function openFeedArchive(
 ): Promise<FeedArchive> {
   let zip: ZipFile | undefined;
   try {
-    zip = await yauzl.openPromise(zipPath, { autoClose: false });
+    zip = await openZip(zipPath);
     return archiveOf(zip, await findFeedFiles(zip), progress);
   } catch (error) {
     zip?.close();
     if (error instanceof FeedFault) throw error;
-    throw new FeedFault(`cannot be read as a whole zip file (${shown(causeOf(error))})`);
+    throw new FeedFault(`cannot be read as a zip: ${causeOf(error).replace(/\p{Cc}/gu, ' ')}`);
   }
 }
 
