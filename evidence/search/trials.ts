@@ -11,7 +11,7 @@ const RIDER_WITHIN_M = 3000;
 /** A row this near is the same place, even under the name of its stop or its square. */
 const SAME_SPOT_M = 150;
 
-export interface Trial {
+interface Trial {
   target: Target;
   habit: string;
   query: string;

@@ -5,7 +5,7 @@ import { INDOOR_TERMS, isBlockTerm } from '../text/vocabulary.ts';
 import { termsOf } from '../text/words.ts';
 import { shownName, shownStreet, streetKindWords, type Entry } from './entries.ts';
 
-export interface HouseNumber {
+interface HouseNumber {
   index: number;
   shown: string;
   /** Each number that it answers to: "12-14" has two. */

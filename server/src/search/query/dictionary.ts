@@ -33,7 +33,7 @@ const LONGEST_ABBREVIATION = 7;
 const ARTICLES = ['та', 'то', 'те', 'ат', 'ят', 'а'];
 const SHORTEST_NOUN = 4;
 
-export type OnTerm = (term: number, quality: number) => void;
+type OnTerm = (term: number, quality: number) => void;
 
 /** Adds the bits in pairs, then in fours, then all bytes at once. */
 export function countBits(bits: number): number {
