@@ -1,0 +1,1 @@
+export { readStreets } from './read-streets.ts';

@@ -1,0 +1,204 @@
+import type { CrossingKind } from '@transit/core/model';
+import { crossingWeight, type CrossingPlace } from '../../streets/crossing-weight.ts';
+import {
+  CROSSING_KINDS,
+  CROSSING_MARK_SHIFT,
+  IS_FORK,
+  laneOf,
+  LEFT,
+  NONE,
+  RIGHT,
+  ROAD_RANK,
+  type CornerData,
+  type WayProfile,
+} from '../../streets/data.ts';
+import { bearingOf, gap, partWay, towards, type Spot } from '../../streets/plane.ts';
+import { isRoad, type StreetMap } from '../../streets/street-map.ts';
+import { edgeOfArm, otherEnd, type CutWays } from './edges.ts';
+import type { Extract } from './extract.ts';
+import { isShut, mappedCrossing, marksOf } from './node-rules.ts';
+import type { Tags } from './tags.ts';
+
+export interface Crossing {
+  from: number;
+  to: number;
+  weight: number;
+}
+
+interface Arm {
+  arm: number;
+  profile: WayProfile;
+  /** Away from the junction. */
+  bearing: number;
+  /** In a straight line to the edge's other end. */
+  reachM: number;
+}
+
+/** The space between a road and the next one clockwise, and the paths that come in there. */
+interface Sector {
+  road: Arm;
+  paths: Arm[];
+}
+
+/** A vertex nearer than this says little about where an arm heads. */
+const HEADING_BASE_M = 2;
+/** A crossing mapped this near a junction is the one that serves its corners. */
+const SERVES_CORNER_M = 15;
+/** In half widths: the tip of a narrow fork is cut off here. */
+const FARTHEST_CORNER = 3;
+const NEARLY_STRAIGHT_DEGREES = 150;
+
+const bestKnown = (kinds: (CrossingKind | undefined)[]) =>
+  CROSSING_KINDS.find((kind) => kinds.includes(kind));
+
+/** Where the pavement right of `road` meets the one left of `next`. */
+function cornerSpot(centre: Spot, { road, paths }: Sector, next: Arm): Spot {
+  if (road === next) return centre;
+  const [widthM, nextWidthM] = [road.profile.halfWidthM, next.profile.halfWidthM];
+  const degrees = (next.bearing - road.bearing + 360) % 360;
+  const radians = (Math.max(1, degrees) * Math.PI) / 180;
+  const corner =
+    degrees > NEARLY_STRAIGHT_DEGREES
+      ? towards(centre, road.bearing + degrees / 2, (widthM + nextWidthM) / 2)
+      : towards(
+          towards(centre, road.bearing + 90, widthM),
+          road.bearing,
+          (nextWidthM + widthM * Math.cos(radians)) / Math.sin(radians),
+        );
+  // A path that ends sooner shows that the road is narrower than was supposed.
+  const farthestM = Math.min(
+    FARTHEST_CORNER * Math.max(widthM, nextWidthM),
+    ...paths.map(({ reachM }) => Math.max(1.5, reachM * 0.9)),
+  );
+  return partWay(centre, corner, Math.min(1, farthestM / gap(centre, corner)));
+}
+
+function sectorsOf(arms: Arm[]): Sector[] {
+  const clockwise = arms.toSorted((a, b) => a.bearing - b.bearing);
+  const first = clockwise.findIndex(({ profile }) => isRoad(profile));
+  const sectors: Sector[] = [];
+  for (let i = 0; first !== NONE && i < clockwise.length; i++) {
+    const arm = clockwise[(first + i) % clockwise.length];
+    if (isRoad(arm.profile)) sectors.push({ road: arm, paths: [] });
+    else sectors[sectors.length - 1].paths.push(arm);
+  }
+  return sectors;
+}
+
+const isFootpath = ({ profile }: Arm) => profile.kind !== 'driveway' && profile.isPublic;
+
+function placeOf(sectors: Sector[], left: Sector, right: Sector): CrossingPlace {
+  if (left.paths.some(isFootpath) && right.paths.some(isFootpath)) return 'pathAcross';
+  return sectors.length > 2 ? 'junction' : 'midBlock';
+}
+
+/** Gives every junction its corners, and the crossings between them. */
+export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
+  const { edgeStart } = cut.edges;
+  const spots: Spot[] = [];
+  const marks: number[] = [];
+  const laneNodes = new Int32Array(cut.armNode.length * 2).fill(NONE);
+  const crossings: (Crossing & { edge: number; kind: CrossingKind; bearing: number })[] = [];
+
+  function addNode(spot: Spot, nodeMarks: number): number {
+    marks.push(nodeMarks);
+    return spots.push(spot) - 1;
+  }
+
+  /** `side` is as seen leaving the junction. */
+  function attach({ arm, profile }: Arm, side: number, node: number): void {
+    const end = arm & 1;
+    laneNodes[laneOf(edgeOfArm(arm), isRoad(profile) ? side ^ end : LEFT) * 2 + end] = node;
+  }
+
+  function readArm(arm: number): Arm {
+    const edge = edgeOfArm(arm);
+    const [first, last] = [edgeStart[edge], edgeStart[edge + 1] - 1];
+    const [near, far, step] = arm & 1 ? [last, first, -1] : [first, last, 1];
+    const centre = map.vertex(near);
+    let next = near + step;
+    while (next !== far && gap(centre, map.vertex(next)) < HEADING_BASE_M) next += step;
+    return {
+      arm,
+      profile: map.profile(edge),
+      bearing: bearingOf(centre, map.vertex(next)),
+      reachM: gap(centre, map.vertex(far)),
+    };
+  }
+
+  function kindOfCrossing(tags: Tags | undefined, sectors: Sector[], road: Arm, paths: Arm[]) {
+    const here = bestKnown([mappedCrossing(tags), ...paths.map(({ profile }) => profile.crossing)]);
+    if (here || sectors.length === 2 || road.reachM > SERVES_CORNER_M) return here;
+    const beyond = cut.armNode[otherEnd(road.arm)];
+    const roadsBeyond = cut.junctions.get(beyond)?.filter((a) => isRoad(map.profile(edgeOfArm(a))));
+    return roadsBeyond?.length === 2 ? mappedCrossing(extract.nodeTags.get(beyond)) : undefined;
+  }
+
+  function addCrossings(tags: Tags | undefined, sectors: Sector[], nodes: number[]): void {
+    if (sectors.length < 2 || tags?.crossing === 'no') return;
+    // Where a road merely carries on, both arms are one crossing: the named arm speaks for it.
+    const spare = sectors.length > 2 ? NONE : sectors[0].road.profile.name ? 1 : 0;
+    sectors.forEach((right, i) => {
+      if (i === spare) return;
+      const before = (i + sectors.length - 1) % sectors.length;
+      const [left, { road }] = [sectors[before], right];
+      const kind = kindOfCrossing(tags, sectors, road, [...left.paths, ...right.paths]);
+      const place = kind ? 'pathAcross' : placeOf(sectors, left, right);
+      const { rank, isPublic, level } = road.profile;
+      const isOutOfBounds = rank === ROAD_RANK.motorway || (!isPublic && rank >= ROAD_RANK.trunk);
+      if (isOutOfBounds && place !== 'pathAcross') return;
+      const isRamp = level !== 0 && rank >= ROAD_RANK.secondary;
+      if (isRamp && place === 'midBlock') return;
+      const [from, to] = [nodes[before], nodes[i]];
+      crossings.push({
+        from,
+        to,
+        weight: crossingWeight(rank, kind ?? 'unknown', place, gap(spots[from], spots[to])),
+        edge: edgeOfArm(road.arm),
+        kind: kind ?? 'unknown',
+        bearing: (road.bearing + 90) % 360,
+      });
+    });
+  }
+
+  function addJunction(centre: Spot, arms: Arm[], tags: Tags | undefined): void {
+    const nodeMarks = (tags ? marksOf(tags) : 0) | (arms.length > 2 ? IS_FORK : 0);
+    const sectors = sectorsOf(arms);
+    const kind = sectors.length < 2 && mappedCrossing(tags);
+    const crossingMark = kind ? (CROSSING_KINDS.indexOf(kind) + 1) << CROSSING_MARK_SHIFT : 0;
+    if (sectors.length === 0) {
+      const node = addNode(centre, nodeMarks | crossingMark);
+      for (const arm of arms) attach(arm, LEFT, node);
+    }
+    const nodes = sectors.map((sector, i) => {
+      const next = sectors[(i + 1) % sectors.length].road;
+      const node = addNode(cornerSpot(centre, sector, next), nodeMarks | crossingMark);
+      attach(sector.road, RIGHT, node);
+      attach(next, LEFT, node);
+      for (const path of sector.paths) attach(path, LEFT, node);
+      return node;
+    });
+    addCrossings(tags, sectors, nodes);
+  }
+
+  for (const [node, armNumbers] of cut.junctions) {
+    const [centre, tags] = [extract.spot(node), extract.nodeTags.get(node)];
+    const arms = armNumbers.map(readArm);
+    // A shut gate drawn on the public way, where a private one leaves it, bars only the latter.
+    const isBeside = arms.length > 2 && arms.some(({ profile }) => !profile.isPublic);
+    if (!tags || !isShut(tags)) addJunction(centre, arms, tags);
+    else if (isBeside) addJunction(centre, arms, undefined);
+    else for (const arm of arms) addJunction(centre, [arm], undefined);
+  }
+
+  const corners: CornerData = {
+    nodeX: new Float32Array(spots.map(({ x }) => x)),
+    nodeY: new Float32Array(spots.map(({ y }) => y)),
+    nodeMarks: new Uint8Array(marks),
+    laneNodes,
+    crossingEdge: new Int32Array(crossings.map(({ edge }) => edge)),
+    crossingKind: new Uint8Array(crossings.map(({ kind }) => CROSSING_KINDS.indexOf(kind))),
+    crossingBearing: new Uint16Array(crossings.map(({ bearing }) => bearing)),
+  };
+  return { corners, crossings: crossings as Crossing[] };
+}

@@ -1,0 +1,53 @@
+import { edgeOfLane, RIGHT, sideOfLane, type CornerData } from './data.ts';
+import { gap, partWay, rightOf, type Spot } from './plane.ts';
+import type { StreetMap } from './street-map.ts';
+
+/** A corner this far off the line of a pavement is eased back to it over `EASING_M`. */
+const OFF_PAVEMENT_M = 2;
+const EASING_M = 10;
+/** Keeps the outside of a hairpin from reaching far from the road. */
+const LONGEST_MITRE = 1.5;
+
+export const nodeSpot = (corners: CornerData, node: number): Spot => ({
+  x: corners.nodeX[node],
+  y: corners.nodeY[node],
+});
+
+/** `at`, moved to the right of the line from `before` through it to `after`. */
+function movedRight(before: Spot, at: Spot, after: Spot, rightM: number): Spot {
+  const [inM, outM] = [gap(before, at) || 1, gap(at, after) || 1];
+  const dx = (at.x - before.x) / inM + (after.x - at.x) / outM;
+  const dy = (at.y - before.y) / inM + (after.y - at.y) / outM;
+  const size = Math.sqrt(dx * dx + dy * dy) || 1;
+  const scale = (rightM / size) * Math.min(2 / size, LONGEST_MITRE);
+  return { x: at.x + dy * scale, y: at.y - dx * scale };
+}
+
+function easingSpot(end: Spot, next: Spot, corner: Spot, rightM: number): Spot[] {
+  const metres = gap(end, next);
+  const isOnPavement = Math.abs(rightOf(end, next, corner) - rightM) < OFF_PAVEMENT_M;
+  if (rightM === 0 || isOnPavement || metres < 2.5 * EASING_M) return [];
+  return [movedRight(end, partWay(end, next, EASING_M / metres), next, rightM)];
+}
+
+/** Where a walker goes on a lane: from corner to corner, beside the road if it is one. */
+export function laneLine(map: StreetMap, corners: CornerData, lane: number): Spot[] {
+  const edge = edgeOfLane(lane);
+  const middle = map.line(edge);
+  const last = middle.length - 1;
+  const rightM = map.profile(edge).halfWidthM * (sideOfLane(lane) === RIGHT ? 1 : -1);
+  const start = nodeSpot(corners, corners.laneNodes[lane * 2]);
+  const end = nodeSpot(corners, corners.laneNodes[lane * 2 + 1]);
+
+  // Vertices nearer a junction than its corner are in the roadway.
+  let [first, final] = [1, last - 1];
+  while (first < last && gap(middle[0], middle[first]) < gap(middle[0], start)) first++;
+  while (final >= first && gap(middle[last], middle[final]) < gap(middle[last], end)) final--;
+
+  const line = [start, ...easingSpot(middle[0], middle[first], start, rightM)];
+  for (let i = first; i <= final; i++) {
+    line.push(rightM ? movedRight(middle[i - 1], middle[i], middle[i + 1], rightM) : middle[i]);
+  }
+  line.push(...easingSpot(middle[last], middle[final], end, -rightM), end);
+  return line;
+}
