@@ -1,2 +1,3 @@
 export * from './measure.ts';
 export * from './polyline.ts';
+export * from './path.ts';

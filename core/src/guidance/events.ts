@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { languageSchema, paceSchema, pointSchema } from '../model/index.ts';
 import type { Arrival, Itinerary, WalkLeg } from '../model/index.ts';
+import type { RiderAction } from '../wording/index.ts';
 
 /** One reading, as the phone gave it. Null, a negative number and Android's 0 all mean unknown. */
 export const fixSchema = pointSchema.extend({
@@ -26,16 +27,12 @@ export const guidanceSettingsSchema = z.object({
 });
 export type GuidanceSettings = z.infer<typeof guidanceSettingsSchema>;
 
-/** The buttons that the engine offers. Each is sent back as an event of the same type. */
-export type RiderAction =
-  | 'imHere'
-  | 'imOnBoard'
-  | 'imOff'
-  | 'stillOnBoard'
-  | 'walkToStop'
-  | 'takeNextVehicle'
-  | 'findNewWalk'
-  | 'findNewPlan';
+/** The nearest stop and the street underfoot, as the backend gives them. */
+export interface NearbyPlace {
+  name: string;
+  distanceM: number;
+  fromStreet: string | null;
+}
 
 export type Happening =
   | { type: 'start' | 'pause' | 'resume' | 'end' | 'tick' | 'repeat' | RiderAction }
@@ -48,7 +45,7 @@ export type Happening =
   | {
       type: 'whereAmI';
       /** From the backend. Without it the answer comes from the itinerary alone. */
-      nearby?: { name: string; distanceM: number; fromStreet: string | null };
+      nearby?: NearbyPlace;
     }
   | { type: 'settings'; settings: GuidanceSettings }
   | { type: 'arrivals'; stopId: string; arrivals: readonly Arrival[] }

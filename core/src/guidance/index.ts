@@ -1,3 +1,12 @@
+export type { RelativeDirection, RiderAction } from '../wording/index.ts';
+export { guide, plannedGuidance, type GuidanceStep } from './engine.ts';
 export * from './events.ts';
+export { spokenLocation } from './instruction.ts';
 export * from './outputs.ts';
+export { playEvents, playRecording, recordedEvents } from './playback.ts';
+export { pendingRequests } from './requests.ts';
+export { scheduledAlerts } from './scheduled-alerts.ts';
+export * from './simulator/index.ts';
+export { guidanceStateSchema, type GuidanceState } from './state.ts';
+export { tripView } from './view.ts';
 export * from './view-types.ts';

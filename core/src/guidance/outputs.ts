@@ -23,10 +23,14 @@ export type CueKind =
   | 'getReady'
   | 'getOff'
   | 'arriving'
+  /** The ride goes at walking pace, which is a jam unless the rider says otherwise. */
+  | 'slowRide'
   | 'earlyExit'
   | 'missedStop'
   | 'wrongWay'
   | 'metro'
+  /** On the surface with no fixes, the timetable puts the stop near. */
+  | 'estimate'
   | 'newPlan'
   | 'noConnection'
   /** Paused, resumed or ended. */

@@ -1,8 +1,8 @@
 import type { Call, LineLabel, Point, StreetSide, Turn, WalkStep } from '../model/index.ts';
-import type { RiderAction } from './events.ts';
+import type { RelativeDirection, RiderAction } from '../wording/index.ts';
+import type { Problem, Progress } from './state.ts';
 
-export type TripStatus = 'planned' | 'active' | 'paused' | 'ended' | 'arrived';
-export type RelativeDirection = 'ahead' | 'right' | 'behind' | 'left';
+export type TripStatus = Progress['status'];
 
 export interface OfferedAction {
   type: RiderAction;
@@ -73,14 +73,7 @@ export interface ArrivalCard {
   elapsedMs: number;
 }
 
-export type ProblemKind =
-  | 'offRoute'
-  | 'signalLost'
-  | 'missedVehicle'
-  | 'missedConnection'
-  | 'earlyExit'
-  | 'missedStop'
-  | 'wrongWay';
+export type ProblemKind = Problem['kind'] | 'signalLost';
 
 export interface TripProblem {
   kind: ProblemKind;

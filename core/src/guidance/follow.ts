@@ -1,0 +1,185 @@
+import { metresBetween } from '../geo/index.ts';
+import { MINUTE_MS } from '../time/index.ts';
+import { hasProblem, say, secondsSince, type Draft } from './draft.ts';
+import type { Fix } from './events.ts';
+import { signalLostMessage } from './instruction.ts';
+import { exitCall, isLastLeg, isMetro, legAt, plannedMs, rideAt, rideIndexFrom } from './legs.ts';
+import { beginLeg, board, finishLeg, moveToLeg, stageOf, type Stage } from './phases.ts';
+import { askBackend, startingPoint } from './problems.ts';
+import { announceByRunningTimes, announceRide, reassureRide } from './ride/announce-ride.ts';
+import { followMetro, followMetroByTime } from './ride/follow-metro.ts';
+import { followHaltAtExit, followRide } from './ride/follow-ride.ts';
+import { keepsWalkingPace } from './ride/on-foot.ts';
+import { rideRouteOf, trackedOnRide } from './ride/ride-route.ts';
+import { isEstimated } from './ride/running-times.ts';
+import { isCarriedPast, reportMissedStop, watchRide } from './ride/watch-ride.ts';
+import { timedFixes } from './sensing/clock.ts';
+import { sampleOf, withSample } from './sensing/motion.ts';
+import { NO_TRACK } from './sensing/track.ts';
+import type { GuidanceState, Sample } from './state.ts';
+import { announceWait } from './wait/announce-wait.ts';
+import { followWait, followWaitByTime, showsBoarding, watchWait } from './wait/follow-wait.ts';
+import { announceWalk } from './walk/announce-walk.ts';
+import { followWalk, followWalkByTime, watchWalk } from './walk/follow-walk.ts';
+
+// Each fix moves the rider along (follow). Only once a whole batch is in is anything said about
+// the place reached (announce), so that a late batch does not voice what is already behind.
+
+/** By phase: the worst fix that is used, the oldest that is spoken of, and the silence that is a lost signal. */
+const LIMITS = {
+  walk: { accuracyM: 50, freshSeconds: 10, lostSeconds: 30 },
+  wait: { accuracyM: 100, freshSeconds: 20, lostSeconds: 120 },
+  ride: { accuracyM: 100, freshSeconds: 20, lostSeconds: 45 },
+};
+/** Longer than any halt at a stop: a rider who is still there has got off. */
+const STILL_ABOARD_SECONDS = 150;
+const REACHED_CARD_SECONDS = 12;
+
+/** A gap, or a stop a few steps from the last, can hide the whole of a change. */
+function catchUpWithNextRide(draft: Draft, stage: Stage, sample: Sample): boolean {
+  const { motion, legIndex, clock } = draft.progress;
+  if (!motion.isRiding || stage.type === 'wait') return false;
+  if (stage.type === 'ride') {
+    const { leg, phase } = stage;
+    const hasLeftLine = phase.track.offM === null || phase.passedM >= rideRouteOf(leg).exitM - 20;
+    const couldHaveChanged =
+      phase.gapEndedAt !== null && secondsSince(draft, phase.gapEndedAt) < 60;
+    if (!hasLeftLine || !couldHaveChanged || metresBetween(sample, exitCall(leg)) < 100)
+      return false;
+  }
+  const rideIndex = rideIndexFrom(draft, legIndex + 1);
+  const ride = rideAt(draft, rideIndex);
+  if (!ride || hasProblem(draft, 'missedStop')) return false;
+  // A vehicle that is not due for minutes is not the one that the rider is on.
+  const mayStillBeAboard = stage.type === 'ride' || draft.progress.justLeft !== null;
+  const earlyMs = Date.parse(ride.departAt) - clock.now;
+  if (mayStillBeAboard && earlyMs > 2 * MINUTE_MS && earlyMs < 60 * MINUTE_MS) return false;
+
+  const track = trackedOnRide(ride, NO_TRACK, sample, 0);
+  if (!showsBoarding(ride, track, motion) || (track.offM ?? 0) > 20 + 2 * sample.accuracy) {
+    return false;
+  }
+  moveToLeg(draft, rideIndex, sample.time);
+  board(draft, ride, { track });
+  return true;
+}
+
+/** After a missed stop, the trip goes on from wherever the rider next walks. */
+function followCarriedRider(draft: Draft, stage: Stage): void {
+  const { progress } = draft;
+  if (!keepsWalkingPace(progress.motion, 30) || progress.ask) return;
+  if (stage.type !== 'ride') beginLeg(draft, progress.legIndex);
+  else if (!isLastLeg(draft)) finishLeg(draft, { isByRider: true });
+  else if (secondsSince(draft, progress.askFailedAt) > 30)
+    askBackend(draft, 'plan', { isByRider: false });
+}
+
+function follow(draft: Draft, sample: Sample): void {
+  const stage = stageOf(draft);
+  if (hasProblem(draft, 'missedStop')) return followCarriedRider(draft, stage);
+  if (stage.type === 'walk') followWalk(draft, stage, sample);
+  else if (stage.type === 'wait') followWait(draft, stage, sample);
+  else if (isMetro(stage.leg)) followMetro(draft, stage, sample);
+  else followRide(draft, stage, sample);
+  const isSameStage = draft.progress.phase === stage.phase;
+  const isBlind = stage.type === 'ride' && isEstimated(draft, stage);
+  if (isSameStage && !isBlind) catchUpWithNextRide(draft, stage, sample);
+}
+
+export function takeFixes(draft: Draft, batch: readonly Fix[]): void {
+  const { progress } = draft;
+  const { clock, fixes } = timedFixes(progress.clock, batch);
+  progress.clock = clock;
+  for (const fix of fixes) {
+    const sample = sampleOf(fix);
+    if (sample.accuracy > LIMITS[progress.phase.type].accuracyM) continue;
+    const before = progress.motion.last;
+    progress.motion = withSample(progress.motion, sample);
+    const { last } = progress.motion;
+    if (last && last !== before && progress.status !== 'arrived') follow(draft, last);
+  }
+}
+
+/** Underground, and until the first fix after coming up, silence is to be expected. */
+export function expectsFixes(state: GuidanceState): boolean {
+  const stage = stageOf(state);
+  if (stage.type !== 'walk') return !isMetro(stage.leg);
+  const isComingUp =
+    isMetro(legAt(state, state.progress.legIndex - 1)) && !stage.phase.track.matched;
+  return (
+    !isComingUp || secondsSince(state, stage.phase.since) > 5 * 60 + plannedMs(stage.leg) / 1000
+  );
+}
+
+function watchSignal(draft: Draft): void {
+  const { progress } = draft;
+  const { phase, motion, startedAt, clock } = progress;
+  const quietSeconds = secondsSince(draft, motion.last?.time ?? (startedAt ?? 0) + clock.aheadMs);
+  const { freshSeconds, lostSeconds } = LIMITS[phase.type];
+  if (progress.isSignalLost && quietSeconds <= freshSeconds) {
+    progress.isSignalLost = false;
+    if (expectsFixes(draft)) say(draft, 'signalBack', (words) => words.signalBack);
+  } else if (!expectsFixes(draft)) {
+    progress.isSignalLost = false;
+  } else if (!progress.isSignalLost && quietSeconds >= lostSeconds) {
+    progress.isSignalLost = true;
+    say(draft, 'signalLost', signalLostMessage(draft));
+  }
+}
+
+function followTime(draft: Draft): void {
+  const { progress } = draft;
+  // After a long sleep, several stages can have run out.
+  for (let phase; phase !== progress.phase && progress.status !== 'arrived';) {
+    phase = progress.phase;
+    const stage = stageOf(draft);
+    if (stage.type === 'walk') followWalkByTime(draft, stage);
+    else if (stage.type === 'wait') followWaitByTime(draft, stage);
+    else followHaltAtExit(draft, stage);
+    if (stage.type === 'ride' && phase === progress.phase) followMetroByTime(draft, stage);
+  }
+  if (secondsSince(draft, progress.justLeft?.at ?? null) > STILL_ABOARD_SECONDS)
+    progress.justLeft = null;
+  if (secondsSince(draft, progress.reached?.at ?? null) > REACHED_CARD_SECONDS)
+    progress.reached = null;
+  if (progress.ask && !progress.ask.from) {
+    progress.ask = { ...progress.ask, from: startingPoint(draft), at: progress.clock.now };
+  }
+}
+
+function announcePlace(draft: Draft, stage: Stage, sample: Sample): void {
+  const { justLeft, motion } = draft.progress;
+  const leftRide = justLeft && rideAt(draft, justLeft.legIndex);
+  if (justLeft && leftRide && isCarriedPast(draft, leftRide, sample)) {
+    reportMissedStop(draft, justLeft.legIndex, leftRide);
+  }
+  if (hasProblem(draft, 'missedStop')) return;
+  if (stage.type === 'wait') return watchWait(draft, stage, sample);
+  if (stage.type === 'ride') {
+    watchRide(draft, stage, sample);
+    return announceRide(draft, stage, sample);
+  }
+  // Turns and crossings mean nothing to someone who is still being carried.
+  if (motion.isRiding && justLeft) return;
+  watchWalk(draft, stage, sample);
+  announceWalk(draft, stage, sample);
+}
+
+/** What time alone changes, and what there is to say of the place reached. */
+export function settle(draft: Draft): void {
+  const { progress } = draft;
+  followTime(draft);
+  if (progress.status !== 'active') return;
+  watchSignal(draft);
+
+  const stage = stageOf(draft);
+  const { last } = progress.motion;
+  const isFresh =
+    last !== null && secondsSince(draft, last.time) <= LIMITS[stage.type].freshSeconds;
+  const isBlind = stage.type === 'ride' && (isEstimated(draft, stage) || !isFresh);
+  if (isFresh && !isBlind) announcePlace(draft, stage, last);
+  if (stage.type === 'wait') announceWait(draft, stage);
+  if (stage.type !== 'ride' || hasProblem(draft, 'missedStop')) return;
+  if (isBlind) announceByRunningTimes(draft, stage);
+  else reassureRide(draft, stage);
+}

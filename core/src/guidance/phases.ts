@@ -1,0 +1,223 @@
+import { metresBetween } from '../geo/index.ts';
+import type { Leg, RideLeg, WalkLeg } from '../model/index.ts';
+import { roundedMetres, sentences, withoutCapital } from '../wording/index.ts';
+import { clearProblem, say, secondsSince, type Draft, type Message } from './draft.ts';
+import { boardingCall, currentLeg, isLastLeg, isMetro, legAt } from './legs.ts';
+import { advance } from './ride/follow-ride.ts';
+import { metroBriefing, rideLengthMessage, stopsLeft, type Riding } from './ride/ride-messages.ts';
+import { rideRouteOf } from './ride/ride-route.ts';
+import { NO_TRACK } from './sensing/track.ts';
+import type { GuidanceState, Progress, RidePhase, Track } from './state.ts';
+import { awaitDeparture, giveUpOn } from './wait/announce-wait.ts';
+import {
+  departureFrom,
+  isOutOfDate,
+  lineBefore,
+  listedTrip,
+  plannedDeparture,
+} from './wait/departures.ts';
+import { waitMessage, type Waiting } from './wait/wait-messages.ts';
+import { briefMetro } from './walk/announce-walk.ts';
+import { placeOnWalk } from './walk/follow-walk.ts';
+import { walkStartMessage } from './walk/walk-messages.ts';
+import { wayOn, type Walking } from './walk/walk-place.ts';
+import { walkRouteOf } from './walk/walk-route.ts';
+
+/** The leg in hand with its phase, told apart by `type`. */
+export type Stage =
+  ({ type: 'walk' } & Walking) | ({ type: 'wait' } & Waiting) | ({ type: 'ride' } & Riding);
+
+export function stageOf(state: GuidanceState): Stage {
+  const { phase } = state.progress;
+  return { type: phase.type, leg: currentLeg(state), phase } as Stage;
+}
+
+/** A vehicle whose time passed less than this long ago is still worth waiting for. */
+const JUST_DUE_MS = 60_000;
+/** A call this near the boarding stop is behind the vehicle before boarding can be seen. */
+const SAME_STOP_M = 60;
+const FRESH_FIX_SECONDS = 10;
+
+export function firstPhase(leg: Leg, since: number): Progress['phase'] {
+  if (leg.type === 'ride') {
+    return {
+      type: 'wait',
+      since,
+      track: NO_TRACK,
+      departure: plannedDeparture(leg),
+      toldAt: null,
+      hasToldDue: false,
+      toldFirstLineId: null,
+      seenWaitingAt: since,
+      hasBeenAtStop: false,
+    };
+  }
+  return {
+    type: 'walk',
+    since,
+    track: NO_TRACK,
+    furthestM: 0,
+    offSince: null,
+    shownM: roundedMetres(walkRouteOf(leg).path.lengthM),
+    warned: [],
+    reminded: [],
+    hasToldWay: false,
+    hasBriefedMetro: false,
+    spokeAtM: 0,
+  };
+}
+
+interface Entry {
+  /** When the leg began, if that was before now. */
+  at?: number;
+  /** Words to put first. */
+  preface?: Message;
+  /** The leg before, if the rider has just completed it. */
+  after?: Leg['type'];
+  isEstimated?: boolean;
+}
+
+const prefaced =
+  (preface: Message | undefined, message: Message): Message =>
+  (words) => {
+    const opening = preface?.(words);
+    const text = message(words);
+    return opening?.endsWith(':') ? `${opening} ${withoutCapital(text)}` : sentences(opening, text);
+  };
+
+function beginWalk(draft: Draft, walking: Walking, { preface, isEstimated }: Entry): void {
+  const { last } = draft.progress.motion;
+  if (last && !isEstimated && secondsSince(draft, last.time) <= FRESH_FIX_SECONDS) {
+    placeOnWalk(draft, walking, last);
+    walking.phase.offSince = null;
+  }
+  walking.phase.hasToldWay = wayOn(draft, walking) !== null;
+  say(draft, 'walk', prefaced(preface, walkStartMessage(draft, walking)));
+}
+
+function beginWait(draft: Draft, waiting: Waiting, { preface, after, isEstimated }: Entry): void {
+  const { leg, phase } = waiting;
+  const { legIndex, clock } = draft.progress;
+  const planned = listedTrip(draft, legIndex, leg.tripId) ?? plannedDeparture(leg);
+  const readyAt = phase.since - (isMetro(leg) ? 0 : JUST_DUE_MS);
+  const isLost = !isOutOfDate(leg, clock.now) && (planned.isCancelled || planned.at < readyAt);
+  const next = departureFrom(draft, legIndex, isMetro(leg) ? readyAt : clock.now);
+  phase.hasBeenAtStop = after !== undefined;
+  const isPlannedNext = !isLost && planned.at >= readyAt && (!next || planned.at < next.at);
+  // Trains are minutes apart, and the next is simply the one to take.
+  const isNews = isLost && (!isMetro(leg) || !next);
+  awaitDeparture(draft, waiting, isNews ? null : isPlannedNext ? planned : next);
+  phase.toldFirstLineId = lineBefore(draft, phase.departure)?.id ?? null;
+
+  const opening = after === 'walk' && !isEstimated ? 'reached' : 'at';
+  const stopId = boardingCall(leg).stopId;
+  say(draft, 'wait', prefaced(preface, waitMessage(draft, waiting, opening)), { stopId });
+  if (isMetro(leg) && after !== 'walk') say(draft, 'metro', metroBriefing(leg));
+  if (isNews) giveUpOn(draft, waiting, planned);
+}
+
+/** Moves to a leg without a word. */
+export function moveToLeg(draft: Draft, legIndex: number, since: number): void {
+  clearProblem(draft);
+  draft.progress.legIndex = legIndex;
+  draft.progress.phase = firstPhase(legAt(draft, legIndex)!, since);
+}
+
+export function beginLeg(draft: Draft, legIndex: number, entry: Entry = {}): void {
+  moveToLeg(draft, legIndex, entry.at ?? draft.progress.clock.now);
+  const stage = stageOf(draft);
+  if (stage.type === 'walk') beginWalk(draft, stage, entry);
+  if (stage.type === 'wait') beginWait(draft, stage, entry);
+}
+
+interface Boarding {
+  /** The fixes that showed it. */
+  track?: Track;
+  /** No fix and no tap showed it: this is when the train should have left. */
+  assumedAt?: number;
+  isSilent?: boolean;
+}
+
+export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }: Boarding): void {
+  const { progress } = draft;
+  const { callM, exitM } = rideRouteOf(leg);
+  const { now } = progress.clock;
+  const sample = track && progress.motion.last;
+  const phase: RidePhase = {
+    type: 'ride',
+    track: track ?? NO_TRACK,
+    passedM: callM[0]!,
+    leftCall: 0,
+    namedCall: 0,
+    alert: null,
+    alertAt: now,
+    anchor: { at: assumedAt ?? now, runMs: 0, isAssumed: assumedAt !== undefined },
+    hasToldEstimate: false,
+    sighting: sample ? { since: sample.time, fromM: 0, at: sample.time, isTracked: true } : null,
+    usualOffM: track?.offM ?? 0,
+    vehicleCourse: progress.motion.course,
+    offSince: null,
+    nearestNextM: metresBetween(boardingCall(leg), leg.calls[1]!),
+    closestExitM: exitM + SAME_STOP_M,
+    atExitSince: null,
+    gapEndedAt: null,
+    slowSpell: 'slowed',
+  };
+  const riding = { leg, phase };
+  while (stopsLeft(riding) > 1 && callM[phase.leftCall + 1]! - callM[0]! <= SAME_STOP_M) {
+    phase.leftCall += 1;
+    phase.nearestNextM = metresBetween(boardingCall(leg), leg.calls[phase.leftCall + 1]!);
+  }
+  if (sample) advance(draft, riding, sample);
+  phase.namedCall = phase.leftCall;
+  clearProblem(draft);
+  Object.assign(progress, { phase, justLeft: null, reached: null, listed: null });
+  if (isSilent) return;
+  const message: Message = (words) =>
+    assumedAt === undefined
+      ? sentences(words.onBoard(words.line(leg.line)), rideLengthMessage(riding, false)(words))
+      : words.metroAssumed;
+  say(draft, 'board', message, { stopId: boardingCall(leg).stopId });
+}
+
+function arrive(draft: Draft, leg: Leg, isByRider: boolean): void {
+  const { progress } = draft;
+  const isAtDoor = leg.type === 'walk' && leg.toDoorway !== undefined && !isByRider;
+  say(draft, 'arrived', (words) =>
+    sentences(words.arrived(words.name(leg.toName)), isAtDoor && words.atEntrance),
+  );
+  clearProblem(draft);
+  Object.assign(progress, { status: 'arrived', endedAt: draft.at, reached: null });
+}
+
+function closeWalk(draft: Draft, leg: WalkLeg, walking: Walking): void {
+  const { progress } = draft;
+  const { now } = progress.clock;
+  briefMetro(draft, walking);
+  progress.reached = { name: leg.toName, at: now, elapsedMs: now - walking.phase.since };
+}
+
+export function finishLeg(
+  draft: Draft,
+  ending: Pick<Entry, 'at' | 'isEstimated'> & { isByRider?: boolean } = {},
+): void {
+  const { progress } = draft;
+  const stage = stageOf(draft);
+  const { leg } = stage;
+  const isByRider = ending.isByRider ?? false;
+  if (isLastLeg(draft)) {
+    if (progress.status === 'active' || isByRider) arrive(draft, leg, isByRider);
+    return;
+  }
+
+  let preface: Message | undefined;
+  if (stage.type === 'walk') {
+    closeWalk(draft, stage.leg, stage);
+    const isBeforeWalk = legAt(draft, progress.legIndex + 1)?.type === 'walk';
+    if (isBeforeWalk) preface = (words) => words.reached(words.name(leg.toName));
+  } else if (!isByRider) {
+    progress.justLeft = { legIndex: progress.legIndex, at: progress.clock.now };
+    preface = (words) => words.onceOff;
+  }
+  beginLeg(draft, progress.legIndex + 1, { ...ending, preface, after: leg.type });
+}

@@ -1,0 +1,98 @@
+import type { RideLeg } from '../../model/index.ts';
+import { counted, sentences, type CueWords } from '../../wording/index.ts';
+import type { Message } from '../draft.ts';
+import { callBeforeExit, exitCall, isMetro, legAt, rideAt } from '../legs.ts';
+import type { GuidanceState, RidePhase } from '../state.ts';
+
+/** A ride in progress. */
+export interface Riding {
+  leg: RideLeg;
+  phase: RidePhase;
+}
+
+/** A change this short is a step along the kerb, not a walk. */
+const SAME_KERB_M = 20;
+
+export const stopsLeft = ({ leg, phase }: Riding): number => leg.calls.length - 1 - phase.leftCall;
+
+export const exitName = (ride: RideLeg, words: CueWords): string => words.name(exitCall(ride).name);
+
+export const lineAndHeading = (ride: RideLeg, words: CueWords): string =>
+  ride.headsign
+    ? words.lineTowards(words.line(ride.line), words.name(ride.headsign))
+    : words.line(ride.line);
+
+export const countedStops = (ride: RideLeg, count: number, words: CueWords): string =>
+  counted(count, isMetro(ride) ? 'station' : 'stop', words.lang);
+
+export const stationBefore = (ride: RideLeg, words: CueWords): string | false =>
+  ride.calls.length > 2 && words.metroAfter(words.name(callBeforeExit(ride).name));
+
+export const metroBriefing =
+  (ride: RideLeg): Message =>
+  (words) =>
+    sentences(
+      words.metroTake(lineAndHeading(ride, words)),
+      words.metroCount(countedStops(ride, ride.calls.length - 1, words), exitName(ride, words)),
+      stationBefore(ride, words),
+    );
+
+/** The stop's name is left for last, and out of a one-stop ride, where the alert is about to say it. */
+export function rideLengthMessage(riding: Riding, isEstimated: boolean): Message {
+  const { leg } = riding;
+  return (words) => {
+    const stops = countedStops(leg, stopsLeft(riding), words);
+    const name = exitName(leg, words);
+    if (isEstimated) return sentences(words.stationsAbout(name, stops), stationBefore(leg, words));
+    return isMetro(leg) ? words.metroCount(stops, name) : words.getOffIn(stops, name);
+  };
+}
+
+function whatFollows(state: GuidanceState, words: CueWords): string | undefined {
+  const { legIndex } = state.progress;
+  const next = legAt(state, legIndex + 1);
+  if (next?.type === 'walk' && next.distanceM > SAME_KERB_M) {
+    return words.thenWalk(words.distance(next.distanceM));
+  }
+  const ride = rideAt(state, legIndex + 1) ?? rideAt(state, legIndex + 2);
+  return ride && words.thenChange(words.line(ride.line));
+}
+
+export const getOffMessage =
+  (state: GuidanceState, ride: RideLeg): Message =>
+  (words) =>
+    sentences(
+      words.getOff(exitName(ride, words)),
+      exitCall(ride).isRequestStop && words.requestStop,
+      whatFollows(state, words),
+    );
+
+export const stationNearMessage =
+  (ride: RideLeg): Message =>
+  (words) =>
+    sentences(
+      words.stationNear(exitName(ride, words)),
+      stationBefore(ride, words),
+      words.listenForStation,
+    );
+
+/** For Repeat. `isEstimated` when the place comes from running times. */
+export function rideInstruction(
+  state: GuidanceState,
+  riding: Riding,
+  isEstimated: boolean,
+): Message {
+  const { leg, phase } = riding;
+  const isAlerted = phase.alert === 'getOff' || phase.alert === 'arriving';
+  if (isAlerted && isEstimated) return stationNearMessage(leg);
+  if (phase.alert === 'arriving') return (words) => words.arriving(exitName(leg, words));
+  if (isAlerted) return getOffMessage(state, leg);
+  return (words) =>
+    sentences(
+      words.onBoard(lineAndHeading(leg, words)),
+      !isEstimated &&
+        stopsLeft(riding) > 1 &&
+        words.nextStop(words.name(leg.calls[phase.leftCall + 1]!.name)),
+      rideLengthMessage(riding, isEstimated)(words),
+    );
+}

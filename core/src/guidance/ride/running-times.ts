@@ -1,0 +1,65 @@
+import { intervalAt } from '../../geo/index.ts';
+import type { RideLeg } from '../../model/index.ts';
+import { MINUTE_MS, SECOND_MS } from '../../time/index.ts';
+import { sentences, spokenDuration } from '../../wording/index.ts';
+import { secondsSince, type Message } from '../draft.ts';
+import { isMetro } from '../legs.ts';
+import type { GuidanceState, RidePhase } from '../state.ts';
+import { exitName, stationBefore, stationNearMessage, type Riding } from './ride-messages.ts';
+import { rideRouteOf } from './ride-route.ts';
+
+type Anchor = RidePhase['anchor'];
+
+/** Trains run this much faster or slower than the timetable. */
+export const RUNNING_ERROR = 0.1;
+/** Time to gather oneself, which also covers a timetable rounded to the minute. */
+const NOTICE_MS = 35 * SECOND_MS;
+const DWELL_MS = 20 * SECOND_MS;
+export const SIGHTING_SECONDS = 20;
+
+/** On a train that the fixes are not following, so that its place comes from running times. */
+export const isEstimated = (state: GuidanceState, { leg, phase }: Riding): boolean =>
+  isMetro(leg) &&
+  !(phase.sighting?.isTracked && secondsSince(state, phase.sighting.at) < SIGHTING_SECONDS);
+
+export const expectedAt = (ride: RideLeg, anchor: Anchor, call: number): number =>
+  anchor.at + rideRouteOf(ride).runMs[call]! - anchor.runMs;
+
+export const exitExpectedAt = (ride: RideLeg, anchor: Anchor): number =>
+  expectedAt(ride, anchor, ride.calls.length - 1);
+
+export const callLeftBy = (ride: RideLeg, anchor: Anchor, now: number): number =>
+  intervalAt(rideRouteOf(ride).runMs, anchor.runMs + now - anchor.at - DWELL_MS);
+
+export interface TimedAlert {
+  kind: 'getReady' | 'getOff';
+  at: number;
+  message: Message;
+}
+
+/** Both come before the station even if the train runs fast, and so promise no exact place. */
+export function timedAlerts(ride: RideLeg, anchor: Anchor): TimedAlert[] {
+  const exitAt = exitExpectedAt(ride, anchor);
+  const previousAt = expectedAt(ride, anchor, ride.calls.length - 2);
+  const earliestExitAt = exitAt - RUNNING_ERROR * Math.max(0, exitAt - anchor.at);
+  const getOffAt = earliestExitAt - NOTICE_MS;
+  const getReadyAt = Math.min(previousAt - NOTICE_MS, getOffAt - MINUTE_MS);
+  const getReady: Message = (words) =>
+    sentences(
+      words.stationAbout(
+        exitName(ride, words),
+        spokenDuration((exitAt - Math.max(getReadyAt, anchor.at)) / MINUTE_MS, words.lang),
+      ),
+      stationBefore(ride, words),
+      words.listenForStation,
+    );
+  const getOff: TimedAlert = { kind: 'getOff', at: getOffAt, message: stationNearMessage(ride) };
+  return ride.calls.length > 2
+    ? [{ kind: 'getReady', at: getReadyAt, message: getReady }, getOff]
+    : [getOff];
+}
+
+const ALERT_ORDER = [null, 'getReady', 'getOff', 'arriving'];
+
+export const isStillToCome = (phase: RidePhase, alert: RidePhase['alert']): boolean =>
+  ALERT_ORDER.indexOf(phase.alert) < ALERT_ORDER.indexOf(alert);

@@ -1,0 +1,109 @@
+import { bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
+import type { RideLeg } from '../../model/index.ts';
+import { clearProblem, hasProblem, say, secondsSince, type Draft } from '../draft.ts';
+import { exitCall, isMetro } from '../legs.ts';
+import { askBackend, raise } from '../problems.ts';
+import { likeliestM } from '../sensing/track.ts';
+import type { Sample } from '../state.ts';
+import { EARLY_EXIT_M } from './follow-ride.ts';
+import { hasWalkedAway, keepsWalkingPace } from './on-foot.ts';
+import { stopsLeft, type Riding } from './ride-messages.ts';
+import { rideRouteOf, sidewaysM } from './ride-route.ts';
+
+const MISSED_STOP_M = 100;
+const PASSED_BY_M = 60;
+export const BACKWARDS_M = 300;
+const OFF_LINE_SECONDS = 30;
+const ON_FOOT_SECONDS = 30;
+const GOOD_FIX_M = 50;
+
+export const isCarriedPast = ({ progress }: Draft, ride: RideLeg, sample: Sample): boolean =>
+  progress.motion.isRiding &&
+  sample.accuracy <= GOOD_FIX_M &&
+  metresBetween(sample, exitCall(ride)) > MISSED_STOP_M;
+
+export function reportMissedStop(draft: Draft, legIndex: number, ride: RideLeg): void {
+  draft.progress.justLeft = null;
+  const beyond = ride.callBeyond;
+  askBackend(draft, 'plan', { isByRider: false, from: beyond && { stopId: beyond.stopId } });
+  raise(draft, 'missedStop', { legIndex });
+}
+
+function hasPassedExit(draft: Draft, riding: Riding, sample: Sample): boolean {
+  const { leg, phase } = riding;
+  if (!isCarriedPast(draft, leg, sample)) return false;
+  const { exitM, onwardBearing } = rideRouteOf(leg);
+  const wasAtExit = phase.closestExitM <= PASSED_BY_M && phase.passedM >= exitM - 2 * PASSED_BY_M;
+  if (wasAtExit) return true;
+
+  // No fix came near the stop. The vehicle is past it if it is now on the road beyond.
+  const exit = exitCall(leg);
+  const isBeyond = Math.abs(turnBetween(onwardBearing, bearingBetween(exit, sample))) <= 30;
+  const isAtLineEnd =
+    phase.track.offM === null || phase.track.offM >= metresBetween(sample, exit) - 1;
+  const isAfterGap = phase.gapEndedAt !== null && secondsSince(draft, phase.gapEndedAt) < 10;
+  return isBeyond && isAtLineEnd && isAfterGap;
+}
+
+function backwardsM({ leg, phase }: Riding, sample: Sample): number {
+  if (!rideRouteOf(leg).isChord[phase.leftCall]) {
+    return phase.track.offM === null ? 0 : phase.passedM - likeliestM(phase.track);
+  }
+  // An unknown road may wind away from the next stop, but hardly straight back along the chord.
+  const [from, to] = [leg.calls[phase.leftCall]!, leg.calls[phase.leftCall + 1]!];
+  return sidewaysM(from, to, sample) > 40 ? 0 : metresBetween(sample, to) - phase.nearestNextM;
+}
+
+function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
+  const { phase } = riding;
+  const { problem, motion } = draft.progress;
+  const backM = backwardsM(riding, sample);
+  const alongM = likeliestM(phase.track);
+  if (problem?.kind !== 'wrongWay') {
+    const isOffLine = secondsSince(draft, phase.offSince) >= OFF_LINE_SECONDS;
+    if (motion.isRiding && sample.accuracy <= GOOD_FIX_M && (isOffLine || backM >= BACKWARDS_M)) {
+      raise(draft, 'wrongWay', { metres: alongM });
+    }
+    return;
+  }
+  // `metres` is the earliest place reached, which the vehicle must get well past again.
+  if (alongM < problem.metres) draft.progress.problem = { ...problem, metres: alongM };
+  const isOnLine = (phase.track.offM ?? Infinity) <= PASSED_BY_M;
+  const isAdvancing = alongM >= problem.metres + MISSED_STOP_M;
+  const isAlongLine = !rideRouteOf(riding.leg).isChord[phase.leftCall] || backM < BACKWARDS_M;
+  if (!isOnLine || !isAdvancing || !isAlongLine) return;
+  phase.passedM = alongM;
+  clearProblem(draft);
+  say(draft, 'onRoute', (words) => words.backOnLine);
+}
+
+function watchForExit(draft: Draft, riding: Riding, sample: Sample): void {
+  const { leg, phase } = riding;
+  const { motion } = draft.progress;
+  const metres = metresBetween(sample, exitCall(leg));
+  if (metres <= EARLY_EXIT_M || phase.slowSpell === 'answered' || isMetro(leg)) return;
+  if (hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) {
+    raise(draft, 'earlyExit', { metres });
+  } else if (phase.slowSpell === 'halted' && keepsWalkingPace(motion, ON_FOOT_SECONDS)) {
+    phase.slowSpell = 'asked';
+    say(draft, 'slowRide', (words) => words.slowRide(words.distance(metres)));
+  }
+}
+
+export function watchRide(draft: Draft, riding: Riding, sample: Sample): void {
+  if (hasProblem(draft, 'missedStop')) return;
+  if (hasProblem(draft, 'earlyExit')) {
+    if (!draft.progress.motion.isRiding) return;
+    clearProblem(draft);
+    say(draft, 'onRoute', (words) => words.stillOnBoard);
+  }
+  if (
+    (stopsLeft(riding) === 1 || riding.phase.gapEndedAt !== null) &&
+    hasPassedExit(draft, riding, sample)
+  ) {
+    reportMissedStop(draft, draft.progress.legIndex, riding.leg);
+    return;
+  }
+  watchDirection(draft, riding, sample);
+  watchForExit(draft, riding, sample);
+}

@@ -1,0 +1,91 @@
+import { metresBetween } from '../../geo/index.ts';
+import type { Sample, Track } from '../state.ts';
+import { secondsBetween } from './motion.ts';
+
+// A path can pass one spot twice, so a fix alone does not say how far along it the rider is.
+// A few guesses are kept, each costed by how well it has explained the fixes so far.
+
+/** A place on the path that a fix may stand for. `misfit` is 0 for a perfect match. */
+export interface Candidate {
+  alongM: number;
+  offM: number;
+  misfit: number;
+}
+
+export interface Gait {
+  topSpeed: number;
+  /** How far a guess may leap beyond what the time allows. */
+  leapM: number;
+  /** The mismatch between ground covered and progress made that costs one unit. */
+  mismatchM: number;
+}
+
+export const NO_TRACK: Track = { guesses: [], matched: null, offM: null };
+
+const MAX_GUESSES = 4;
+const MAX_MISFIT = 4;
+/** A guess this close in cost to the best is not ruled out. */
+const DOUBT = 3;
+const SAME_PLACE_M = 5;
+
+export const misfitOf = (offM: number, spreadM: number): number =>
+  Math.min(MAX_MISFIT, 0.5 * (offM / spreadM) ** 2);
+
+/** How far from the last guess the rider can be by now. */
+export function reachM({ matched }: Track, sample: Sample, gait: Gait): number {
+  if (!matched) return Infinity;
+  const byTimeM = gait.topSpeed * secondsBetween(matched, sample);
+  return Math.max(byTimeM, 2 * metresBetween(matched, sample)) + gait.leapM;
+}
+
+export function tracked(
+  track: Track,
+  sample: Sample,
+  speed: number,
+  candidates: readonly Candidate[],
+  gait: Gait,
+): Track {
+  const { matched, guesses } = track;
+  const seconds = matched ? secondsBetween(matched, sample) : 0;
+  const movedM = matched ? metresBetween(matched, sample) : 0;
+  const limitM = reachM(track, sample, gait);
+  const scaleM = gait.mismatchM + 0.5 * movedM + 0.05 * gait.topSpeed * seconds;
+  // Errors drift slowly, so a hundred fixes in one spot are hardly more evidence than one.
+  const weight = matched ? Math.min(1, 0.02 + (speed * seconds) / (3 * gait.mismatchM)) : 1;
+
+  const costOfStep = (stepM: number) => {
+    if (Math.abs(stepM) > limitM) return Infinity;
+    const leapM = Math.max(0, Math.abs(stepM) - movedM);
+    return (leapM + 0.3 * Math.max(0, movedM - stepM) + 0.5 * Math.max(0, -stepM)) / scaleM;
+  };
+  const costed = candidates
+    .map(({ alongM, offM, misfit }) => {
+      // With no history, an earlier place is a little likelier, and is the safer mistake.
+      let cost = guesses.length === 0 ? Math.min(DOUBT / 2, alongM / (10 * scaleM)) : Infinity;
+      for (const guess of guesses) {
+        cost = Math.min(cost, guess.cost + costOfStep(alongM - guess.alongM));
+      }
+      return { alongM, offM, cost: cost + weight * misfit };
+    })
+    .filter(({ cost }) => cost < Infinity)
+    .sort((a, b) => a.cost - b.cost);
+
+  const best = costed[0];
+  if (!best) return { ...track, offM: null };
+  const kept: Track['guesses'] = [];
+  for (const { alongM, cost } of costed) {
+    const isNew = kept.every((guess) => Math.abs(guess.alongM - alongM) > SAME_PLACE_M);
+    if (isNew && kept.length < MAX_GUESSES) kept.push({ alongM, cost: cost - best.cost });
+  }
+  const { lat, lon, time } = sample;
+  return { guesses: kept, matched: { lat, lon, time }, offM: best.offM };
+}
+
+export const likeliestM = ({ guesses }: Track): number => guesses[0]?.alongM ?? 0;
+
+/** The least progress among the guesses still in the running. */
+export const surestM = (track: Track): number =>
+  track.guesses.reduce(
+    (least, { alongM, cost }) => (cost <= DOUBT ? Math.min(least, alongM) : least),
+    likeliestM(track),
+  );

@@ -1,0 +1,100 @@
+import { metresBetween } from '../../geo/index.ts';
+import type { RideLeg } from '../../model/index.ts';
+import { MINUTE_MS, SECOND_MS } from '../../time/index.ts';
+import { clearProblem, hasProblem, secondsSince, type Draft } from '../draft.ts';
+import { boardingCall, isMetro } from '../legs.ts';
+import { board } from '../phases.ts';
+import { raise } from '../problems.ts';
+import { rideRouteOf, trackedOnRide } from '../ride/ride-route.ts';
+import { BACKWARDS_M } from '../ride/watch-ride.ts';
+import { surestM } from '../sensing/track.ts';
+import type { Motion, Sample, Track } from '../state.ts';
+import type { Waiting } from './wait-messages.ts';
+
+const AT_STOP_M = 60;
+const AT_STATION_M = 250;
+const STRAYED_M = 150;
+const TRAIN_SPEED = 25;
+/** With no fix for this long, the rider is taken to be underground. */
+const UNSEEN_SECONDS = 20;
+/** With no timetable to go by, or the train far off, the rider takes the first that comes. */
+const UNKNOWN_TRAIN_MS = MINUTE_MS;
+const LONGEST_PLATFORM_WAIT_MS = 30 * MINUTE_MS;
+
+/** Progress along the line at vehicle speed. */
+export function showsBoarding(ride: RideLeg, track: Track, motion: Motion): boolean {
+  const sample = motion.last;
+  if (!sample || track.offM === null || !motion.isRiding) return false;
+  const { callM, exitM } = rideRouteOf(ride);
+  const neededM = Math.min(30 + 2 * sample.accuracy, 0.6 * (exitM - callM[0]!));
+  return surestM(track) - callM[0]! >= neededM;
+}
+
+/** A vehicle can leave the stop straight into a jam, and the alerts must not wait for speed. */
+function hasCreptAlong(draft: Draft, { leg, phase }: Waiting, sample: Sample): boolean {
+  const { callM, exitM } = rideRouteOf(leg);
+  const { jumpedAt } = draft.progress.motion;
+  const neededM = Math.max(callM[0]! + STRAYED_M, Math.min(callM[1]! - 50, exitM - 100));
+  return (
+    phase.hasBeenAtStop &&
+    (phase.track.offM ?? Infinity) <= 2 * sample.accuracy &&
+    surestM(phase.track) >= neededM &&
+    (jumpedAt === null || secondsSince(draft, jumpedAt) > 120)
+  );
+}
+
+export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void {
+  const { leg, phase } = waiting;
+  const { motion } = draft.progress;
+  const distanceM = metresBetween(sample, boardingCall(leg));
+  phase.track = trackedOnRide(leg, phase.track, sample, motion.speed ?? 0);
+
+  if (!isMetro(leg)) {
+    phase.hasBeenAtStop ||= distanceM <= AT_STOP_M;
+    if (showsBoarding(leg, phase.track, motion) || hasCreptAlong(draft, waiting, sample)) {
+      board(draft, leg, { track: phase.track });
+    }
+    return;
+  }
+  const reachM = AT_STATION_M + (TRAIN_SPEED * (sample.time - phase.seenWaitingAt)) / SECOND_MS;
+  if (distanceM <= reachM && showsBoarding(leg, phase.track, motion)) {
+    board(draft, leg, { track: phase.track });
+  } else if (distanceM <= AT_STATION_M || (!phase.hasBeenAtStop && phase.track.offM === null)) {
+    phase.seenWaitingAt = sample.time;
+    phase.hasBeenAtStop ||= distanceM <= AT_STATION_M;
+  }
+}
+
+/** When a rider who has gone out of sight is taken to leave. */
+export function assumedBoardingAt({ phase }: Waiting): number {
+  const { departure, seenWaitingAt } = phase;
+  return departure && departure.at - seenWaitingAt <= LONGEST_PLATFORM_WAIT_MS
+    ? Math.max(departure.at, seenWaitingAt)
+    : seenWaitingAt + UNKNOWN_TRAIN_MS;
+}
+
+export function followWaitByTime(draft: Draft, waiting: Waiting): void {
+  const { leg, phase } = waiting;
+  if (!isMetro(leg) || secondsSince(draft, phase.seenWaitingAt) < UNSEEN_SECONDS) return;
+  const assumedAt = assumedBoardingAt(waiting);
+  if (draft.progress.clock.now >= assumedAt) board(draft, leg, { assumedAt });
+}
+
+/** Says when the rider is carried, or walks, away from the stop and not along the line. */
+export function watchWait(draft: Draft, { leg, phase }: Waiting, sample: Sample): void {
+  const { motion, problem } = draft.progress;
+  const metres = metresBetween(sample, boardingCall(leg));
+  const isAway = hasProblem(draft, 'wrongWay') || hasProblem(draft, 'offRoute');
+  if (isAway && metres <= AT_STOP_M) clearProblem(draft);
+  if (isMetro(leg) && phase.hasBeenAtStop) return;
+
+  const isAlongLine = (phase.track.offM ?? Infinity) <= 2 * sample.accuracy + 10;
+  if (motion.isRiding && metres >= BACKWARDS_M) {
+    if (problem?.kind !== 'wrongWay') raise(draft, 'wrongWay', { metres });
+  } else if (!isAway && motion.fastSince === null && !isAlongLine) {
+    const limitM = (isMetro(leg) ? AT_STATION_M : STRAYED_M) + sample.accuracy;
+    if (metres > limitM && secondsSince(draft, motion.slowSince) >= 20) {
+      raise(draft, 'offRoute', { metres });
+    }
+  }
+}

@@ -1,0 +1,94 @@
+import { sentences } from '../../wording/index.ts';
+import { say, secondsSince, type Draft } from '../draft.ts';
+import { isMetro, rideAt } from '../legs.ts';
+import { metroBriefing } from '../ride/ride-messages.ts';
+import { likeliestM } from '../sensing/track.ts';
+import type { Sample } from '../state.ts';
+import { promptMessage, reminderMessage, walkOnMessage, wayInMessage } from './walk-messages.ts';
+import { remainingWalkM, wayOn, type Walking } from './walk-place.ts';
+import { walkRouteOf, type PlacedStep } from './walk-route.ts';
+
+export const WARNING_M = 30;
+/** A point that seems just passed may, by the fix's error, still be ahead. */
+const JUST_PASSED_M = 8;
+const FORGET_M = 150;
+const REMINDER_M = 6;
+const REMINDER_ACCURACY_M = 12;
+const BESIDE_CROSSING_M = { before: 25, after: 15 };
+const BRIEFING_M = 80;
+const BREATH_SECONDS = 8;
+const SILENCE_SECONDS = { walking: 60, standing: 180 };
+
+function warn(draft: Draft, { leg, phase }: Walking, alongM: number): void {
+  const { prompts } = walkRouteOf(leg);
+  phase.warned = phase.warned.filter((index) => {
+    const prompt = prompts[index];
+    return prompt && prompt.untilM > alongM - FORGET_M && prompt.atM < alongM + FORGET_M;
+  });
+  for (const [index, prompt] of prompts.entries()) {
+    if (prompt.atM - alongM > WARNING_M) break;
+    if (prompt.untilM + JUST_PASSED_M < alongM || phase.warned.includes(index)) continue;
+    phase.warned = [...phase.warned, index];
+    say(draft, prompt.kind, promptMessage(prompt, prompt.atM - alongM));
+  }
+}
+
+function crossingBeside(steps: PlacedStep[], index: number): 'before' | 'after' | null {
+  const isBeside = (other: PlacedStep | undefined, limitM: number) =>
+    other?.step.kind === 'crossing' && Math.abs(other.atM - steps[index]!.atM) <= limitM;
+  if (isBeside(steps[index - 1], BESIDE_CROSSING_M.before)) return 'before';
+  return isBeside(steps[index + 1], BESIDE_CROSSING_M.after) ? 'after' : null;
+}
+
+function remind(draft: Draft, { leg, phase }: Walking, alongM: number): void {
+  const { steps } = walkRouteOf(leg);
+  const index = steps.findIndex(
+    ({ step, atM }, index) =>
+      step.turn && atM - alongM <= REMINDER_M && atM >= alongM && !phase.reminded.includes(index),
+  );
+  if (index < 0) return;
+  phase.reminded = [...phase.reminded.slice(-3), index];
+  say(draft, 'reminder', reminderMessage(steps[index]!.step, crossingBeside(steps, index)));
+}
+
+export function briefMetro(draft: Draft, walking: Walking): void {
+  const ride = rideAt(draft, draft.progress.legIndex + 1);
+  if (!ride || !isMetro(ride) || walking.phase.hasBriefedMetro) return;
+  walking.phase.hasBriefedMetro = true;
+  say(draft, 'metro', (words) =>
+    sentences(wayInMessage(walking)(words), metroBriefing(ride)(words)),
+  );
+}
+
+export function announceWalk(draft: Draft, walking: Walking, sample: Sample): void {
+  const { phase } = walking;
+  if (phase.track.offM === null || draft.progress.problem?.kind === 'offRoute') return;
+  const alongM = likeliestM(phase.track);
+  const quietSeconds = () => secondsSince(draft, draft.progress.spokeAt);
+
+  warn(draft, walking, alongM);
+  if (quietSeconds() >= BREATH_SECONDS && sample.accuracy <= REMINDER_ACCURACY_M) {
+    remind(draft, walking, alongM);
+  }
+  if (quietSeconds() >= BREATH_SECONDS && remainingWalkM(walking) <= BRIEFING_M) {
+    briefMetro(draft, walking);
+  }
+
+  // Beside a turn the path and the course disagree for a moment, whatever the rider does.
+  const isClearOfTurns = () =>
+    walkRouteOf(walking.leg).steps.every(
+      ({ step, atM }) => step.kind !== 'turn' || Math.abs(atM - alongM) > 20,
+    );
+  if (!phase.hasToldWay && quietSeconds() >= BREATH_SECONDS && isClearOfTurns()) {
+    const direction = wayOn(draft, walking);
+    phase.hasToldWay = direction !== null || alongM - phase.spokeAtM > 2 * WARNING_M;
+    if (direction)
+      say(draft, 'reassure', (words) => words.wayIs(direction), { priority: 'normal' });
+  }
+
+  const hasMoved = Math.abs(alongM - phase.spokeAtM) >= 20;
+  if (quietSeconds() >= SILENCE_SECONDS[hasMoved ? 'walking' : 'standing']) {
+    say(draft, 'reassure', walkOnMessage(draft, walking, isClearOfTurns()));
+  }
+  if (quietSeconds() === 0) phase.spokeAtM = alongM;
+}

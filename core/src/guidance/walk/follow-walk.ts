@@ -1,0 +1,121 @@
+import { metresBetween } from '../../geo/index.ts';
+import { roundedMetres } from '../../wording/index.ts';
+import { clearProblem, hasProblem, say, secondsSince, type Draft } from '../draft.ts';
+import { isLastLeg, isMetro, isMetroChange, legAt, plannedMs } from '../legs.ts';
+import { finishLeg } from '../phases.ts';
+import { askBackend, raise } from '../problems.ts';
+import { hasStoodFor } from '../sensing/motion.ts';
+import { likeliestM } from '../sensing/track.ts';
+import type { Sample } from '../state.ts';
+import { remainingWalkM, trackedOnWalk, wayBack, wayOn, type Walking } from './walk-place.ts';
+import { walkRouteOf } from './walk-route.ts';
+
+const ARRIVAL_M = 20;
+const ENTRANCE_ARRIVAL_M = 10;
+/** A crossing is behind the rider this far past its near kerb. */
+const CROSSED_M = 8;
+const OFF_ROUTE_SECONDS = 10;
+const RETRY_SECONDS = 30;
+/** Losing the signal this near a station means that the rider has gone down. */
+const STATION_MOUTH_M = 60;
+const GONE_DOWN_SECONDS = 15;
+
+/** Counts down freely, but goes up only for more than a fix's wobble. */
+function steadyDistance(shownM: number, metres: number): number {
+  const rounded = roundedMetres(metres);
+  return rounded <= shownM || roundedMetres(metres - 15) > shownM ? rounded : shownM;
+}
+
+export function placeOnWalk({ progress }: Draft, walking: Walking, sample: Sample): void {
+  const { leg, phase } = walking;
+  phase.track = trackedOnWalk(leg, phase.track, sample, progress.motion.speed ?? 1);
+  phase.offSince = phase.track.offM === null ? (phase.offSince ?? sample.time) : null;
+  phase.furthestM = Math.max(phase.furthestM, likeliestM(phase.track));
+  phase.shownM = steadyDistance(phase.shownM, remainingWalkM(walking));
+}
+
+function isAtEnd(draft: Draft, walking: Walking, sample: Sample): boolean {
+  const { leg, phase } = walking;
+  const { end, path, lastCrossingM } = walkRouteOf(leg);
+  const { motion } = draft.progress;
+  const isFinal = isLastLeg(draft);
+  const radiusM = isFinal && leg.toDoorway ? ENTRANCE_ARRIVAL_M : ARRIVAL_M;
+  const distanceM = metresBetween(sample, end);
+  const hasCrossed = (slackM: number) =>
+    likeliestM(phase.track) + slackM >= Math.min(lastCrossingM + CROSSED_M, path.lengthM - 2);
+  if (phase.track.offM === null || motion.fastSince !== null) return false;
+  if (distanceM <= radiusM && remainingWalkM(walking) <= radiusM + 5 && hasCrossed(0)) return true;
+
+  // Standing within the fix's own error of the end is as near as this phone can show.
+  const errorM = Math.min(2 * ARRIVAL_M, (isFinal ? 1.5 : 3) * sample.accuracy);
+  return (
+    Math.max(distanceM, remainingWalkM(walking)) <= errorM &&
+    hasCrossed(CROSSED_M / 2) &&
+    hasStoodFor(motion, 20)
+  );
+}
+
+export function followWalk(draft: Draft, walking: Walking, sample: Sample): void {
+  placeOnWalk(draft, walking, sample);
+  if (isAtEnd(draft, walking, sample)) finishLeg(draft);
+}
+
+/** Underground no fix will show that the walk is over. */
+export function followWalkByTime(draft: Draft, walking: Walking): void {
+  const { legIndex, motion } = draft.progress;
+  const { leg, phase } = walking;
+  if (!isMetro(legAt(draft, legIndex + 1))) return;
+  const seenAt = phase.track.matched?.time ?? phase.since;
+  if (secondsSince(draft, seenAt) < GONE_DOWN_SECONDS) return;
+  if (isMetroChange(draft, legIndex) && !phase.track.matched) {
+    const walkedAt = phase.since + plannedMs(leg);
+    // Assuming too early a train makes the alerts early; too late a train would lose them.
+    const readyAt = phase.since + plannedMs(leg) / 2;
+    if (draft.progress.clock.now >= walkedAt) finishLeg(draft, { at: readyAt, isEstimated: true });
+  } else if (motion.last?.time === seenAt && remainingWalkM(walking) <= STATION_MOUTH_M) {
+    finishLeg(draft, { at: seenAt });
+  }
+}
+
+/** Says when the rider leaves the path or turns back along it, and when that is over. */
+export function watchWalk(draft: Draft, walking: Walking, sample: Sample): void {
+  const { leg, phase } = walking;
+  const { progress } = draft;
+  const alongM = likeliestM(phase.track);
+  const { problem } = progress;
+
+  if (phase.offSince !== null) {
+    if (sample.time - phase.offSince < OFF_ROUTE_SECONDS * 1000) return;
+    const metres = wayBack(draft, leg)?.metres ?? 0;
+    const isNew = problem?.kind !== 'offRoute' || problem.cause === 'backwards';
+    const isRetryDue = secondsSince(draft, progress.askFailedAt) >= RETRY_SECONDS;
+    if (isNew || (!progress.ask && isRetryDue)) askBackend(draft, 'walk', { isByRider: false });
+    const isLeadBackDue =
+      progress.askFailedAt !== null && secondsSince(draft, progress.spokeAt) >= 45;
+    if (isNew || isLeadBackDue) raise(draft, 'offRoute', { metres });
+    return;
+  }
+
+  const backM = phase.furthestM - alongM;
+  if (problem?.kind === 'offRoute' && problem.cause === 'backwards') {
+    // While walking back, `metres` is the earliest place reached.
+    if (alongM < problem.metres) progress.problem = { ...problem, metres: alongM };
+    if (alongM < problem.metres + Math.max(10, sample.accuracy)) return;
+  } else if (hasProblem(draft, 'offRoute')) {
+    if ((phase.track.offM ?? 0) > Math.max(15, sample.accuracy)) return;
+  } else {
+    const isWalkingBack =
+      backM > Math.max(30, 3.5 * sample.accuracy) && wayOn(draft, walking) === 'behind';
+    if (isWalkingBack) raise(draft, 'offRoute', { cause: 'backwards', metres: alongM });
+    return;
+  }
+
+  clearProblem(draft);
+  phase.furthestM = alongM;
+  // What lies ahead again is warned of again.
+  const { prompts, steps } = walkRouteOf(leg);
+  phase.warned = phase.warned.filter((index) => (prompts[index]?.atM ?? 0) < alongM + 30);
+  phase.reminded = phase.reminded.filter((index) => (steps[index]?.atM ?? 0) < alongM);
+  phase.hasToldWay = false;
+  say(draft, 'onRoute', (words) => words.onRoute);
+}

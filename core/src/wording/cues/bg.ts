@@ -1,0 +1,153 @@
+import type { Phrasebook } from './phrasebook.ts';
+
+// Sentences about a line avoid words that agree with it: автобус, метро and линия differ in gender.
+
+const buttons: Phrasebook['buttons'] = {
+  imHere: 'Тук съм',
+  imOnBoard: 'Качих се',
+  imOff: 'Слязох',
+  stillOnBoard: 'Още пътувам',
+  walkToStop: 'Пеша до спирката',
+  takeNextVehicle: 'Със следващия курс',
+  findNewWalk: 'Нов път пеша',
+  findNewPlan: 'Нов маршрут',
+};
+const quoted = (button: keyof typeof buttons) => `„${buttons[button]}“`;
+
+const DIRECTIONS = { ahead: 'пред вас', behind: 'зад вас', left: 'вляво', right: 'вдясно' };
+const PLACES = { stop: 'спирка ', station: 'станция ', place: '' };
+
+export const bulgarian: Phrasebook = {
+  buttons,
+  unnamedLine: 'вашата линия',
+  place: (kind, name) => `${PLACES[kind]}${name}`,
+  lineTowards: (line, headsign) => `${line} в посока ${headsign}`,
+  inTime: (duration) => `след ${duration}`,
+  atClock: (time) => `в ${time}`,
+  now: 'сега',
+
+  walkTo: (place) => `Вървете до ${place}`,
+  walkStart: (place, distance) => `Вървете ${distance} до ${place}.`,
+  onceOff: 'След като слезете:',
+  wayIs: (direction) => `Пътят е ${DIRECTIONS[direction]}.`,
+  stopSide: (side) =>
+    `Спирката ще бъде от ${side === 'left' ? 'лявата' : 'дясната'} страна на улицата.`,
+  crossingAhead: 'Предстои пресичане',
+  turnAhead: 'Предстои завой',
+  noPavementAhead: 'Предстои участък без тротоар',
+  featureAhead: (feature) => feature,
+  inDistance: (distance) => `след ${distance}`,
+  first: (action) => `Първо ${action}`,
+  next: (action) => `После ${action}`,
+  theCrossing: 'е пресичането',
+  forDistance: (distance) => `Дълъг е ${distance}.`,
+  takeCare: 'Ослушвайте се за коли.',
+  turnHere: (action) => `Някъде тук ${action}.`,
+  turnAfterCrossing: (action) => `След пресичането ${action}.`,
+  crossingFollows: 'Веднага след това е пресичането.',
+  keepGoing: (street) => (street ? `Продължавайте по ${street}.` : 'Продължавайте.'),
+  distanceTo: (place, distance) => `Остават ${distance} до ${place}.`,
+  offRoute: 'Отклонихте се от маршрута.',
+  walkingAway: 'Вървите в грешна посока. Обърнете се.',
+  findingWalk: 'Търси се нов път.',
+  routeIs: (distance, direction) =>
+    `Маршрутът е на ${distance} ${direction ? DIRECTIONS[direction] : 'от вас'}.`,
+  stopIs: (distance, direction) =>
+    `Вашата спирка е на ${distance} ${direction ? DIRECTIONS[direction] : 'от вас'}, по права линия.`,
+  onRoute: 'Отново сте по маршрута.',
+  newWalk: 'Нов път.',
+  reached: (place) => `Стигнахте до ${place}.`,
+  arrived: (name) => `Пристигнахте: ${name}.`,
+  arrivedTitle: 'Пристигнахте',
+  atEntrance: 'Пред входа сте.',
+
+  waitFor: (line) => `Изчакайте ${line}`,
+  waitAt: (place, line) => `На ${place} изчакайте ${line}.`,
+  expected: (when) => `Очаква се ${when}.`,
+  scheduled: (when) => `По разписание идва ${when}.`,
+  lastExpected: (when) => `По стара прогноза идва ${when}.`,
+  stillWaiting: (line) => `Още чакате ${line}.`,
+  nowExpected: (line, when) => `${line} вече се очаква ${when}.`,
+  due: (line) => `${line} трябва да дойде всеки момент. Проверете номера, преди да се качите.`,
+  trainDue: (line) => `${line} трябва да дойде всеки момент.`,
+  comesFirst: (otherLine) => `Първо идва ${otherLine}. Не се качвайте.`,
+  missed: (line) => `${line} закъснява или вече замина.`,
+  cancelled: (line) => `Курсът на ${line} е отменен.`,
+  nextOne: (when) => `Следващият курс е ${when}.`,
+  noNextOne: `Няма данни за следващ курс. Изчакайте или натиснете ${quoted('findNewPlan')}.`,
+  connectionHolds: (line) => `Ще успеете за прекачването на ${line}.`,
+  connectionAtRisk: (line) =>
+    `Може да изпуснете прекачването на ${line}. За друг вариант натиснете ${quoted('findNewPlan')}.`,
+  awayFromStop: (place, distance) => `На ${distance} сте от ${place}.`,
+
+  onBoard: (line) => `Пътувате с ${line}.`,
+  getOffIn: (stops, name) => `Вашата спирка, ${name}, е след ${stops}.`,
+  getOffInTitle: (stops) => `Слезте след ${stops}`,
+  nextStop: (name) => `Следваща спирка: ${name}.`,
+  yourStopNear: (name) => `Наближавате вашата спирка, ${name}.`,
+  getReadyTitle: 'Пригответе се',
+  getReady: (name) => `Пригответе се. Не слизайте на тази спирка. Вашата е след нея: ${name}.`,
+  getReadyAt: (previous, name) =>
+    `Пригответе се. Не слизайте на ${previous}. Вашата спирка е след нея: ${name}.`,
+  getReadyLate: (name) => `Пригответе се. Вашата спирка е следващата: ${name}.`,
+  getOffTitle: 'Слезте на следващата спирка',
+  getOff: (name) => `Слезте на следващата спирка: ${name}.`,
+  requestStop: 'Спирката е по желание, дайте знак на водача.',
+  thenWalk: (distance) => `Следват ${distance} пеша.`,
+  thenChange: (line) => `Там се прекачвате на ${line}.`,
+  arriving: (name) => `Пристигате на ${name}. Слезте, когато вратите се отворят.`,
+  arrivingTitle: 'Слезте, когато вратите се отворят',
+  stillRiding: (stops) => `Не слизайте. Имате още ${stops}.`,
+  yoursIsNext: (distance) => `Още не слизайте. Вашата спирка е след ${distance}.`,
+  slowRide: (distance) =>
+    `Движите се със скоростта на пешеходец, на ${distance} преди вашата спирка. Ако вече сте слезли, натиснете ${quoted('imOff')}.`,
+  earlyExit: (distance) => `Слязохте преди вашата спирка; тя е на ${distance}.`,
+  earlyExitChoices: `Натиснете ${quoted('walkToStop')}, ${quoted('takeNextVehicle')} или ${quoted('stillOnBoard')}.`,
+  stillOnBoard: 'Пътуването продължава. Известията за спирките са включени.',
+  missedStop: (name) => `Подминахте вашата спирка, ${name}.`,
+  getOffNext: (name) => `Слезте на следващата спирка${name ? `: ${name}` : ''}.`,
+  wrongWay: `Превозното средство не следва вашия маршрут. Попитайте водача. Ако не е вашето, слезте на спирка и натиснете ${quoted('findNewPlan')}.`,
+  backOnLine: 'Превозното средство отново е по вашия маршрут.',
+
+  metroTake: (line) => `Вземете ${line}.`,
+  metroCount: (stations, name) => `Пътувайте ${stations}, до ${name}.`,
+  metroAfter: (previous) => `Станцията преди вашата е ${previous}.`,
+  metroTap: `Под земята известията са по разписание. Натиснете ${quoted('imOnBoard')}, когато влакът потегли.`,
+  metroAssumed: `Влакът ви трябва да потегля горе-долу сега. Ако вземете по-късен, натиснете ${quoted('imOnBoard')} тогава.`,
+  nextStationAbout: (name) => `Следващата станция трябва да е ${name}.`,
+  listenTitle: 'Слушайте за вашата станция',
+  stationAbout: (name, duration) =>
+    `Пригответе се. Вашата станция, ${name}, е след около ${duration}.`,
+  stationsAbout: (name, stations) => `Вашата станция, ${name}, е след около ${stations}.`,
+  stationNear: (name) => `Вашата станция вероятно наближава: ${name}.`,
+  listenForStation: 'Слушайте за името на станцията.',
+  stationDue: (name) =>
+    `Горе-долу сега трябва да стигнете до ${name}. Слушайте за името на станцията. На перона натиснете ${quoted('imOff')}.`,
+  stationSet: (name) => `Броенето продължава от ${name}.`,
+  stopEstimate: (name) =>
+    `Още няма сигнал. По разписание вашата спирка, ${name}, наближава. Слушайте за името ѝ или попитайте водача.`,
+
+  signalLost: {
+    walk: 'Няма сигнал за местоположение. Предупрежденията за пресичания и завои са спрени.',
+    wait: `Няма сигнал за местоположение. Когато се качите, натиснете ${quoted('imOnBoard')}.`,
+    ride: 'Няма сигнал за местоположение. Слушайте за имената на спирките.',
+  },
+  signalBack: 'Отново има сигнал за местоположение.',
+  guidanceStoppedTitle: 'Насочването спря',
+  guidanceStopped:
+    'Няма сигнал за местоположение или приложението е затворено. Отворете го, за да продължите.',
+  problemTitle: 'Проверете пътуването си',
+  noConnection: 'Няма връзка.',
+  noRoute: 'Не беше намерен друг маршрут.',
+  findingPlan: 'Търси се нов маршрут.',
+  planOnceOff: 'Изчакайте спирка. Новият маршрут ще започне оттам, където слезете.',
+  newPlan: 'Нов маршрут.',
+  planFromNextStop: (name) => `Новият ви маршрут започва от следващата спирка, ${name}.`,
+  paused: 'Пътуването е на пауза. Известията са изключени, докато не продължите.',
+  resumed: 'Пътуването продължава. Известията са включени.',
+  ended: 'Пътуването е прекратено.',
+  onStreet: (street) => `Намирате се на ${street}.`,
+  nearestStop: (name, distance) => `Най-близката спирка е ${name}, на ${distance}.`,
+  nearestOnRoute: (name, distance) => `Най-близката спирка от маршрута е ${name}, на ${distance}.`,
+  positionUnknown: 'В момента местоположението ви не е известно.',
+};
