@@ -1,3 +1,4 @@
+import { counted } from '@transit/core/wording';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '@/components/backend';
@@ -13,19 +14,20 @@ import {
   Text,
 } from '@/components/ui';
 import { useLine } from '@/hooks/useWithCopy';
+import { useLanguage } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { saveLine } from '@/stores/saved';
 
 export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const words = useStopWords();
   const { line, query } = useLine(route.params.lineId);
   const [chosen, setChosen] = useState(0);
   const name = line ? words.lines([line]) : t('line.title');
   const direction = line?.directions[chosen] ?? line?.directions[0];
-  const stops = direction?.stopIds.flatMap(
-    (id) => line?.stops.find((stop) => stop.id === id) ?? [],
-  );
+  const stopOf = (id?: string) => line?.stops.find((stop) => stop.id === id);
+  const stops = direction?.stopIds.flatMap((id) => stopOf(id) ?? []);
 
   const header = line && (
     <>
@@ -39,9 +41,14 @@ export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
         label={t('line.direction')}
         value={chosen}
         onChange={setChosen}
-        options={line.directions.map(({ headsign }, index) => ({
+        options={line.directions.map(({ headsign, stopIds }, index) => ({
           value: index,
           label: words.towards(headsign) || name,
+          // Two variants of a line can end at the same place.
+          detail: sentence(
+            t('line.from', { stop: stopOf(stopIds[0])?.name ?? '' }),
+            counted(stopIds.length, 'stop', language),
+          ),
           hint: t('line.directionHint'),
         }))}
       />

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Platform } from 'react-native';
 import { LookChooser } from '@/components/look';
 import { RegionChooser } from '@/components/settings';
-import { Button, ButtonRow, EmptyState, Screen, Text } from '@/components/ui';
+import { Button, ButtonRow, EmptyState, Screen, sentence, Text } from '@/components/ui';
 import { notifications, voiceInput } from '@/services/device';
 import { hush, say } from '@/services/speaker';
 import { currentCity } from '@/stores/cities';
@@ -89,16 +89,21 @@ export function OnboardingScreen() {
     return () => subscription.remove();
   }, [isFocused, previous]);
 
+  const title =
+    index === 0
+      ? t('onboarding.welcome')
+      : t('onboarding.step', { step: index + 1, steps: STEPS.length });
   const permission = step !== 'region' && step !== 'look' && step;
   return (
     <Screen
       // Each step is a screen of its own to a screen reader, and starts at the top.
       key={step}
-      title={
-        index === 0
-          ? t('onboarding.welcome')
-          : t('onboarding.step', { step: index + 1, steps: STEPS.length })
-      }
+      title={title}
+      spokenTitle={sentence(
+        title,
+        step === 'look' && t('settings.look'),
+        permission && t(`onboarding.${permission}.title`),
+      )}
       back={previous >= 0 && (() => setIndex(previous))}
       footer={
         permission ? (

@@ -21,20 +21,23 @@ import { useNow } from '@/hooks/useNow';
 import { useStop, useTimetable } from '@/hooks/useWithCopy';
 import { formatDay, useLanguage } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
-import { byHour } from '@/services/departures';
-
-const NEXT_SHOWN = 3;
+import { byHour, expectedMs, headsignsOf, nextByDirection } from '@/services/departures';
 
 /** Saves scrolling to the present hour. */
 function NextDepartures({ departures, offsets }: { departures: Arrival[]; offsets: UtcOffsets }) {
   const { t } = useTranslation();
-  const nowMs = useNow();
-  const times = departures
-    .flatMap(({ scheduledAt, isCancelled }) => (isCancelled ? [] : Date.parse(scheduledAt)))
-    .filter((atMs) => atMs > nowMs)
-    .slice(0, NEXT_SHOWN)
-    .map((atMs) => cityTime(atMs, offsets));
-  return times.length > 0 && <Text bold>{t('timetable.next', { times: sentence(...times) })}</Text>;
+  const words = useStopWords();
+  const running = departures.filter(({ isCancelled }) => !isCancelled);
+  return nextByDirection(running, useNow()).map((direction) => {
+    const [{ headsign }] = direction;
+    const times = sentence(...direction.map((one) => cityTime(expectedMs(one), offsets)));
+    const text = t('timetable.next', { towards: words.towards(headsign), times });
+    return (
+      <Text key={headsign} bold spoken={words.spoken(text)}>
+        {text}
+      </Text>
+    );
+  });
 }
 
 export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>) {
@@ -56,7 +59,7 @@ export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>)
 
   const offsets = city?.utcOffsets;
   const hours = useMemo(() => byHour(departures ?? [], offsets ?? []), [departures, offsets]);
-  const headsigns = [...new Set(departures?.map(({ headsign }) => headsign))];
+  const headsigns = headsignsOf(departures ?? []);
   const towards = headsigns.length === 1 && words.towards(headsigns.join());
   const line = stop?.lines.find(({ id }) => id === lineId);
 

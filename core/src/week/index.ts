@@ -18,11 +18,16 @@ const runSchema = z.object({
 export const stopWeekSchema = z.object({ dates: z.array(dateSchema), runs: z.array(runSchema) });
 export type StopWeek = z.infer<typeof stopWeekSchema>;
 
+/** With each scheduled instant as `atMs`. Live delays can put a day's departures out of this order. */
+export const inScheduleOrder = (departures: Arrival[]): (Arrival & { atMs: number })[] =>
+  departures
+    .map((departure) => ({ ...departure, atMs: Date.parse(departure.scheduledAt) }))
+    .sort((a, b) => a.atMs - b.atMs);
+
 function packDay(date: string, lineId: string, departures: Arrival[]): StopWeek['runs'] {
   const runs = new Map<string, StopWeek['runs'][number]>();
   const lastMs = new Map<string, number>();
-  for (const { headsign, scheduledAt } of departures) {
-    const atMs = Date.parse(scheduledAt);
+  for (const { headsign, scheduledAt, atMs } of inScheduleOrder(departures)) {
     const run = runs.get(headsign);
     if (run) run.gapsSeconds.push((atMs - (lastMs.get(headsign) ?? atMs)) / SECOND_MS);
     else runs.set(headsign, { date, lineId, headsign, firstAt: scheduledAt, gapsSeconds: [] });
@@ -31,7 +36,6 @@ function packDay(date: string, lineId: string, departures: Arrival[]): StopWeek[
   return [...runs.values()];
 }
 
-/** `departuresOn` gives a line's day at the stop, in order of scheduled time. */
 export function packWeek(
   lineIds: string[],
   today: string,
@@ -70,5 +74,5 @@ export function departuresInWeek(week: StopWeek, stop: Stop, date: string): Arri
       };
     });
   });
-  return departures.sort((a, b) => Date.parse(a.scheduledAt) - Date.parse(b.scheduledAt));
+  return inScheduleOrder(departures);
 }

@@ -18,7 +18,11 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
   const { hour, isAfterMidnight, showsHeadsigns } = props;
   const { t } = useTranslation();
   const words = useStopWords();
-  const title = sentence(hour.clock, isAfterMidnight && t('timetable.afterMidnight'));
+  // A bare "08:00" would be taken for a departure.
+  const title = sentence(
+    `${hour.clock}:00 – ${hour.clock}:59`,
+    isAfterMidnight && t('timetable.afterMidnight'),
+  );
   const directions = hour.directions.map(({ headsign, times }) => ({
     headsign,
     towards: showsHeadsigns ? words.towards(headsign) : '',
@@ -37,7 +41,7 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
         {directions.map(({ headsign, towards, times }) => (
           <View key={headsign}>
             {!!towards && <Text tone="muted">{towards}</Text>}
-            <Text size="title" bold={false}>
+            <Text size="title" bold={false} className="tabular-nums">
               {times.join(WIDE_SPACE)}
             </Text>
           </View>

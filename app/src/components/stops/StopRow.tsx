@@ -11,6 +11,7 @@ export interface StopSummary {
   name: string;
   headingLabel?: string;
   detail?: string;
+  code?: string;
   lines?: LineLabel[];
   distanceM?: number;
   streetSide?: StreetSide;
@@ -21,7 +22,8 @@ export function StopRow({ stop, onOpen }: { stop: StopSummary; onOpen?: () => vo
   const language = useLanguage();
   const words = useStopWords();
   const { name, headingLabel, detail, lines = [], distanceM, streetSide = 'unknown' } = stop;
-  const heading = sentence(headingLabel, detail);
+  const heading =
+    sentence(headingLabel, detail) || (stop.code && t('stops.code', { code: stop.code }));
   const side = streetSide !== 'unknown' && t(`stops.side.${streetSide}`);
   const way = (distance: typeof shortDistance) =>
     distanceM !== undefined && sentence(distance(distanceM, language), side);

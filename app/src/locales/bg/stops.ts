@@ -82,7 +82,7 @@ export const timetable: typeof en.timetable = {
   earlierHint: 'Показва предишния ден',
   later: 'Следващ ден',
   laterHint: 'Показва следващия ден',
-  next: 'Следващи: {{times}}',
+  next: 'Следващи {{towards}}: {{times}}',
   departures_one: '{{count}} тръгване',
   departures_other: '{{count}} тръгвания',
   afterMidnight: 'след полунощ',
@@ -93,6 +93,7 @@ export const timetable: typeof en.timetable = {
 export const line: typeof en.line = {
   title: 'Линия',
   direction: 'Посока',
+  from: 'от {{stop}}',
   directionHint: 'Показва спирките в тази посока',
   stops: 'Спирки',
   open: 'Всички спирки на линията',

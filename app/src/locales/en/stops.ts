@@ -29,7 +29,7 @@ export const stops = {
     left: 'left side of the street',
     right: 'right side of the street',
   },
-  code: 'stop {{code}}',
+  code: 'code {{code}}',
   onRequest: 'request stop',
 };
 
@@ -80,7 +80,7 @@ export const timetable = {
   earlierHint: 'Shows the day before',
   later: 'Next day',
   laterHint: 'Shows the day after',
-  next: 'Next: {{times}}',
+  next: 'Next {{towards}}: {{times}}',
   departures_one: '{{count}} departure',
   departures_other: '{{count}} departures',
   afterMidnight: 'after midnight',
@@ -91,6 +91,7 @@ export const timetable = {
 export const line = {
   title: 'Line',
   direction: 'Direction',
+  from: 'from {{stop}}',
   directionHint: 'Lists the stops in this direction',
   stops: 'Stops',
   open: 'All stops of this line',

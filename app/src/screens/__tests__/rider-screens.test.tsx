@@ -155,7 +155,7 @@ describe('saved', () => {
     await saveStop(otherMarket);
     standIn.override('/stops/stand-in:102', fault(404, 'unknownStop'));
     await open('saved');
-    shows('Market, to Station, stop 101, Tram 5, Trolleybus 74');
+    shows('Market, to Station, code 101, Tram 5, Trolleybus 74');
     shows('Market, to Park, No longer in the timetable');
   });
 

@@ -30,8 +30,10 @@ export type Direction = [next: Arrival, ...later: Arrival[]];
 /** The next few arrivals of each line to each of its ends. */
 export function nextByDirection(arrivals: Arrival[], nowMs: number): Direction[] {
   const directions = new Map<string, Direction>();
-  const coming = arrivals.filter((arrival) => expectedMs(arrival) > nowMs - DUE_GRACE_MS);
-  for (const arrival of coming.sort(soonestFirst)) {
+  // Each time is parsed once: a timetable has hundreds.
+  const timed = arrivals.map((arrival) => ({ arrival, atMs: expectedMs(arrival) }));
+  const coming = timed.filter(({ atMs }) => atMs > nowMs - DUE_GRACE_MS);
+  for (const { arrival } of coming.sort((a, b) => a.atMs - b.atMs)) {
     const key = directionKey(arrival);
     const direction = directions.get(key);
     if (!direction) directions.set(key, [arrival]);

@@ -11,18 +11,16 @@ const YEAR = { firstDate: '2027-01-01', lastDate: '2027-12-31' };
 const essentials = (departures: Arrival[] = []) =>
   departures.map(({ scheduledAt, headsign }) => `${scheduledAt} ${headsign}`).sort();
 
-test('a packed week gives back every departure, to the second', () => {
+test('a packed week gives back every departure to the second, in whatever order they came', () => {
   const call = fc.record({
     second: fc.nat(30 * 3600),
     headsign: fc.constantFrom('Park', '', '__proto__'),
   });
   const property = fc.property(fc.array(call), (calls) => {
     const day = (date: string) =>
-      calls
-        .toSorted((a, b) => a.second - b.second)
-        .map(({ second, headsign }) => {
-          return { headsign, scheduledAt: toIso(Date.parse(date) + second * SECOND_MS) } as Arrival;
-        });
+      calls.map(({ second, headsign }) => {
+        return { headsign, scheduledAt: toIso(Date.parse(date) + second * SECOND_MS) } as Arrival;
+      });
     const week = stopWeekSchema.parse(
       packWeek([line.id], '2027-03-25', YEAR, (_, date) => day(date)),
     );
