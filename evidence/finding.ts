@@ -5,3 +5,14 @@ export interface Finding {
   measured: string;
   isMet: boolean;
 }
+
+/** Prints a Markdown table, and fails the command if a target is missed. */
+export function printFindings(findings: Finding[]): void {
+  const rows = [
+    ['Check', 'Target', 'Measured', 'Met'],
+    ['---', '---', '---', '---'],
+    ...findings.map((row) => [row.check, row.target, row.measured, row.isMet ? 'yes' : 'NO']),
+  ];
+  for (const row of rows) console.log(`| ${row.join(' | ')} |`);
+  if (findings.some(({ isMet }) => !isMet)) process.exitCode = 1;
+}

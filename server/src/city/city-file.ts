@@ -79,10 +79,8 @@ export function readCityFile<Section extends keyof CityData>(
     );
     const read = (section: Section) =>
       Object.fromEntries(select.all(section).map((row) => [row.field, decodeField(row)]));
-    return Object.fromEntries(sections.map((section) => [section, read(section)])) as Pick<
-      CityData,
-      Section
-    >;
+    const city: unknown = Object.fromEntries(sections.map((section) => [section, read(section)]));
+    return city as Pick<CityData, Section>;
   } catch (error) {
     throw new InputFault(`${file}: ${causeOf(error)}; import the city again`);
   } finally {

@@ -1,4 +1,5 @@
 import { createWriteStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
 import { causeOf, InputFault } from '../faults.ts';
@@ -10,6 +11,7 @@ export interface DownloadLimits {
   maxMegabytes: number;
   /** For the whole transfer, since a server may stall or trickle. */
   deadlineMs: number;
+  signal?: AbortSignal;
 }
 
 export const isWebAddress = (source: string): boolean => /^https?:\/\//i.test(source);
@@ -23,7 +25,8 @@ export function shownAddress(url: string): string {
 async function* bodyOf(url: string, limits: DownloadLimits, report?: (fraction: number) => void) {
   const maxBytes = limits.maxMegabytes * MEGABYTE;
   const tooLarge = `it is over the limit of ${limits.maxMegabytes} MB`;
-  const signal = AbortSignal.timeout(limits.deadlineMs);
+  const deadline = AbortSignal.timeout(limits.deadlineMs);
+  const signal = AbortSignal.any(limits.signal ? [deadline, limits.signal] : [deadline]);
   try {
     const response = await fetch(url, { signal });
     const expectedBytes = Number(response.headers.get('content-length'));
@@ -40,7 +43,7 @@ async function* bodyOf(url: string, limits: DownloadLimits, report?: (fraction: 
     }
   } catch (error) {
     // fetch says only "fetch failed" or "terminated", and keeps the reason in `cause`.
-    const cause = signal.aborted
+    const cause = deadline.aborted
       ? `it did not finish in ${limits.deadlineMs / SECOND_MS} s`
       : causeOf((error instanceof Error && error.cause) || error);
     throw new InputFault(`${shownAddress(url)}: the download failed: ${cause}`);
@@ -54,8 +57,11 @@ export const download = (
   report?: (fraction: number) => void,
 ): Promise<void> => pipeline(bodyOf(url, limits, report), createWriteStream(file));
 
+export const downloadBytes = (url: string, limits: DownloadLimits): Promise<Buffer> =>
+  buffer(bodyOf(url, limits));
+
 export async function downloadJson(url: string): Promise<unknown> {
-  const text = Buffer.concat(await Array.fromAsync(bodyOf(url, CATALOGUE_LIMITS))).toString();
+  const text = (await downloadBytes(url, CATALOGUE_LIMITS)).toString();
   try {
     return JSON.parse(text);
   } catch {

@@ -13,7 +13,7 @@ export function joinCity(
 ): CityData {
   const { streets, gazetteer } = parts;
   progress('Naming stops');
-  const tidy = nameTidier(spellingsOf(gazetteer), parts.timetable.language);
+  const tidy = nameTidier(spellingsOf(gazetteer), parts.timetable.feedLanguage);
   const timetable = mapTimetableNames(parts.timetable, tidy);
   progress('Finding the walks between stops');
   const links = linkStops(streets, timetable.stops);

@@ -1,2 +1,3 @@
 export * from './cities.ts';
 export * from './scratch.ts';
+export * from './backend.ts';

@@ -1,0 +1,3 @@
+export * from './backend.ts';
+export * from './browser.ts';
+export * from './open-app.ts';
