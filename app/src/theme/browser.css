@@ -25,6 +25,17 @@ textarea {
   field-sizing: content;
 }
 
+/* Tailwind's reset turns an empty field, and so its caret, pale grey. */
+input:placeholder-shown,
+textarea:placeholder-shown {
+  color: var(--text);
+}
+
+/* Focus enters a sheet as it rises; the browser would scroll its frame to follow, and stay there. */
+[aria-modal='true'] [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* High Contrast's yellow ring would vanish on its solid banners. */
 .bg-warningSurface,
 .bg-alertSurface,

@@ -1,4 +1,14 @@
-import { inkOf, lineage, nameOf, scrolls, shown, stage, textNodes, type Flaw } from './page.ts';
+import {
+  inkOf,
+  lineage,
+  nameOf,
+  scroller,
+  scrolls,
+  shown,
+  stage,
+  textNodes,
+  type Flaw,
+} from './page.ts';
 
 /** Rounding, in points. */
 const SLACK = 1;
@@ -92,6 +102,9 @@ function* misfits(): Generator<string> {
     if (textOverflow === 'ellipsis' || webkitLineClamp !== 'none')
       yield `"${node.data}" may be ellipsised`;
   }
+  for (const frame of lineage(scroller()?.parentElement ?? null)) {
+    if (frame.scrollTop > 0) yield 'a frame that cannot be scrolled back has clipped its top';
+  }
   for (const field of shown<HTMLInputElement>('input[placeholder]')) {
     const style = getComputedStyle(field);
     const room = field.clientWidth - parseFloat(style.paddingLeft) - parseFloat(style.paddingRight);
@@ -99,6 +112,9 @@ function* misfits(): Generator<string> {
       yield `placeholder of ${nameOf(field)} is cut`;
   }
   for (const area of [stage(), ...shown('[tabindex="0"]').filter(scrolls)]) {
+    const { top, bottom } = area.getBoundingClientRect();
+    if (top < -SLACK || bottom > innerHeight + SLACK)
+      yield 'the scrolling area is clipped by the window';
     if (area.scrollWidth > area.clientWidth + SLACK) yield 'the screen scrolls sideways';
   }
 }

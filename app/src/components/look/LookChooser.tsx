@@ -24,7 +24,7 @@ function Preview() {
   return (
     <Group
       spoken={sentence(t('look.preview'), `${line} ${heading}`, `${lead} ${stops}`)}
-      className="gap-1 border-t-card border-divider pt-3"
+      className="gap-2 border-t-card border-divider pt-3"
     >
       <Text tone="muted">{t('look.preview')}</Text>
       <Inline>

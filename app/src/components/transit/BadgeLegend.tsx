@@ -8,7 +8,7 @@ import { useSizing } from '@/theme';
 import { LineBadge } from './LineBadge';
 
 const EXAMPLES: { mode: Mode; shortName: string }[] = [
-  { mode: 'bus', shortName: '94' },
+  { mode: 'bus', shortName: '805' },
   { mode: 'trolleybus', shortName: '9' },
   { mode: 'tram', shortName: '5' },
   { mode: 'metro', shortName: 'M1' },

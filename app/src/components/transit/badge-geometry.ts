@@ -11,6 +11,9 @@ export interface BadgeGeometry {
 
 const BOX_HEIGHT = 1.8;
 const HALF_TEXT_HEIGHT = 0.505;
+/** Digits and capitals with no tail or accent. Any other label needs more room above and below. */
+const EVEN_LETTERS = /^[\d A-PR-ZА-ГЕ-ИК-ХЧШЪ-Я-]*$/;
+const TAILS = 0.16;
 const TWO_DIGITS = 1.36;
 const BASELINE_BELOW_CENTRE = 0.365;
 const CORNER = 0.08;
@@ -48,7 +51,7 @@ const centred = (width: number, height: number, outline: string): BadgeGeometry 
 export function badgeGeometry(shape: BadgeShape, label: string): BadgeGeometry {
   const textWidth = [...label].reduce((sum, letter) => sum + letterWidth(letter), 0);
   const a = Math.max(textWidth, TWO_DIGITS) / 2 + 0.14;
-  const b = HALF_TEXT_HEIGHT;
+  const b = EVEN_LETTERS.test(label) ? HALF_TEXT_HEIGHT : HALF_TEXT_HEIGHT + TAILS;
 
   switch (shape) {
     case 'square': {

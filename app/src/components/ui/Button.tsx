@@ -72,9 +72,10 @@ export function Button({ label, spoken, variant, icon, className, ...control }: 
 
 interface IconButtonProps extends Omit<ButtonProps, 'icon' | 'spoken'> {
   icon: LucideIcon;
+  iconSize?: number;
 }
 
-export function IconButton({ icon, variant, className, ...control }: IconButtonProps) {
+export function IconButton({ icon, iconSize, variant, className, ...control }: IconButtonProps) {
   const look = control.disabled ? 'disabled' : (variant ?? 'secondary');
   return (
     <Control
@@ -82,7 +83,7 @@ export function IconButton({ icon, variant, className, ...control }: IconButtonP
       role="button"
       className={cn(buttonClasses({ variant: look }), 'p-2', className)}
     >
-      <Icon icon={icon} tone={BUTTON_TONES[look]} />
+      <Icon icon={icon} tone={BUTTON_TONES[look]} size={iconSize} />
     </Control>
   );
 }

@@ -56,7 +56,7 @@ export function Control(props: ControlProps & Deed) {
       disabled={disabled}
       onPress={press}
       className={cn('min-h-12 min-w-12 active:bg-pressed', className)}
-      {...controlProps({ hint, role, ring, href: props.href, onPress: press })}
+      {...controlProps({ hint, role, ring, href: props.href })}
     >
       {children}
     </Pressable>

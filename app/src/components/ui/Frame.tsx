@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSizing } from '@/theme';
-import { cn } from './cn';
 import { PressReport } from './Control';
 import { HeaderBand } from './HeaderBand';
 import { nameWindow } from './platform';
@@ -92,12 +91,9 @@ export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => Re
     />
   );
   const bottomBar = (
-    <View
-      style={{ paddingBottom: homeBarHeight }}
-      className={cn(!!footer && 'bg-surface', !!footer && 'border-t-card border-divider')}
-    >
+    <View style={{ paddingBottom: homeBarHeight }} className={footer ? 'bg-surface' : undefined}>
       {!!footer && (
-        <View onLayout={measureFooter}>
+        <View onLayout={measureFooter} className="border-t-card border-divider">
           <Column className="gap-2 py-2">{footer}</Column>
         </View>
       )}

@@ -5,7 +5,7 @@ import BottomSheet, {
 import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, View, type Text as NativeText } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, View, type Text as NativeText } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -83,7 +83,8 @@ export function Sheet({ open, title, onClose, full, children }: SheetProps) {
                 snapPoints={full ? WHOLE_HEIGHT : undefined}
                 enableDynamicSizing={!full}
                 enablePanDownToClose={!full}
-                enableContentPanningGesture={!full}
+                // In a browser the drag would take the place of scrolling and selecting.
+                enableContentPanningGesture={!full && Platform.OS !== 'web'}
                 overrideReduceMotion={reduceMotion ? ReduceMotion.Always : ReduceMotion.Never}
                 onChange={(index) =>
                   index === 0 && titleRef.current && moveFocusTo(titleRef.current)

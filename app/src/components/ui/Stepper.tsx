@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useSizing } from '@/theme';
 import { IconButton } from './Button';
 import { Group } from './Card';
 import type { Labelled } from './Control';
@@ -23,6 +24,7 @@ interface StepperProps {
 
 export function Stepper(props: StepperProps) {
   const { label, valueText, value, min, max, step, onChange, decrease, increase } = props;
+  const signSize = useSizing().iconSize * 1.5;
   const wasStepped = useRef(false);
   useEffect(() => {
     if (wasStepped.current) announce(valueText);
@@ -50,6 +52,7 @@ export function Stepper(props: StepperProps) {
           icon={Minus}
           disabled={value <= min}
           onPress={() => move(-step)}
+          iconSize={signSize}
           className="min-h-16 flex-1"
         />
         <IconButton
@@ -57,6 +60,7 @@ export function Stepper(props: StepperProps) {
           icon={Plus}
           disabled={value >= max}
           onPress={() => move(step)}
+          iconSize={signSize}
           className="min-h-16 flex-1"
         />
       </View>

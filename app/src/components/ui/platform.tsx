@@ -30,7 +30,6 @@ export interface ControlNeeds {
   role?: Role;
   ring?: Ring;
   href?: string;
-  onPress?: () => void;
 }
 
 export const controlProps = ({ hint }: ControlNeeds): AccessibilityProps => ({

@@ -52,10 +52,11 @@ function stepWithinGroup(control: HTMLElement, step: number): void {
 }
 
 /** react-native-web presses on Enter, but on Space only for buttons, and knows no arrow keys. */
-function pressKey(event: KeyboardEvent<HTMLElement>, { role, onPress }: ControlNeeds): void {
-  const step = role === 'radio' || role === 'tab' ? ARROW_STEPS.get(event.key) : undefined;
+function pressKey(event: KeyboardEvent<HTMLElement>, role: ControlNeeds['role']): void {
+  const isInGroup = role === 'radio' || role === 'tab';
+  const step = isInGroup ? ARROW_STEPS.get(event.key) : undefined;
   if (step) stepWithinGroup(event.currentTarget, step);
-  else if (event.key === ' ' && onPress && role !== 'button' && role !== 'link') onPress();
+  else if (event.key === ' ' && (isInGroup || role === 'switch')) event.currentTarget.click();
   else return;
   event.preventDefault();
 }
@@ -80,7 +81,7 @@ export const controlProps = (needs: ControlNeeds) => ({
   href: needs.href,
   // Leaving the page would end a running trip.
   hrefAttrs: needs.href?.startsWith('http') ? { target: '_blank', rel: 'noreferrer' } : undefined,
-  onKeyDown: (event: KeyboardEvent<HTMLElement>) => pressKey(event, needs),
+  onKeyDown: (event: KeyboardEvent<HTMLElement>) => pressKey(event, needs.role),
 });
 
 // The one role whose name stands in for all that it holds.

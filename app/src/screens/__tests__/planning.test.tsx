@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { renderApp } from '@/__tests__/render-app';
 import { fault, fixed, standIn } from '@/services/backend/__tests__/stand-in';
 import { phone } from '@/services/device/__tests__/phone';
@@ -8,7 +8,7 @@ import { savePlace, storedSaved } from '@/stores/saved';
 const MUSEUM = { name: 'Town Museum', lat: 42.50108, lon: 25.01464 };
 
 const press = async (label: string | RegExp) =>
-  fireEvent.press(await screen.findByLabelText(label));
+  fireEventAsync.press(await screen.findByLabelText(label));
 const type = async (text: string) =>
   fireEvent.changeText(await screen.findByLabelText('Stop, address or place'), text);
 const plans = () => standIn.requests.filter(({ path }) => path === '/plan').map(({ body }) => body);
