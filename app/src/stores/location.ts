@@ -32,5 +32,6 @@ export const askForLocationAlways = (): Promise<LocationAccess> =>
 export async function currentPosition(): Promise<Point | null> {
   if (remember(await location.access()).status === 'undetermined') await askForLocation();
   const fix = await location.current();
+  reread();
   return fix && { lat: fix.lat, lon: fix.lon };
 }

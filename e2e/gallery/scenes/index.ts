@@ -2,5 +2,6 @@ import type { Scene } from '../scene.ts';
 import { PLAN_SCENES } from './plan.ts';
 import { RIDER_SCENES } from './rider.ts';
 import { STOP_SCENES } from './stops.ts';
+import { TRIP_SCENES } from './trip.ts';
 
-export const SCENES: Scene[] = [...PLAN_SCENES, ...STOP_SCENES, ...RIDER_SCENES];
+export const SCENES: Scene[] = [...PLAN_SCENES, ...TRIP_SCENES, ...STOP_SCENES, ...RIDER_SCENES];

@@ -61,7 +61,7 @@ function Warnings() {
           large
           kind={rideAlert === 'getReady' ? 'warning' : 'alert'}
           icon={BellRing}
-          title={headline}
+          title={rideAlert === 'getReady' ? t('trip.ride.getReady') : headline}
         />
       )}
     </>

@@ -87,7 +87,7 @@ export function TripSheets({ open, onClose }: { open: TripSheet | null; onClose:
         body={t('trip.endBody')}
         confirm={{
           variant: 'danger',
-          label: t('trip.end'),
+          label: t('trip.endConfirm'),
           hint: t('trip.endConfirmHint'),
           onPress() {
             openTab('Plan');

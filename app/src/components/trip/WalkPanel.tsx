@@ -34,9 +34,9 @@ function Bearing() {
   const { distanceM = 0, direction, street } = card ?? {};
   const way = direction ? t(`trip.walk.directions.${direction}`) : undefined;
   const along = street ? t('trip.walk.along', { street }) : undefined;
-  const spoken = useSteady(
-    sentence(spokenDistance(distanceM, language), way, useStopWords().spoken(along)),
-  );
+  // The distance may lag a little. The direction must not.
+  const distance = useSteady(spokenDistance(distanceM, language));
+  const spoken = sentence(distance, way, useStopWords().spoken(along));
   return (
     <Group spoken={spoken} className="gap-1">
       <View className="flex-row flex-wrap items-center gap-x-4">

@@ -19,6 +19,7 @@ export const trip = {
   endHint: 'Asks before it stops the guidance',
   endQuestion: 'End this trip?',
   endBody: 'Guidance and alerts will stop.',
+  endConfirm: 'Yes, end the trip',
   endConfirmHint: 'Stops the guidance and returns to the planner',
   keepGoing: 'Keep going',
   keepGoingHint: 'Closes this. Guidance goes on',
@@ -72,6 +73,7 @@ export const trip = {
     rideTo: 'Ride {{stops}} to {{name}}',
   },
   ride: {
+    getReady: 'Get ready',
     getOffIn: 'Get off in',
     getOffInAbout: 'Get off in about',
     at: 'at {{name}}',
@@ -136,8 +138,8 @@ export const trip = {
       body: 'Crossing, turn and stop warnings need it.',
     },
     noSpeech: {
-      title: 'Speech has stopped',
-      body: 'Alerts still vibrate and show on the screen. Restart the app to bring speech back.',
+      title: 'Speech is not working',
+      body: 'Alerts still vibrate and show on the screen. If Repeat stays silent, restart the app.',
     },
     noVoice: {
       title: 'This phone has no Bulgarian voice',
@@ -164,6 +166,7 @@ export const trip = {
   },
   running: { title: 'Guiding your trip', body: 'Your location is used until the trip ends.' },
   notices: {
+    crossing: 'Crossings',
     getReady: 'Get ready to get off',
     getOff: 'Get off',
     problem: 'Warnings on a trip',

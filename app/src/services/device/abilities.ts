@@ -73,8 +73,9 @@ export interface VibrationAbility {
   play(pattern: VibrationKind): void;
 }
 
-/** `still` is as urgent as the three before it, for a rider who has turned vibration off. */
-export type NoticeChannel = 'getReady' | 'getOff' | 'problem' | 'still' | 'progress' | 'reminder';
+export type AlertChannel = 'crossing' | 'getReady' | 'getOff' | 'problem';
+/** `still` is as urgent as an alert, for a rider who has turned vibration off. */
+export type NoticeChannel = AlertChannel | 'still' | 'progress' | 'reminder';
 export type NoticeAction = 'repeat' | 'whereAmI';
 
 export interface Notice {

@@ -7,13 +7,17 @@ import { within } from './within';
 const FIX_WAIT_MS = 10_000;
 const RECENT_FIX = { maxAge: 10_000, requiredAccuracy: 30 };
 
+/** A browser has no flag for approximate location. Its last fix shows it. */
+const COARSE_FIX_M = 500;
+let isBrowserCoarse = false;
+
 async function describe(answer: Location.LocationPermissionResponse): Promise<LocationAccess> {
   const isGranted = answer.status === 'granted';
   // Approximate location still reports "granted".
   const isCoarse = answer.ios?.accuracy === 'reduced' || answer.android?.accuracy === 'coarse';
   return {
     status: answer.status,
-    isPrecise: isGranted && !isCoarse,
+    isPrecise: isGranted && !isCoarse && !isBrowserCoarse,
     isAlways: isGranted && (await Location.getBackgroundPermissionsAsync()).status === 'granted',
     canAskAgain: answer.canAskAgain,
   };
@@ -48,6 +52,8 @@ export const location: LocationAbility = {
   },
   async current() {
     if ((await location.access()).status !== 'granted') return null;
-    return within(FIX_WAIT_MS, readPosition().then(toFix), null);
+    const fix = await within(FIX_WAIT_MS, readPosition().then(toFix), null);
+    if (fix && Platform.OS === 'web') isBrowserCoarse = (fix.accuracy ?? 0) > COARSE_FIX_M;
+    return fix;
   },
 };

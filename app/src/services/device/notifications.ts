@@ -11,6 +11,7 @@ const ACTIONS: NoticeAction[] = ['repeat', 'whereAmI'];
 
 // A channel's vibration replaces the app's own, so each alert's channel carries its rhythm.
 const CHANNELS: Record<NoticeChannel, { isUrgent: boolean; rhythm?: number[] }> = {
+  crossing: { isUrgent: true, rhythm: androidRhythm('crossing') },
   getReady: { isUrgent: true, rhythm: androidRhythm('getReady') },
   getOff: { isUrgent: true, rhythm: androidRhythm('getOff') },
   problem: { isUrgent: true, rhythm: androidRhythm('problem') },

@@ -1,7 +1,7 @@
 import { pendingRequests, scheduledAlerts, type Cue, type Happening } from '@transit/core/guidance';
 import { diagnosticEventSchema } from '@transit/core/model';
 import { i18n } from '@/i18n';
-import { audioFocus, tracking, vibration } from '@/services/device';
+import { audioFocus, vibration } from '@/services/device';
 import { countEvent } from '@/services/diagnostics';
 import { advance, type Ending } from '@/services/speaker';
 import { useSettings } from '@/stores/settings';
@@ -11,6 +11,7 @@ import { followCompass } from './follow-compass';
 import { forgetTrip, saveTrip, type SavedTrip } from './saved-trip';
 import { currentSession, send, speak, type Session, type Words } from './session';
 import { clearShown, postCue, postFailure, scheduleAlerts } from './trip-notices';
+import { stopTracking } from './trip-tracking';
 
 /** Fixes drive the trip. Ticks only tell the engine that none are coming. */
 const TICK_MS = 2000;
@@ -97,12 +98,10 @@ export function guidedSession(saved: SavedTrip): Session {
     forgetTrip();
     scheduleAlerts([]);
     countEvent(session.state.progress.status === 'arrived' ? 'tripArrived' : 'tripEnded');
-    const lastWords = tell(cues);
-    await clearShown();
-    if (session.state.progress.status === 'arrived') cues.forEach(postCue);
     // Location is what keeps a locked phone awake, so it stops only after the last words.
-    await lastWords;
-    if (!isGuiding()) await tracking.stop();
+    void stopTracking(tell(cues));
+    await clearShown();
+    cues.forEach(postCue);
   }
 
   function afterStep(happening: Happening, cues: Cue[]): void {

@@ -2,9 +2,9 @@ import { plannedGuidance, type Fix } from '@transit/core/guidance';
 import type { Itinerary } from '@transit/core/model';
 import { HOUR_MS } from '@transit/core/time';
 import { i18n } from '@/i18n';
-import { foreground, tracking } from '@/services/device';
+import { foreground } from '@/services/device';
 import { countEvent } from '@/services/diagnostics';
-import { advance, findVoices, hush, say } from '@/services/speaker';
+import { advance, findVoices, makeWayForGuidance, say } from '@/services/speaker';
 import { newId } from '@/services/storage';
 import type { Hindrance } from '@/stores/trip';
 import { guidedSession, isGuiding } from './guided-session';
@@ -19,20 +19,10 @@ import {
   speak,
 } from './session';
 import { clearScheduled, clearShown, postFailure, rescheduleAlerts } from './trip-notices';
+import { ensureTracking, startTracking, stopTracking } from './trip-tracking';
 
 /** A trip that has not run for this long was abandoned, and would only startle its rider. */
 const RESUME_WITHIN_MS = 3 * HOUR_MS;
-
-/** Whether this process has started location. One woken in the background has not, and can't. */
-let hasStartedTracking = false;
-
-async function startTracking(): Promise<boolean> {
-  hasStartedTracking = await tracking.start(i18n.t('trip.running', { returnObjects: true })).then(
-    () => true,
-    () => false,
-  );
-  return hasStartedTracking;
-}
 
 function warnOf(hindrances: Hindrance[]): void {
   const session = currentSession();
@@ -48,13 +38,13 @@ export async function startTrip(itinerary: Itinerary): Promise<boolean> {
   await findVoices();
   const state = plannedGuidance(itinerary, await guidanceSettings());
   if (!(await startTracking())) return false;
+  await clearShown();
+  await makeWayForGuidance();
   if (isGuiding()) countEvent('tripEnded');
   closeSession();
-  hush();
   forgetTrip();
   const session = guidedSession({ id: newId(), state, unsaid: [] });
   openSession(session);
-  void clearShown();
   countEvent('tripStarted');
   warnOf(checkVoice(session));
   checkAlarms(session);
@@ -66,9 +56,8 @@ export async function startTrip(itinerary: Itinerary): Promise<boolean> {
 /** The rider may have been in the system's settings, to mend something or to take it away. */
 export async function reviewPhone(): Promise<void> {
   if (!isGuiding()) return;
-  if (!hasStartedTracking) await startTracking();
   rescheduleAlerts();
-  warnOf(await checkPermissions(hasStartedTracking));
+  warnOf(await checkPermissions(await ensureTracking()));
 }
 
 export async function reviewSettings(): Promise<void> {
@@ -100,7 +89,7 @@ export async function resumeTrip(): Promise<void> {
     forgetTrip();
     await clearShown();
   }
-  await tracking.stop();
+  await stopTracking();
 }
 
 export function receiveFixes(fixes: Fix[]): void {

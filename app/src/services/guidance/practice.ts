@@ -1,6 +1,6 @@
 import { plannedGuidance, simulateTrip } from '@transit/core/guidance';
 import type { Itinerary } from '@transit/core/model';
-import { findVoices, hush } from '@/services/speaker';
+import { findVoices, makeWayForGuidance } from '@/services/speaker';
 import { newId } from '@/services/storage';
 import { useTrip, type PracticeSpeed } from '@/stores/trip';
 import { checkVoice, wordsFor } from './hindrances';
@@ -21,6 +21,7 @@ export const setPracticeSpeed = (practiceSpeed: PracticeSpeed): void =>
  */
 export async function startPractice(itinerary: Itinerary): Promise<void> {
   await findVoices();
+  await makeWayForGuidance();
   const state = plannedGuidance(itinerary, await guidanceSettings());
   const { events } = simulateTrip(itinerary);
   // The first event is the start, which is sent at once.
@@ -65,7 +66,6 @@ export async function startPractice(itinerary: Itinerary): Promise<void> {
     close: () => clearInterval(player),
   };
   send({ type: 'end' });
-  hush();
   openSession(session);
   tell([
     wordsFor(session, 'practice'),

@@ -70,13 +70,17 @@ export function send(happening: Happening): void {
 
 /** Words still waiting when their time is up, or when their leg has ended, are dropped. */
 export function speak(session: Session, sentences: Words[]): Promise<Ending>[] {
-  const { legIndex, settings } = session.state.progress;
+  const { legIndex, status, settings } = session.state.progress;
+  const hasLegEnded = () => {
+    const { progress } = session.state;
+    return progress.legIndex > legIndex || (progress.status === 'arrived' && status !== 'arrived');
+  };
   return enqueue(
     sentences.map(({ text, shownText, priority, expiresAt }) => ({
       text,
       priority,
       source: 'guidance',
-      isOutdated: () => session.now() > expiresAt || session.state.progress.legIndex > legIndex,
+      isOutdated: () => session.now() > expiresAt || hasLegEnded(),
       async prepare() {
         if (session === current) useTrip.setState({ lastWords: shownText });
         return { text, manner: await mannerOf(settings.speechLanguage) };

@@ -1,32 +1,48 @@
-import type { Cue, CueKind, ScheduledAlert } from '@transit/core/guidance';
+import type { Cue, ScheduledAlert } from '@transit/core/guidance';
 import { i18n } from '@/i18n';
-import { notifications, type Notice, type NoticeChannel } from '@/services/device';
+import {
+  notifications,
+  type AlertChannel,
+  type Notice,
+  type NoticeChannel,
+} from '@/services/device';
 import { useSettings } from '@/stores/settings';
 
 /** Tells a trip's notifications from reminders, also in a process that did not post them. */
 const PREFIX = 'trip:';
 
 const scheduled = new Map<string, Notice>();
+const alertLegs = new Map<string, number>();
 
 // Speech and vibration carry on whatever happens to a notification.
 const ignore = () => undefined;
 const post = (notice: Notice) => void notifications.post(notice).catch(ignore);
 const cancel = (id: string) => void notifications.cancel(id).catch(ignore);
 
-function alertChannel(kind?: CueKind): NoticeChannel {
+const ALERT_CHANNELS: AlertChannel[] = ['crossing', 'getReady', 'getOff'];
+
+function alertChannel(pattern?: string | null): NoticeChannel {
   if (!useSettings.getState().vibration) return 'still';
-  if (kind === 'getReady') return 'getReady';
-  return kind === 'getOff' || kind === 'arriving' ? 'getOff' : 'problem';
+  return ALERT_CHANNELS.find((channel) => channel === pattern) ?? 'problem';
 }
 
 export function setUpNotices(): void {
   notifications.setUp(i18n.t('trip.notices', { returnObjects: true })).catch(ignore);
 }
 
-export function postCue({ notification, kind, shownText }: Cue): void {
+/** Progress is one notification that keeps changing. Each alert has its own, until its leg ends. */
+export function postCue({ notification, vibration, shownText: body, legIndex }: Cue): void {
+  for (const [id, itsLegIndex] of alertLegs) {
+    if (itsLegIndex === legIndex) continue;
+    alertLegs.delete(id);
+    if (!scheduled.has(id)) cancel(id);
+  }
   if (!notification) return;
-  const channel = notification.channel === 'alert' ? alertChannel(kind) : 'progress';
-  post({ id: PREFIX + notification.id, title: notification.title, body: shownText, channel });
+  const { title, channel } = notification;
+  if (channel === 'progress') return post({ id: `${PREFIX}progress`, title, body, channel });
+  const id = PREFIX + notification.id;
+  alertLegs.set(id, legIndex);
+  post({ id, title, body, channel: alertChannel(vibration) });
 }
 
 export const postFailure = (title: string, body: string): void =>

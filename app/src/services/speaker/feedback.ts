@@ -1,10 +1,11 @@
 import { nameIn } from '@transit/core/wording';
 import { foreground, screenReader, type Manner } from '@/services/device';
 import { useSettings } from '@/stores/settings';
-import { enqueue, silence, type Utterance } from './speech-queue';
+import { enqueue, giveWayToReader, silence, type Utterance } from './speech-queue';
 import { mannerOf, speakableLanguage } from './voices';
 
 const FEEDBACK_LIFE_MS = 30_000;
+const TITLE_READING_MS = 2500;
 
 function queueFeedback(text: string, prepare: Utterance['prepare']): void {
   const expiresAtMs = Date.now() + FEEDBACK_LIFE_MS;
@@ -28,6 +29,12 @@ export function say(text: string): void {
 }
 
 export const hush = (): void => silence('feedback');
+
+/** Before guidance begins on a new screen, whose title a screen reader is about to read. */
+export async function makeWayForGuidance(): Promise<void> {
+  hush();
+  if (await screenReader.isOn()) giveWayToReader(TITLE_READING_MS);
+}
 
 export function previewVoice(text: string, manner: Manner): void {
   hush();

@@ -41,6 +41,11 @@ function wakeAt(timeMs: number): void {
   timer = setTimeout(advance, timeMs - Date.now());
 }
 
+/** Holds routine guidance back while the screen reader talks. Critical cues don't wait. */
+export function giveWayToReader(forMs: number): void {
+  readerBusyUntilMs = Date.now() + forMs;
+}
+
 function place(entry: Entry, isAheadOfEquals: boolean): void {
   const index = waiting.findIndex(({ rank }) =>
     isAheadOfEquals ? rank <= entry.rank : rank < entry.rank,
@@ -58,7 +63,7 @@ function cutOff(): Entry | undefined {
 async function voice(mine: NonNullable<typeof turn>): Promise<Ending | 'cutOff'> {
   const words = await mine.entry.prepare();
   if (!words) {
-    readerBusyUntilMs = Date.now() + mine.entry.text.length * READER_MS_PER_LETTER;
+    giveWayToReader(mine.entry.text.length * READER_MS_PER_LETTER);
     return 'said';
   }
   await stopping;
@@ -69,7 +74,11 @@ async function voice(mine: NonNullable<typeof turn>): Promise<Ending | 'cutOff'>
   const speakingMs = (words.text.length * MS_PER_LETTER) / Math.min(words.manner.rate, 1);
   mine.deadlineMs = Date.now() + START_UP_MS + speakingMs;
   wakeAt(mine.deadlineMs);
-  const outcome = await speech.speak(words.text, words.manner);
+  let outcome = await speech.speak(words.text, words.manner);
+  // The chosen voice may be one that needs a connection.
+  if (outcome === 'failed' && words.manner.voiceId && turn === mine) {
+    outcome = await speech.speak(words.text, { ...words.manner, voiceId: undefined });
+  }
   return outcome === 'done' ? 'said' : outcome;
 }
 

@@ -92,6 +92,17 @@ describe('the speech queue', () => {
     expect(phone.speaking?.text).toBe('Heard.');
   });
 
+  it('falls back to the default voice when the chosen one fails', async () => {
+    await changeSettings({ voices: { en: 'daniel' } });
+    enqueue([cue('Turn left.')]);
+    await settle();
+    const sentence = phone.speaking;
+    phone.speaking = undefined;
+    sentence?.onError();
+    await hearTheRest();
+    expect(phone.utterances.map(({ voice }) => voice)).toEqual(['daniel', undefined]);
+  });
+
   it('plays through the silent switch and lowers music only while it speaks', async () => {
     enqueue([cue('Turn left.')]);
     await settle();

@@ -1,0 +1,90 @@
+import { HOUR_MS } from '@transit/core/time';
+import { phone } from '@/services/device/__tests__/phone';
+import {
+  EXIT_EAST_M,
+  heard,
+  itineraryBy,
+  LINE_NORTH_M,
+  rider,
+  settle,
+  STOP_GAP_M,
+} from './journey';
+
+const PROGRESS = 'documents/trip/progress.json';
+
+/** Kills the process, and loads the bundle afresh with no screen, as the system does for a fix. */
+async function relaunch() {
+  phone.killProcess();
+  jest.clearAllTimers();
+  jest.resetModules();
+  jest.requireActual('@/services/backend/__tests__/stand-in');
+  jest.requireActual('../entry');
+  await settle();
+  return jest.requireActual<typeof import('..')>('..');
+}
+
+async function startAndLock() {
+  phone.reset();
+  rider.reset();
+  await (await relaunch()).startTrip(itineraryBy());
+  await settle();
+  phone.setAppState('background');
+}
+
+beforeAll(() => jest.useFakeTimers());
+
+it('says and sends the same, once each, however often the process dies on the way', async () => {
+  async function travel(onTheWay: () => Promise<unknown>) {
+    await startAndLock();
+    await rider.walkTo([0, 130]);
+    await onTheWay();
+    await rider.reachStop();
+    await onTheWay();
+    await rider.rideTo(EXIT_EAST_M - STOP_GAP_M - 50);
+    await onTheWay();
+    await rider.rideTo(EXIT_EAST_M);
+    await rider.stand(3);
+    await rider.walkTo([EXIT_EAST_M, LINE_NORTH_M + 15]);
+    await onTheWay();
+    await rider.walkTo([EXIT_EAST_M, 400]);
+    return { spoken: phone.spoken, shown: phone.shown.map(({ content }) => content.body) };
+  }
+  const unbroken = await travel(settle);
+  expect(unbroken.spoken.at(-1)).toMatch(/arrived/);
+  expect(await travel(relaunch)).toEqual(unbroken);
+});
+
+it('says again a warning that died in mid-sentence', async () => {
+  await startAndLock();
+  await rider.walkTo([0, 115]);
+  phone.speechMode = 'held';
+  await rider.walkTo([0, 125]);
+  expect(phone.speaking?.text).toMatch(/^Crossing ahead/);
+  Object.assign(phone, { spoken: [], speechMode: 'instant' });
+  await relaunch();
+  await rider.walkTo([0, 135]);
+  expect(heard(/^Crossing ahead/)).toHaveLength(1);
+});
+
+it.each([
+  ['torn', (text: string) => text.slice(0, 200)],
+  ['from a newer version', (text: string) => text.replace('{"version":1', '{"version":2')],
+])('sets aside a trip that is %s, tells the rider and stops its task', async (_how, spoil) => {
+  await startAndLock();
+  const spoilt = spoil(phone.files.get(PROGRESS) ?? '');
+  phone.files.set(PROGRESS, spoilt);
+  await relaunch();
+  expect(phone.files.has(PROGRESS)).toBe(false);
+  expect([...phone.files.values()]).toContain(spoilt);
+  expect(phone.shown.at(-1)?.content.title).toBe('Guidance has stopped');
+  expect(phone.spoken.at(-1)).toMatch(/could not be resumed/);
+  expect([phone.runningTasks.size, phone.pending.size]).toEqual([0, 0]);
+});
+
+it('forgets yesterday’s trip without a word', async () => {
+  await startAndLock();
+  phone.spoken = [];
+  jest.setSystemTime(Date.now() + 20 * HOUR_MS);
+  await relaunch();
+  expect([phone.spoken.length, phone.files.size, phone.runningTasks.size]).toEqual([0, 0, 0]);
+});
