@@ -1,6 +1,7 @@
 import type { Doorway } from '@transit/core/model';
 import { crossingWeight } from './crossing-weight.ts';
 import { laneOf, LEFT, RIGHT, ROAD_RANK, type Site, type StreetData } from './data.ts';
+import type { WayIn } from './doors.ts';
 import { laneLine } from './lane-line.ts';
 import { isWithin } from './outline.ts';
 import { gap, lengthOf, metresToNearest, partWay, spotAlong, type Spot } from './plane.ts';
@@ -18,11 +19,13 @@ export interface Anchor {
   across?: Spot;
   /** Where the walk ends, when that is off the pavement. */
   end?: Spot;
+  /** A door beyond the gate at `end`, to which no public way is mapped. */
+  inner?: Spot;
   doorway?: Doorway;
   hasSteps?: boolean;
 }
 
-export interface JoinOptions {
+interface JoinOptions {
   /** The building that the spot is a door of: nobody comes to it through its walls. */
   building?: Site;
   /** The walk must end on the very spot, even if that seems to be in the roadway. */
@@ -33,9 +36,9 @@ export interface JoinOptions {
 
 const SEARCH_RADII_M = [25, 80, 300];
 /** Ways this much farther than the nearest are joined too, as the nearest may lead nowhere. */
-const ALSO_JOINED_M = 4;
-const ROUGHLY_JOINED_M = 15;
+const ALSO_JOINED_M = { plain: 4, roadway: 6, rough: 15 };
 const MOST_WAYS = 4;
+const WIDEST_HALF_M = 14;
 /** Nearer the middle of a road than this, a spot is on neither side. */
 export const MID_ROAD_M = 1.5;
 const UNMAPPED_EFFORT = 2.5;
@@ -56,8 +59,13 @@ function awkwardnessM(map: StreetMap, way: NearEdge, spot: Spot, { building }: J
   return metres;
 }
 
-function waysToJoin(map: StreetMap, data: StreetData, spot: Spot, options: JoinOptions) {
-  const marginM = options.isRough ? ROUGHLY_JOINED_M : ALSO_JOINED_M;
+function waysToJoin(
+  map: StreetMap,
+  data: StreetData,
+  spot: Spot,
+  options: JoinOptions,
+  marginM: number,
+) {
   let chosen: NearEdge[] = [];
   for (const radiusM of SEARCH_RADII_M) {
     const ways = map.edgesNear(spot, radiusM, (_, edge) => data.laneWeight[laneOf(edge, LEFT)] > 0);
@@ -79,6 +87,23 @@ function waysToJoin(map: StreetMap, data: StreetData, spot: Spot, options: JoinO
   return chosen;
 }
 
+/** The anchors of a door, by way of the gate before it if it has one. */
+export function joinDoor(
+  map: StreetMap,
+  data: StreetData,
+  { door, gate, building }: WayIn,
+): Anchor[] {
+  const { x, y } = gate ?? door;
+  const inner = gate && { x: door.x, y: door.y };
+  const innerM = gap({ x, y }, door);
+  return joinStreets(map, data, { x, y }, { building, isExact: true }).map((anchor) => ({
+    ...anchor,
+    inner,
+    weight: anchor.weight + weigh(innerM, innerM),
+    doorway: { kind: door.kind, name: door.name },
+  }));
+}
+
 /** The anchors of a spot; none when no street is near. */
 export function joinStreets(
   map: StreetMap,
@@ -93,12 +118,20 @@ export function joinStreets(
     return { lane, share: Math.min(1, atM / (lengthOf(line) || 1)), foot: spotAlong(line, atM) };
   }
 
-  const ways = waysToJoin(map, data, spot, options);
+  // Nobody is led into the roadway: a spot there is reached at the pavement beside it.
+  const isInRoadway = map
+    .edgesNear(spot, WIDEST_HALF_M, (way) => isRoad(way) && way.level >= 0)
+    .some(({ awayM, profile }) => awayM < profile.halfWidthM);
+  const endsOnLane = options.isRough || (isInRoadway && !options.isExact);
+  const marginM = options.isRough
+    ? ALSO_JOINED_M.rough
+    : isInRoadway
+      ? ALSO_JOINED_M.roadway
+      : ALSO_JOINED_M.plain;
+  const ways = waysToJoin(map, data, spot, options, marginM);
   const nearestRoad = ways.find(({ profile }) => isRoad(profile));
   return ways.flatMap((way): Anchor[] => {
     const { profile, awayM, rightM } = way;
-    // Nobody is led into the roadway: a spot there is reached at the pavement beside it.
-    const endsOnLane = options.isRough || (awayM < profile.halfWidthM && !options.isExact);
     const anchorOn = (side: number) => {
       const { lane, share, foot } = footOn(way, side);
       const metres = gap(foot, spot);

@@ -9,6 +9,8 @@ export type EndRole = 'start' | 'destination';
 export interface WayIn {
   door: Door;
   building?: Site;
+  /** Passed on the way, when the door is in a closed yard. */
+  gate?: Door;
 }
 
 /** Search results and saved places come back rounded. */
@@ -39,6 +41,11 @@ function boxOf({ outline }: Site): number[] {
     });
   }
   return box;
+}
+
+function sizeOf(site: Site): number {
+  const [west, south, east, north] = boxOf(site);
+  return (east - west) * (north - south);
 }
 
 const around = (index: Flatbush | undefined, { x, y }: Spot, metres: number) =>
@@ -75,13 +82,16 @@ export class DoorFinder {
         ({ outline }) => isWithin(outline, spot) || metresToOutline(outline, spot) < ON_WALL_M,
       );
     const isLabel = ({ label }: Site) => label !== undefined && gap(label, spot) < SAME_SPOT_M;
-    const building = sites.find(({ isBuilding }) => isBuilding);
+    // Of a building within a building, the smaller says more.
+    const buildings = sites.filter((site) => site.isBuilding).sort((a, b) => sizeOf(a) - sizeOf(b));
+    const building = buildings.find(({ outline }) => isWithin(outline, spot)) ?? buildings.at(0);
     const [doorHere] = this.doorsNear(spot, SAME_SPOT_M);
-    if (doorHere) return { door: doorHere, building };
+    if (doorHere) return this.#wayInBy(doorHere, building);
 
     const isSure = (site: Site) =>
       role === 'destination' || isLabel(site) || metresToOutline(site.outline, spot) > FIX_ERROR_M;
-    if (building && isSure(building)) return { door: this.#bestDoor(building, spot), building };
+    if (building && isSure(building))
+      return this.#wayInBy(this.#bestDoor(building, spot), building);
     const grounds = sites.find(
       (site) => isSure(site) && (isLabel(site) || this.#isShut(site, spot)),
     );
@@ -96,6 +106,11 @@ export class DoorFinder {
     return this.#map.edgesNear(spot, STREET_SEARCH_M, (_, edge) => this.#isOpen(edge)).at(0);
   }
 
+  #wayInBy(door: Door, building: Site | undefined): WayIn {
+    const gate = door.kind === 'door' ? this.#gateBefore(door) : undefined;
+    return { door, building, gate };
+  }
+
   /** Whether no public way inside the grounds leads near the spot. */
   #isShut({ outline }: Site, spot: Spot): boolean {
     const way = this.#nearestOpenWay(spot);
@@ -103,18 +118,15 @@ export class DoorFinder {
   }
 
   #bestDoor(site: Site, spot: Spot): Door {
-    const doors = site.doors.map((door) => this.#data.doors[door]);
+    const all = site.doors.map((door) => this.#data.doors[door]);
+    const hasOwnDoor = site.isBuilding && all.some(({ kind }) => kind === 'door');
+    const doors = hasOwnDoor ? all.filter(({ kind }) => kind === 'door') : all;
     if (doors.length === 1) return doors[0];
     const costs = doors.map((door) => {
       const awayM = gap(door, spot);
       if (awayM < BESIDE_DOOR_M) return awayM - 2 * MAIN_DOOR_WORTH_M;
       const fromStreetM = this.#nearestOpenWay(door)?.awayM ?? STREET_SEARCH_M;
-      const worthM = door.isMain
-        ? MAIN_DOOR_WORTH_M
-        : door.kind === 'station'
-          ? -STREET_SEARCH_M
-          : 0;
-      return awayM + 2 * fromStreetM - worthM;
+      return awayM + 2 * fromStreetM - (door.isMain ? MAIN_DOOR_WORTH_M : 0);
     });
     return doors[costs.indexOf(Math.min(...costs))];
   }

@@ -1,5 +1,5 @@
 import { edgeOfLane, RIGHT, sideOfLane, type CornerData } from './data.ts';
-import { gap, partWay, rightOf, type Spot } from './plane.ts';
+import { gap, partWay, rightOf, towards, type Spot } from './plane.ts';
 import type { StreetMap } from './street-map.ts';
 
 /** A corner this far off the line of a pavement is eased back to it over `EASING_M`. */
@@ -28,6 +28,17 @@ function easingSpot(end: Spot, next: Spot, corner: Spot, rightM: number): Spot[]
   const isOnPavement = Math.abs(rightOf(end, next, corner) - rightM) < OFF_PAVEMENT_M;
   if (rightM === 0 || isOnPavement || metres < 2.5 * EASING_M) return [];
   return [movedRight(end, partWay(end, next, EASING_M / metres), next, rightM)];
+}
+
+/**
+ * A road is crossed square, which at a narrow fork is not from corner to corner: it is crossed at
+ * the corner further from the junction, and this is the spot opposite. `bearing` is from `first`.
+ */
+export function crossingElbow(first: Spot, second: Spot, bearing: number): Spot | undefined {
+  const outwardsM = -rightOf(first, towards(first, bearing, 1), second);
+  const isSkewed = Math.abs(outwardsM) > Math.max(OFF_PAVEMENT_M, gap(first, second) / 2);
+  if (!isSkewed) return undefined;
+  return towards(outwardsM > 0 ? first : second, bearing - 90, Math.abs(outwardsM));
 }
 
 /** Where a walker goes on a lane: from corner to corner, beside the road if it is one. */

@@ -2,7 +2,7 @@ import { encodePath } from '@transit/core/geo';
 import type { Doorway, Language, Point, WalkStep } from '@transit/core/model';
 import { doorwayText, nameIn, stationText } from '@transit/core/wording';
 import { RequestFault } from '../faults.ts';
-import { joinStreets, type Anchor } from './anchors.ts';
+import { joinDoor, joinStreets, type Anchor } from './anchors.ts';
 import type { StreetData } from './data.ts';
 import { DoorFinder, type EndRole } from './doors.ts';
 import { outlinesAround } from './map-outlines.ts';
@@ -43,10 +43,7 @@ export function openStreets(data: StreetData, links: StopLinkData): Streets {
     const asked = spotOf(origin, point);
     const wayIn = doors.doorTo(asked, role);
     if (!wayIn) return { point, spot: asked, anchors: joinStreets(map, data, asked) };
-    const { x, y, kind, name } = wayIn.door;
-    const anchors = joinStreets(map, data, { x, y }, { building: wayIn.building, isExact: true });
-    for (const anchor of anchors) anchor.doorway = { kind, name };
-    return { point, spot: { x, y }, anchors };
+    return { point, spot: wayIn.door, anchors: joinDoor(map, data, wayIn) };
   }
 
   function atStop(stop: number): JoinedEnd {

@@ -1,5 +1,5 @@
 import type { StopRecord } from '../timetable/data.ts';
-import { joinStreets, MID_ROAD_M, type Anchor } from './anchors.ts';
+import { joinDoor, joinStreets, MID_ROAD_M, type Anchor } from './anchors.ts';
 import { ROAD_RANK, type Door, type StreetData } from './data.ts';
 import { DoorFinder } from './doors.ts';
 import { gap, slantBetween, spotOf, type Spot } from './plane.ts';
@@ -92,10 +92,11 @@ export function linkStops(streets: StreetData, stops: readonly LinkedStop[]): St
     };
     const byEntrance = entrancesOf(stop).flatMap(({ x, y, name, hasSteps }) => {
       const street = map.edgesNear({ x, y }, 60, (way) => isRoad(way) && Boolean(way.name)).at(0);
-      return joinStreets(map, streets, { x, y }, { isExact: true }).map((anchor): Anchor => ({
+      const door: Door = { x, y, kind: 'station', name: name ?? street?.profile.name };
+      return joinDoor(map, streets, { door }).map((anchor): Anchor => ({
         ...anchor,
         weight: anchor.weight + descent({ x, y }),
-        doorway: { kind: 'station', name: name ?? street?.profile.name },
+
         hasSteps: anchor.hasSteps || hasSteps,
       }));
     });

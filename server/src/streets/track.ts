@@ -3,14 +3,15 @@ import type { Anchor } from './anchors.ts';
 import {
   CROSSING_KINDS,
   edgeOfLane,
+  IS_GATE,
   RIGHT,
   sideOfLane,
   type StreetData,
   type WayProfile,
 } from './data.ts';
-import { laneLine, nodeSpot } from './lane-line.ts';
+import { crossingElbow, laneLine, nodeSpot } from './lane-line.ts';
 import type { Path } from './path-finder.ts';
-import { bearingOf, gap, lengthOf, partOf, spotAlong, type Spot } from './plane.ts';
+import { bearingOf, gap, lengthOf, partOf, slantBetween, spotAlong, type Spot } from './plane.ts';
 import type { StreetMap } from './street-map.ts';
 
 type PieceKind =
@@ -40,9 +41,6 @@ export interface Track {
 
 const SAME_VERTEX_M = 0.05;
 
-export const bearingAlong = ({ line }: Track, fromM: number, toM: number): number =>
-  bearingOf(spotAlong(line, fromM), spotAlong(line, toM));
-
 export const pieceAt = ({ pieces }: Track, atM: number): Piece | undefined =>
   pieces.find(({ toM }) => toM > atM);
 
@@ -56,7 +54,7 @@ export function layTrack(map: StreetMap, data: StreetData, path: Path): Track {
     return spotAlong(line, share * lengthOf(line));
   };
   const startFoot = footOf(path.from);
-  const line = [path.from.end ?? path.from.across ?? startFoot];
+  const line = [path.from.inner ?? path.from.end ?? path.from.across ?? startFoot];
   const track: Track = { line, metres: [0], lengthM: 0, pieces: [], nodes: [] };
 
   function add(kind: PieceKind, edge: number, spots: Spot[]): void {
@@ -90,20 +88,34 @@ export function layTrack(map: StreetMap, data: StreetData, path: Path): Track {
   const passNode = (node: number) =>
     track.nodes.push({ marks: data.nodeMarks[node], atM: track.lengthM });
 
+  const passGate = () => track.nodes.push({ marks: IS_GATE, atM: track.lengthM });
+
+  function addCrossing(crossing: number, far: Spot, backwards: number): void {
+    const [near, edge] = [line[line.length - 1], data.crossingEdge[crossing]];
+    const forwards = data.crossingBearing[crossing];
+    const bearing = (forwards + 180 * backwards) % 360;
+    const elbow =
+      (backwards ? crossingElbow(far, near, forwards) : crossingElbow(near, far, forwards)) ?? far;
+    const crossesFirst = elbow === far || slantBetween(bearingOf(near, elbow), bearing) < 45;
+    if (!crossesFirst) add({ kind: 'unmapped' }, edge, [elbow]);
+    const kind = CROSSING_KINDS[data.crossingKind[crossing]];
+    add({ kind: 'crossing', crossing: kind, bearing }, edge, [crossesFirst ? elbow : far]);
+    add({ kind: 'unmapped' }, edge, [far]);
+  }
+
   function addArc(arc: number): void {
     const [link, backwards] = [data.arcLink[arc] >> 1, data.arcLink[arc] & 1];
     const crossing = link - data.laneWeight.length;
     if (crossing < 0) addLane(link, backwards, 1 - backwards);
-    else {
-      const kind = CROSSING_KINDS[data.crossingKind[crossing]];
-      const bearing = (data.crossingBearing[crossing] + 180 * backwards) % 360;
-      const farKerb = nodeSpot(data, data.arcTarget[arc]);
-      add({ kind: 'crossing', crossing: kind, bearing }, data.crossingEdge[crossing], [farKerb]);
-    }
+    else addCrossing(crossing, nodeSpot(data, data.arcTarget[arc]), backwards);
     passNode(data.arcTarget[arc]);
   }
 
   const { from, to, laneEnds } = path;
+  if (from.inner && from.end) {
+    addUnmapped(from.end, from);
+    passGate();
+  }
   addUnmapped(from.across ?? startFoot, from);
   if (from.across) addCrossingTo(startFoot, from);
   if (laneEnds) {
@@ -114,5 +126,9 @@ export function layTrack(map: StreetMap, data: StreetData, path: Path): Track {
   } else addLane(from.lane, from.share, to.share);
   if (to.across) addCrossingTo(to.across, to);
   if (to.end) addUnmapped(to.end, to);
+  if (to.inner) {
+    passGate();
+    addUnmapped(to.inner, to);
+  }
   return track;
 }

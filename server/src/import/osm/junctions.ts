@@ -12,7 +12,8 @@ import {
   type CornerData,
   type WayProfile,
 } from '../../streets/data.ts';
-import { bearingOf, gap, partWay, towards, type Spot } from '../../streets/plane.ts';
+import { crossingElbow } from '../../streets/lane-line.ts';
+import { bearingOf, gap, lengthOf, partWay, towards, type Spot } from '../../streets/plane.ts';
 import { isRoad, type StreetMap } from '../../streets/street-map.ts';
 import { edgeOfArm, otherEnd, type CutWays } from './edges.ts';
 import type { Extract } from './extract.ts';
@@ -47,9 +48,13 @@ const SERVES_CORNER_M = 15;
 /** In half widths: the tip of a narrow fork is cut off here. */
 const FARTHEST_CORNER = 3;
 const NEARLY_STRAIGHT_DEGREES = 150;
+const NARROWEST_HALF_M = 1.5;
 
 const bestKnown = (kinds: (CrossingKind | undefined)[]) =>
   CROSSING_KINDS.find((kind) => kinds.includes(kind));
+
+const crossingMark = (kind: CrossingKind | undefined) =>
+  kind ? (CROSSING_KINDS.indexOf(kind) + 1) << CROSSING_MARK_SHIFT : 0;
 
 /** Where the pavement right of `road` meets the one left of `next`. */
 function cornerSpot(centre: Spot, { road, paths }: Sector, next: Arm): Spot {
@@ -68,7 +73,8 @@ function cornerSpot(centre: Spot, { road, paths }: Sector, next: Arm): Spot {
   // A path that ends sooner shows that the road is narrower than was supposed.
   const farthestM = Math.min(
     FARTHEST_CORNER * Math.max(widthM, nextWidthM),
-    ...paths.map(({ reachM }) => Math.max(1.5, reachM * 0.9)),
+    Math.max(widthM, nextWidthM, Math.min(road.reachM, next.reachM)),
+    ...paths.map(({ reachM }) => Math.max(NARROWEST_HALF_M, reachM * 0.9)),
   );
   return partWay(centre, corner, Math.min(1, farthestM / gap(centre, corner)));
 }
@@ -126,12 +132,36 @@ export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
     };
   }
 
+  /** Keeps a corner on its own side of the gap to a road that passes close by. */
+  function clearOfOtherRoads(centre: Spot, corner: Spot, arms: Arm[], level: number): Spot {
+    const isOther = (way: WayProfile, edge: number) =>
+      isRoad(way) && way.level === level && !arms.some(({ arm }) => edgeOfArm(arm) === edge);
+    const met = map.segmentsMet(centre, partWay(centre, corner, 2), isOther).at(0);
+    return met ? partWay(centre, corner, met.share) : corner;
+  }
+
+  /** The edge of a square that is drawn along a road would join the road's two sides. */
+  function isDrawnOnRoad({ arm, profile, bearing }: Arm, arms: Arm[]): boolean {
+    const sharesLine = (road: Arm) =>
+      isRoad(road.profile) &&
+      road.bearing === bearing &&
+      cut.armNode[otherEnd(road.arm)] === cut.armNode[otherEnd(arm)];
+    return !isRoad(profile) && arms.some(sharesLine);
+  }
+
+  /** A crossing mapped a little way up an arm, short of the next junction. */
+  function crossingBeyond({ arm, reachM }: Arm): CrossingKind | undefined {
+    const beyond = cut.armNode[otherEnd(arm)];
+    const kind =
+      reachM <= SERVES_CORNER_M ? mappedCrossing(extract.nodeTags.get(beyond)) : undefined;
+    const roads =
+      kind && cut.junctions.get(beyond)?.filter((a) => isRoad(map.profile(edgeOfArm(a))));
+    return roads && roads.length <= 2 ? kind : undefined;
+  }
+
   function kindOfCrossing(tags: Tags | undefined, sectors: Sector[], road: Arm, paths: Arm[]) {
     const here = bestKnown([mappedCrossing(tags), ...paths.map(({ profile }) => profile.crossing)]);
-    if (here || sectors.length === 2 || road.reachM > SERVES_CORNER_M) return here;
-    const beyond = cut.armNode[otherEnd(road.arm)];
-    const roadsBeyond = cut.junctions.get(beyond)?.filter((a) => isRoad(map.profile(edgeOfArm(a))));
-    return roadsBeyond?.length === 2 ? mappedCrossing(extract.nodeTags.get(beyond)) : undefined;
+    return here ?? (sectors.length > 2 ? crossingBeyond(road) : undefined);
   }
 
   function addCrossings(tags: Tags | undefined, sectors: Sector[], nodes: number[]): void {
@@ -150,13 +180,19 @@ export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
       const isRamp = level !== 0 && rank >= ROAD_RANK.secondary;
       if (isRamp && place === 'midBlock') return;
       const [from, to] = [nodes[before], nodes[i]];
+      const bearing = Math.round(road.bearing + 90) % 360;
+      const metres = lengthOf([
+        spots[from],
+        crossingElbow(spots[from], spots[to], bearing) ?? spots[to],
+        spots[to],
+      ]);
       crossings.push({
         from,
         to,
-        weight: crossingWeight(rank, kind ?? 'unknown', place, gap(spots[from], spots[to])),
+        weight: crossingWeight(rank, kind ?? 'unknown', place, metres),
         edge: edgeOfArm(road.arm),
         kind: kind ?? 'unknown',
-        bearing: (road.bearing + 90) % 360,
+        bearing,
       });
     });
   }
@@ -164,15 +200,18 @@ export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
   function addJunction(centre: Spot, arms: Arm[], tags: Tags | undefined): void {
     const nodeMarks = (tags ? marksOf(tags) : 0) | (arms.length > 2 ? IS_FORK : 0);
     const sectors = sectorsOf(arms);
-    const kind = sectors.length < 2 && mappedCrossing(tags);
-    const crossingMark = kind ? (CROSSING_KINDS.indexOf(kind) + 1) << CROSSING_MARK_SHIFT : 0;
+    const crossingHere = sectors.length < 2 ? mappedCrossing(tags) : undefined;
     if (sectors.length === 0) {
-      const node = addNode(centre, nodeMarks | crossingMark);
+      const node = addNode(centre, nodeMarks | crossingMark(crossingHere));
       for (const arm of arms) attach(arm, LEFT, node);
     }
     const nodes = sectors.map((sector, i) => {
       const next = sectors[(i + 1) % sectors.length].road;
-      const node = addNode(cornerSpot(centre, sector, next), nodeMarks | crossingMark);
+      const corner = cornerSpot(centre, sector, next);
+      const { level } = next.profile;
+      const driveways = sector.paths.filter(({ profile }) => profile.kind === 'driveway');
+      const mark = crossingMark(crossingHere ?? bestKnown(driveways.map(crossingBeyond)));
+      const node = addNode(clearOfOtherRoads(centre, corner, arms, level), nodeMarks | mark);
       attach(sector.road, RIGHT, node);
       attach(next, LEFT, node);
       for (const path of sector.paths) attach(path, LEFT, node);
@@ -183,7 +222,7 @@ export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
 
   for (const [node, armNumbers] of cut.junctions) {
     const [centre, tags] = [extract.spot(node), extract.nodeTags.get(node)];
-    const arms = armNumbers.map(readArm);
+    const arms = armNumbers.map(readArm).filter((arm, _, all) => !isDrawnOnRoad(arm, all));
     // A shut gate drawn on the public way, where a private one leaves it, bars only the latter.
     const isBeside = arms.length > 2 && arms.some(({ profile }) => !profile.isPublic);
     if (!tags || !isShut(tags)) addJunction(centre, arms, tags);

@@ -29,7 +29,10 @@ const MEDIAN_EFFORT = 5;
 const WIDEST_MEDIAN_M = 35;
 /** From where a pavement is supposed to be to a path that is mapped in its place. */
 const FARTHEST_SIDEPATH_M = 9;
-const SIDEPATH_EFFORT = 1.5;
+const SIDEPATH_EFFORT = 2;
+/** Where a pavement would be, tracks may run instead. */
+const RAIL_CLEARANCE_M = 1.5;
+const ON_RAILS_EFFORT = 8;
 const PARALLEL_DEGREES = 25;
 
 const STEPS_SECONDS_PER_METRE = 0.8;
@@ -42,7 +45,7 @@ const LIFT = { costM: 60, seconds: 40 };
 function effortFromNeighbour(map: StreetMap, lane: number): number {
   const edge = edgeOfLane(lane);
   const road = map.profile(edge);
-  if (road.rank === ROAD_RANK.service) return 1;
+
   const line = map.line(edge);
   const halfwayM = lengthOf(line) / 2;
   const middle = spotAlong(line, halfwayM);
@@ -50,15 +53,23 @@ function effortFromNeighbour(map: StreetMap, lane: number): number {
   const sidepathM = road.halfWidthM + FARTHEST_SIDEPATH_M;
   const lookM = road.isOneWay ? WIDEST_MEDIAN_M : sidepathM;
   const far = towards(middle, bearing + (sideOfLane(lane) === RIGHT ? 90 : -90), lookM);
-  const neighbour = map
-    .segmentsMet(middle, far, (profile, other) => other !== edge && !isTrack(profile))
-    .find(({ from, to }) => slantBetween(bearing, bearingOf(from, to)) < PARALLEL_DEGREES);
+  const beside = map
+    .segmentsMet(middle, far, ({ level }, other) => other !== edge && level === road.level)
+    .filter(({ from, to }) => slantBetween(bearing, bearingOf(from, to)) < PARALLEL_DEGREES);
+  const isOnRails = beside.some(
+    ({ profile, share }) =>
+      isTrack(profile) &&
+      share * lookM > road.halfWidthM - RAIL_CLEARANCE_M &&
+      share * lookM < road.halfWidthM + 2 * RAIL_CLEARANCE_M,
+  );
+  if (isOnRails) return ON_RAILS_EFFORT;
+  const neighbour = beside.find(({ profile }) => !isTrack(profile));
   if (!neighbour) return 1;
 
   const { profile, share } = neighbour;
   if (isRoad(profile)) return road.isOneWay && isOtherHalf(road, profile) ? MEDIAN_EFFORT : 1;
   const isSidepath = profile.kind === 'path' && profile.isPublic && share * lookM <= sidepathM;
-  return isSidepath && profile.level === road.level ? SIDEPATH_EFFORT : 1;
+  return isSidepath ? SIDEPATH_EFFORT : 1;
 }
 
 const isOtherHalf = (road: WayProfile, other: WayProfile) =>
@@ -72,7 +83,10 @@ export function weighLanes(map: StreetMap, corners: CornerData): Float64Array {
   const weights = new Float64Array(laneNodes.length / 2);
   const pavementOf = (lane: number) => map.profile(edgeOfLane(lane)).pavements[sideOfLane(lane)];
   const lanes = [...weights.keys()].filter(
-    (lane) => laneNodes[lane * 2] !== NONE && map.profile(edgeOfLane(lane)).isPublic,
+    (lane) =>
+      laneNodes[lane * 2] !== NONE &&
+      laneNodes[lane * 2 + 1] !== NONE &&
+      map.profile(edgeOfLane(lane)).isPublic,
   );
 
   const unpavedLanesAt = new Uint8Array(nodeMarks.length);

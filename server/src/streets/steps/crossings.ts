@@ -17,6 +17,7 @@ const SHALLOWEST_DEGREES = 20;
 const THERE_AND_BACK_M = 12;
 /** Tracks this near a road, or each other, are crossed in one go. */
 const ONE_CROSSING_M = 6;
+const LONGEST_CROSSING_M = 16;
 const RAIL_TO_KERB_M = 2;
 
 /** Roads that end where the lane does are a junction's arms, whose crossings the graph has. */
@@ -34,7 +35,7 @@ function meetingsOf(map: StreetMap, track: Track): Meeting[] {
   for (const piece of track.pieces) {
     const { kind, level } = piece.profile;
     if (piece.kind === 'lane' && kind === 'steps') continue;
-    const canMeetRoads = piece.kind === 'unmapped' || kind !== 'road';
+    const canMeetRoads = piece.kind !== 'crossing';
     const wanted = (way: WayProfile) =>
       way.level === level && (isTrack(way) || (canMeetRoads && isRoad(way)));
     for (let i = piece.first; i < piece.last; i++) {
@@ -63,7 +64,8 @@ function meetingsOf(map: StreetMap, track: Track): Meeting[] {
 export function crossingSteps(map: StreetMap, track: Track): Draft[] {
   const found: { step: Draft; toM: number; isRoad: boolean }[] = [];
   const at = (atM: number) => {
-    const awayM = ({ step, toM }: (typeof found)[0]) => Math.max(step.atM - atM, atM - toM);
+    const awayM = ({ step, toM }: (typeof found)[0]) =>
+      atM - step.atM > LONGEST_CROSSING_M ? Infinity : Math.max(step.atM - atM, atM - toM);
     return found
       .filter((one) => awayM(one) < ONE_CROSSING_M)
       .sort((a, b) => awayM(a) - awayM(b))
@@ -105,7 +107,7 @@ export function crossingSteps(map: StreetMap, track: Track): Draft[] {
     const crossing = CROSSING_KINDS[(marks >> CROSSING_MARK_SHIFT) - 1];
     if (!crossing) continue;
     const same = at(atM);
-    if (!same) add(atM, atM, false, { crossing });
+    if (!same || (same.isRoad && !same.step.tracks)) add(atM, atM, false, { crossing });
     else if (!same.isRoad && same.step.crossing === 'unknown') same.step.crossing = crossing;
   }
   return found.map(({ step }) => step);
