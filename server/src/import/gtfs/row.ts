@@ -39,7 +39,7 @@ export class Row {
     const cell = column < 0 ? undefined : this.cells[column];
     if (!cell) return '';
     const text = cell.trim();
-    // Padding in front of a quoted cell hides its quotes from the parser.
+    // The parser leaves the quotes on a cell that has padding in front of them.
     const isPaddedQuote = text !== cell && cell[0] !== '"' && /^".*"$/.test(text);
     return isPaddedQuote ? text.slice(1, -1).replaceAll('""', '"').trim() : text;
   }

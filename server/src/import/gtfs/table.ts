@@ -15,6 +15,19 @@ export interface Table<Column extends string> {
 
 const isBlank = (cells: string[]): boolean => cells.every((cell) => !cell.trim());
 
+/** Padding in front of a quoted cell hides its quotes from the parser, which splits it at commas. */
+function rejoinPaddedQuotes(pieces: string[]): string[] {
+  const cells: string[] = [];
+  let isOpen = false;
+  for (const piece of pieces) {
+    const hasOddQuotes = piece.split('"').length % 2 === 0;
+    if (isOpen) cells[cells.length - 1] += `,${piece}`;
+    else cells.push(piece);
+    isOpen = isOpen ? !hasOddQuotes : hasOddQuotes && /^\s+"/.test(piece);
+  }
+  return isOpen ? pieces : cells;
+}
+
 function findColumns<Column extends string>(table: Table<Column>, row: Row) {
   row.header = row.cells.map((_, column) => row.text(column).toLowerCase());
   const missing = table.required.find((name) => !row.header.includes(name));
@@ -86,6 +99,7 @@ export async function readTable<const Column extends string>(
   const text = Readable.from(textOf(archive.bytes(table.file), row));
   try {
     await parseLines(text, row, () => {
+      if (at && row.cells.length > row.header.length) row.cells = rejoinPaddedQuotes(row.cells);
       const { cells, header } = row;
       cutLine = 0;
       if (isBlank(cells)) return;

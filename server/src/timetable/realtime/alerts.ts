@@ -3,7 +3,7 @@ import { stopsOf, type TimetableData } from '../data.ts';
 import type { AlertRecord } from '../types.ts';
 import { alertText } from './alert-text.ts';
 import type { FeedIndex } from './feed-index.ts';
-import { tripsMeant } from './match-trip.ts';
+import { goesInDirection, tripsMeant } from './match-trip.ts';
 import { forEachEntity, given, instantOf, type Gtfs } from './message.ts';
 import type { Reading } from './status.ts';
 
@@ -44,8 +44,7 @@ function selectedPatterns(context: Context, selector: Gtfs.IEntitySelector): num
   );
   const fits = (trip: number) =>
     fittingRoutes[data.patternLine[data.tripPattern[trip]]][data.tripRoute[trip]] &&
-    // Where the timetable gives no direction, the alert is shown both ways.
-    (direction === undefined || [direction, -1].includes(data.tripDirection[trip]));
+    goesInDirection(data, trip, direction);
   if (trips) return trips.filter(fits).map((trip) => data.tripPattern[trip]);
 
   return [...data.patternLine.keys()].filter((pattern) => {

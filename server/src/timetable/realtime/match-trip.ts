@@ -36,6 +36,10 @@ function secondsOf(clock: string | null | undefined): number | undefined {
   return hours ? Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds) : undefined;
 }
 
+/** Where the message or the timetable gives no direction, both ways fit. */
+export const goesInDirection = (data: TimetableData, trip: number, direction?: number): boolean =>
+  direction === undefined || [direction, -1].includes(data.tripDirection[trip]);
+
 /** The trips that a descriptor can mean: by id, or else by route, direction and start time. */
 export function tripsMeant(
   { data, index }: Pick<MatchContext, 'data' | 'index'>,
@@ -51,7 +55,6 @@ export function tripsMeant(
   }
   const place = index.routes.get(descriptor.routeId ?? '');
   if (!place || start === undefined) return [];
-  const direction = given(descriptor, 'directionId');
   const trips: number[] = [];
   for (const pattern of patternsOf(data, place.line)) {
     for (
@@ -59,12 +62,11 @@ export function tripsMeant(
       trip < data.patternTripStart[pattern + 1];
       trip++
     ) {
-      const isSameWay = direction === undefined || direction === data.tripDirection[trip];
       const isSameRoute = data.tripRoute[trip] === place.route;
-      if (isSameRoute && isSameWay && startOf(data, trip) === start) trips.push(trip);
+      if (isSameRoute && startOf(data, trip) === start) trips.push(trip);
     }
   }
-  return trips;
+  return trips.filter((trip) => goesInDirection(data, trip, given(descriptor, 'directionId')));
 }
 
 /** How far the update's first clock time is from the schedule, if it gives one. */
