@@ -1,12 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { PlanRequest } from '@transit/core/model';
+import { useShallow } from 'zustand/react/shallow';
 import { backend } from '@/services/backend';
 import { countEvent } from '@/services/diagnostics';
 import { useSettings } from '@/stores/settings';
 
 /** Plans once for each screen that asks: options never change under a rider who is reading them. */
 export function usePlan(request: PlanRequest | undefined) {
-  const { language, avoidSteps, pace } = useSettings();
+  const { language, avoidSteps, pace } = useSettings(
+    useShallow(({ language, avoidSteps, pace }) => ({ language, avoidSteps, pace })),
+  );
   return useQuery({
     queryKey: ['plan', request, language, avoidSteps, pace],
     enabled: request !== undefined,

@@ -4,9 +4,12 @@ import { refreshOfflineCopies } from '@/services/offline';
 import { reconcileReminders } from '@/services/reminders';
 import { useSaved } from '@/stores/saved';
 import { useSettings } from '@/stores/settings';
+import { useCities } from './useCities';
 
 /** Keeps offline copies and reminders current: at launch, on return and when their sources change. */
 export function useUpkeep(): void {
+  // An offline timetable is no use without its city's clock, whichever screen the app opened on.
+  useCities();
   const savedItems = useSaved((saved) => saved.savedItems);
   const language = useSettings((settings) => settings.language);
 

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Arrival, City, Stop } from '@transit/core/model';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting, RequestFailure } from '@/components/backend';
 import { StorageNotice } from '@/components/saved';
@@ -20,7 +21,15 @@ import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { directionKey, nextByDirection } from '@/services/departures';
 import { findSaved, useSaved } from '@/stores/saved';
 
-function Arrivals({ stop, arrivals, city }: { stop: Stop; arrivals: Arrival[]; city: City }) {
+const Arrivals = memo(function Arrivals({
+  stop,
+  arrivals,
+  city,
+}: {
+  stop: Stop;
+  arrivals: Arrival[];
+  city: City;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useNow();
@@ -56,7 +65,7 @@ function Arrivals({ stop, arrivals, city }: { stop: Stop; arrivals: Arrival[]; c
       ))}
     </Rows>
   );
-}
+});
 
 export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
   const { stopId } = route.params;

@@ -1,7 +1,7 @@
-import type { Arrival, UtcOffsets } from '@transit/core/model';
+import type { Arrival, Stop, UtcOffsets } from '@transit/core/model';
 import { cityDate, cityTime, shiftDate } from '@transit/core/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RequestFailure } from '@/components/backend';
@@ -20,7 +20,7 @@ import { useFailure } from '@/hooks/useFailure';
 import { useNow } from '@/hooks/useNow';
 import { useStop, useTimetable } from '@/hooks/useWithCopy';
 import { formatDay, useLanguage } from '@/i18n';
-import type { ScreenProps } from '@/navigation';
+import { useAppNavigation, type ScreenProps } from '@/navigation';
 import { byHour, expectedMs, headsignsOf, nextByDirection } from '@/services/departures';
 
 /** Saves scrolling to the present hour. */
@@ -40,7 +40,29 @@ function NextDepartures({ departures, offsets }: { departures: Arrival[]; offset
   });
 }
 
-export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>) {
+const LineAtStop = memo(function LineAtStop({ stop, lineId }: { stop: Stop; lineId: string }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const words = useStopWords();
+  const line = stop.lines.find(({ id }) => id === lineId);
+  if (!line) return null;
+  return (
+    <PressableRow
+      card
+      label={sentence(words.lines([line]), words.spoken(stop.name), t('line.open'))}
+      hint={t('line.openHint')}
+      onPress={() => navigation.push('Line', { lineId })}
+    >
+      <BesideBadge line={line}>
+        <Text bold>{words.lines([line])}</Text>
+        <Text>{stop.name}</Text>
+        <Text tone="accent">{t('line.open')}</Text>
+      </BesideBadge>
+    </PressableRow>
+  );
+});
+
+export function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
   const { stopId, lineId } = route.params;
   const { t } = useTranslation();
   const language = useLanguage();
@@ -61,24 +83,10 @@ export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>)
   const hours = useMemo(() => byHour(departures ?? [], offsets ?? []), [departures, offsets]);
   const headsigns = headsignsOf(departures ?? []);
   const towards = headsigns.length === 1 && words.towards(headsigns.join());
-  const line = stop?.lines.find(({ id }) => id === lineId);
 
   const header = (
     <>
-      {stop && line && (
-        <PressableRow
-          card
-          label={sentence(words.lines([line]), words.spoken(sentence(towards, stop.name)))}
-          hint={t('line.openHint')}
-          onPress={() => navigation.push('Line', { lineId })}
-        >
-          <BesideBadge line={line}>
-            <Text bold>{`${words.lines([line])} ${towards || ''}`.trim()}</Text>
-            <Text>{stop.name}</Text>
-            <Text tone="accent">{t('line.open')}</Text>
-          </BesideBadge>
-        </PressableRow>
-      )}
+      {stop && <LineAtStop stop={stop} lineId={lineId} />}
       {city && today && date && (
         <DayPicker
           date={date}
@@ -91,7 +99,9 @@ export function TimetableScreen({ route, navigation }: ScreenProps<'Timetable'>)
       {date && offsets && !!departures?.length && (
         <View className="pt-2">
           <Heading>{formatDay(date, language)}</Heading>
-          <Text tone="muted">{t('timetable.departures', { count: departures.length })}</Text>
+          <Text tone="muted">
+            {`${t('timetable.departures', { count: departures.length })} ${towards || ''}`.trim()}
+          </Text>
           {date === today && <NextDepartures departures={departures} offsets={offsets} />}
         </View>
       )}

@@ -66,6 +66,7 @@ export const RIDER_SCENES: Scene[] = [
       await page.getByRole('switch').last().click();
       await page.getByRole('switch', { checked: true }).waitFor();
       await page.goto(page.url().replace('/remind/', '/stop/'));
+      await see('stop.more');
       await press('common.save');
       await page.getByRole('tab', { name: t('tabs.Saved') }).click();
       await see('reminders.list');
@@ -100,7 +101,7 @@ export const RIDER_SCENES: Scene[] = [
   settingsScene('Privacy', 'privacy.map.title'),
   {
     ...settingsScene('Credits', ''),
-    reach: ({ page }) => page.getByRole('link').first().waitFor(),
+    reach: ({ page }) => page.getByRole('heading', { level: 2 }).first().waitFor(),
   },
   {
     screen: 'Backup',

@@ -45,6 +45,7 @@ export const STOP_SCENES: Scene[] = [
     state: 'offline',
     path: pathAt(LONG_STATION, (stopId) => `/stop/${stopId}`),
     async reach({ page, press, see, fail }) {
+      await see('stop.more');
       await press('common.save');
       await page.waitForFunction(() =>
         Object.keys(localStorage).some((key) => key.includes('.offline.')),
@@ -103,7 +104,8 @@ export const STOP_SCENES: Scene[] = [
     state: 'refused',
     path: reminderPath,
     position: null,
-    async reach({ page, control, t, see }) {
+    async reach({ page, press, control, t, see }) {
+      await press('reminders.otherTime');
       await control(t('reminders.fromTime')).fill('08:00');
       await page
         .getByRole('switch', { name: t('reminders.tooLate') })

@@ -1,6 +1,7 @@
 import { shiftDate } from '@transit/core/time';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announce, Button, ButtonRow, DateTimeField } from '@/components/ui';
 import { formatDay, useLanguage } from '@/i18n';
@@ -12,7 +13,7 @@ interface DayPickerProps {
   onChange: (date: string) => void;
 }
 
-export function DayPicker({ date, min, max, onChange }: DayPickerProps) {
+export const DayPicker = memo(function DayPicker({ date, min, max, onChange }: DayPickerProps) {
   const { t } = useTranslation();
   const language = useLanguage();
   function step(days: number) {
@@ -50,4 +51,4 @@ export function DayPicker({ date, min, max, onChange }: DayPickerProps) {
       </ButtonRow>
     </>
   );
-}
+});

@@ -4,6 +4,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Flag from 'lucide-react-native/icons/flag';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LinkRow, Rows, Section } from '@/components/ui';
@@ -13,7 +14,11 @@ import { appLinkTo } from '@/services/stop-links';
 import { changeDraft } from '@/stores/plan-draft';
 import { useSettings } from '@/stores/settings';
 
-export function StopActions({ stop: { id: stopId, name, lineIds } }: { stop: Stop }) {
+export const StopActions = memo(function StopActions({
+  stop: { id: stopId, name, lineIds },
+}: {
+  stop: Stop;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   // Someone who came by a shared link has no Plan tab yet.
@@ -70,4 +75,4 @@ export function StopActions({ stop: { id: stopId, name, lineIds } }: { stop: Sto
       </Rows>
     </Section>
   );
-}
+});

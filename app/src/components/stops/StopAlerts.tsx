@@ -1,8 +1,9 @@
 import type { ServiceAlert } from '@transit/core/model';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 
-export function StopAlerts({ alerts }: { alerts: ServiceAlert[] }) {
+export const StopAlerts = memo(function StopAlerts({ alerts }: { alerts: ServiceAlert[] }) {
   const { t } = useTranslation();
   return alerts.map(({ id, header, body }, index) => (
     <Banner
@@ -14,4 +15,4 @@ export function StopAlerts({ alerts }: { alerts: ServiceAlert[] }) {
       announce={index === 0}
     />
   ));
-}
+});

@@ -1,6 +1,6 @@
 import type { Stop } from '@transit/core/model';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/saved/SaveButton';
 import { Banner, Button, ButtonRow, Card, sentence, Text } from '@/components/ui';
@@ -11,7 +11,7 @@ import { saveStop } from '@/stores/saved';
 import { useStopWords } from './useStopWords';
 
 /** Which of its namesakes a stop is, with Save and Share link. */
-export function StopSummaryCard({ stop }: { stop: Stop }) {
+export const StopSummaryCard = memo(function StopSummaryCard({ stop }: { stop: Stop }) {
   const { t } = useTranslation();
   const words = useStopWords();
   const url = publicLinkTo(stop.id, useCity(stop.id));
@@ -42,4 +42,4 @@ export function StopSummaryCard({ stop }: { stop: Stop }) {
       )}
     </Card>
   );
-}
+});

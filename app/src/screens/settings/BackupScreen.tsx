@@ -1,5 +1,5 @@
 import type { Backup } from '@transit/core/model';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
@@ -57,7 +57,7 @@ function RestoreChoice({
     <>
       <Text>
         {t('backup.contents', {
-          date: format(new Date(backup.exportedAt), 'd.MM.yyyy'),
+          date: lightFormat(new Date(backup.exportedAt), 'd.MM.yyyy'),
           stops,
           lines: backup.savedItems.length - stops,
           places: backup.places.length,

@@ -29,11 +29,13 @@ export function CreditsScreen() {
               date: `${formatDay(lastDate, language)} ${lastDate.slice(0, 4)}`,
             })}
           </Text>
-          <Rows>
-            {credits.map((credit, index) => (
-              <Credit key={index} {...credit} />
-            ))}
-          </Rows>
+          {credits.length > 0 && (
+            <Rows>
+              {credits.map((credit, index) => (
+                <Credit key={index} {...credit} />
+              ))}
+            </Rows>
+          )}
         </Section>
       ))}
     </Screen>

@@ -1,5 +1,5 @@
 import type { Backup } from '@transit/core/model';
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import { files } from '@/services/device';
 import { useSaved } from '@/stores/saved';
 import { useSettings } from '@/stores/settings';
@@ -8,7 +8,7 @@ import { MAX_BACKUP_BYTES, readBackup, writeBackup, type RestoreProblem } from '
 export async function exportBackup(): Promise<void> {
   const nowMs = Date.now();
   const text = writeBackup(useSaved.getState(), useSettings.getState(), nowMs);
-  await files.exportText(`transit-backup-${format(nowMs, 'yyyy-MM-dd')}.json`, text);
+  await files.exportText(`transit-backup-${lightFormat(nowMs, 'yyyy-MM-dd')}.json`, text);
 }
 
 /** Undefined when the rider closes the picker. */
