@@ -74,6 +74,8 @@ export function readCityFile<Section extends keyof CityData>(
     if (db.pragma('user_version', { simple: true }) !== FORMAT_VERSION) {
       throw new Error('it is not in the format of this release');
     }
+    // Each page is read once, so a page cache would only hold memory.
+    db.pragma('cache_size = 4');
     const select = db.prepare<[string], FieldRow>(
       'SELECT field, type, value FROM fields WHERE section = ?',
     );
