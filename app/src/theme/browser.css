@@ -53,7 +53,14 @@ textarea:placeholder-shown {
   content: '\AD' / '';
 }
 
-/* Tabs that are not open stay in the page, where the Tab key would still find them. */
+/* A screen behind another keeps its size, since FlashList never recovers from measuring nothing. */
+[style*='display: none']:has([role='main']) {
+  display: flex !important;
+  visibility: hidden;
+}
+
+/* Closed tabs and covered screens are kept from the Tab key, and from being styled and laid out. */
 [aria-hidden='true'] [role='main'] {
   visibility: hidden;
+  content-visibility: hidden;
 }

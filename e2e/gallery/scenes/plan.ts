@@ -87,7 +87,7 @@ export const PLAN_SCENES: Scene[] = [
     state: 'nothing',
     path: '/find/home',
     async reach(stage) {
-      await type(stage, 'qqqq');
+      await type(stage, 'xylophone zebra');
       await stage.see('search.nothingBody');
     },
   },
