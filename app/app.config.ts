@@ -1,12 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
-const {
-  APP_ID = 'org.accessibletransit.guide',
-  GOOGLE_MAPS_IOS_KEY,
-  GOOGLE_MAPS_ANDROID_KEY,
-  PUBLIC_URL,
-} = process.env;
+const APP_ID = process.env.APP_ID ?? 'org.accessibletransit.guide';
+const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
+const PUBLIC_URL = process.env.PUBLIC_URL;
 
 const NAVY = '#003366';
 

@@ -1,5 +1,5 @@
 import type { Itinerary } from '@transit/core/model';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Sheet, Text } from '@/components/ui';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
@@ -17,15 +17,15 @@ export function useTripStarter() {
   const { t } = useTranslation();
   const openSettings = useSystemSettingsAction();
   const [question, ask] = useState<Question | null>(null);
-  const isBusy = useRef(false);
+  const [isBusy, setBusy] = useState(false);
   const close = () => ask(null);
 
   /** A second press while a permission is being asked for must not start a second trip. */
   function run(step: () => Promise<void>): void {
-    if (isBusy.current) return;
-    isBusy.current = true;
+    if (isBusy) return;
+    setBusy(true);
     close();
-    void step().finally(() => (isBusy.current = false));
+    void step().finally(() => setBusy(false));
   }
 
   const unlessGuiding = (goOn: () => Promise<void>) =>

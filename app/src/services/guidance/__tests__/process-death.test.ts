@@ -15,7 +15,10 @@ const PROGRESS = 'documents/trip/progress.json';
 /** Kills the process, and loads the bundle afresh with no screen, as the system does for a fix. */
 async function relaunch() {
   phone.killProcess();
+  // Clearing the timers also winds the fake clock back.
+  const nowMs = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(nowMs);
   jest.resetModules();
   jest.requireActual('@/services/backend/__tests__/stand-in');
   jest.requireActual('../entry');
