@@ -46,7 +46,7 @@ const HEADING_BASE_M = 2;
 /** A crossing mapped this near a junction is the one that serves its corners. */
 const SERVES_CORNER_M = 15;
 /** In half widths: the tip of a narrow fork is cut off here. */
-const FARTHEST_CORNER = 3;
+const FARTHEST_CORNER = 2;
 const NEARLY_STRAIGHT_DEGREES = 150;
 const NARROWEST_HALF_M = 1.5;
 

@@ -65,7 +65,9 @@ export function crossingSteps(map: StreetMap, track: Track): Draft[] {
   const found: { step: Draft; toM: number; isRoad: boolean }[] = [];
   const at = (atM: number) => {
     const awayM = ({ step, toM }: (typeof found)[0]) =>
-      atM - step.atM > LONGEST_CROSSING_M ? Infinity : Math.max(step.atM - atM, atM - toM);
+      atM < step.atM - RAIL_TO_KERB_M || atM > step.atM + LONGEST_CROSSING_M
+        ? Infinity
+        : Math.max(step.atM - atM, atM - toM);
     return found
       .filter((one) => awayM(one) < ONE_CROSSING_M)
       .sort((a, b) => awayM(a) - awayM(b))
@@ -85,6 +87,20 @@ export function crossingSteps(map: StreetMap, track: Track): Draft[] {
     if (piece.kind !== 'crossing') continue;
     add(piece.fromM, piece.toM, true, { street: piece.profile.name, crossing: piece.crossing });
   }
+
+  // Going round the end of a road, which may carry on behind a barrier or off the map.
+  track.pieces.forEach((piece, i) => {
+    const before = track.pieces[i - 1];
+    if (
+      piece.kind !== 'lane' ||
+      before?.kind !== 'lane' ||
+      edgeOfLane(before.lane) !== edgeOfLane(piece.lane) ||
+      before.lane === piece.lane
+    )
+      return;
+    const { halfWidthM, name } = piece.profile;
+    add(piece.fromM - halfWidthM, piece.fromM + halfWidthM, true, { street: name });
+  });
 
   for (const { profile, atM } of meetingsOf(map, track)) {
     const same = at(atM);
