@@ -1,9 +1,11 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
-import { HOUR_MS, MINUTE_MS, toIso } from '@transit/core/time';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import type { Language } from '@transit/core/model';
+import { cityDate, HOUR_MS, MINUTE_MS, toIso } from '@transit/core/time';
 import { departuresInWeek } from '@transit/core/week';
 import { useMemo } from 'react';
 import { useLanguage } from '@/i18n';
-import { backend, hasLeftFeed } from '@/services/backend';
+import { useAppNavigation } from '@/navigation';
+import { backend, hasLeftFeed, queryClient } from '@/services/backend';
 import { arrivalsInCopy } from '@/services/departures';
 import { readLineCopy, readStopCopy } from '@/services/offline';
 import { useCities, useCity } from './useCities';
@@ -71,12 +73,28 @@ export function useDepartures(stopId: string, isWatched: boolean, fromMs?: numbe
   return { query, failure, isFromCopy, arrivals: isFromCopy ? inCopy : query.data };
 }
 
+const timetableQuery = (stopId: string, lineId: string, date: string | undefined, lang: Language) =>
+  queryOptions({
+    queryKey: ['timetable', stopId, lineId, date, lang],
+    queryFn: date ? ({ signal }) => backend.timetable(lineId, stopId, date, signal) : skipToken,
+    staleTime: MINUTE_MS,
+  });
+
+/** Opens today's timetable, asking for it first so that it travels while the screen is drawn. */
+export function useOpenTimetable(stopId: string): (lineId: string) => void {
+  const navigation = useAppNavigation();
+  const language = useLanguage();
+  const city = useCity(stopId);
+  return (lineId) => {
+    const today = city && cityDate(Date.now(), city.utcOffsets);
+    if (today) void queryClient.prefetchQuery(timetableQuery(stopId, lineId, today, language));
+    navigation.push('Timetable', { stopId, lineId });
+  };
+}
+
 export function useTimetable(stopId: string, lineId: string, date: string | undefined) {
   const copy = useStopCopy(stopId);
-  const query = useQuery({
-    queryKey: ['timetable', stopId, lineId, date, useLanguage()],
-    queryFn: date ? ({ signal }) => backend.timetable(lineId, stopId, date, signal) : skipToken,
-  });
+  const query = useQuery(timetableQuery(stopId, lineId, date, useLanguage()));
   const failure = useFailure(query);
   const needsCopy = !query.data && !hasLeftFeed(failure);
   const inCopy = useMemo(() => {

@@ -29,6 +29,15 @@ export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
   const stopOf = (id?: string) => line?.stops.find((stop) => stop.id === id);
   const stops = direction?.stopIds.flatMap((id) => stopOf(id) ?? []);
 
+  // Variants of a line can end at the same place.
+  const isShared = (headsign: string) =>
+    (line?.directions ?? []).filter((one) => one.headsign === headsign).length > 1;
+  const variantOf = (stopIds: string[]) =>
+    sentence(
+      t('line.from', { stop: stopOf(stopIds[0])?.name ?? '' }),
+      counted(stopIds.length, 'stop', language),
+    );
+
   const header = line && (
     <>
       <StorageNotice />
@@ -44,11 +53,7 @@ export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
         options={line.directions.map(({ headsign, stopIds }, index) => ({
           value: index,
           label: words.towards(headsign) || name,
-          // Two variants of a line can end at the same place.
-          detail: sentence(
-            t('line.from', { stop: stopOf(stopIds[0])?.name ?? '' }),
-            counted(stopIds.length, 'stop', language),
-          ),
+          detail: isShared(headsign) ? variantOf(stopIds) : undefined,
           hint: t('line.directionHint'),
         }))}
       />

@@ -16,10 +16,11 @@ import { Banner, EmptyState, Loading, Rows, Screen, Section } from '@/components
 import { useFailure } from '@/hooks/useFailure';
 import { useNow } from '@/hooks/useNow';
 import { useStopAlerts } from '@/hooks/useStopData';
-import { useDepartures, useStopInCity } from '@/hooks/useWithCopy';
-import { useAppNavigation, type ScreenProps } from '@/navigation';
+import { useDepartures, useOpenTimetable, useStopInCity } from '@/hooks/useWithCopy';
+import type { ScreenProps } from '@/navigation';
 import { directionKey, nextByDirection } from '@/services/departures';
 import { findSaved, useSaved } from '@/stores/saved';
+import { useSizing } from '@/theme';
 
 const Arrivals = memo(function Arrivals({
   stop,
@@ -31,7 +32,7 @@ const Arrivals = memo(function Arrivals({
   city: City;
 }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openTimetable = useOpenTimetable(stop.id);
   const nowMs = useNow();
   // In the order of the stop's lines, so that no row moves while it is being read.
   const directions = nextByDirection(arrivals, nowMs).sort(
@@ -58,9 +59,7 @@ const Arrivals = memo(function Arrivals({
           direction={direction}
           nowMs={nowMs}
           offsets={city.utcOffsets}
-          onOpen={() =>
-            navigation.push('Timetable', { stopId: stop.id, lineId: direction[0].lineId })
-          }
+          onOpen={() => openTimetable(direction[0].lineId)}
         />
       ))}
     </Rows>
@@ -70,6 +69,7 @@ const Arrivals = memo(function Arrivals({
 export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
   const { stopId } = route.params;
   const { t } = useTranslation();
+  const { isStacked } = useSizing();
   const isFocused = useIsFocused();
   const { stop, city, request } = useStopInCity(stopId);
   const alerts = useStopAlerts(stopId, isFocused);
@@ -90,7 +90,7 @@ export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
             <Banner kind="warning" title={t('stop.alertsFailed')} />
           )}
           <StorageNotice />
-          <StopSummaryCard stop={stop} />
+          {!isStacked && <StopSummaryCard stop={stop} />}
           <Section title={t('stop.arrivals')}>
             <RequestFailure
               query={live.query}
@@ -99,6 +99,8 @@ export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
             {arrivals && <Arrivals stop={stop} arrivals={arrivals} city={city} />}
             {!arrivals && !live.failure && <Loading />}
           </Section>
+          {/* In large text this card fills a screen, so the arrivals go first. */}
+          {isStacked && <StopSummaryCard stop={stop} />}
           <StopActions stop={stop} />
         </>
       ) : stop && city ? (

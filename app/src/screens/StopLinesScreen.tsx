@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { Awaiting } from '@/components/backend';
 import { BesideBadge, useStopWords } from '@/components/stops';
 import { PressableRow, Rows, Screen, Section, Text } from '@/components/ui';
-import { useStop } from '@/hooks/useWithCopy';
+import { useOpenTimetable, useStop } from '@/hooks/useWithCopy';
 import type { ScreenProps } from '@/navigation';
 
 /** The step before Timetable, at a stop with several lines. */
-export function StopLinesScreen({ route, navigation }: ScreenProps<'StopLines'>) {
+export function StopLinesScreen({ route }: ScreenProps<'StopLines'>) {
   const { stopId } = route.params;
   const { t } = useTranslation();
+  const openTimetable = useOpenTimetable(stopId);
   const words = useStopWords();
   const { stop, query } = useStop(stopId);
   return (
@@ -22,7 +23,7 @@ export function StopLinesScreen({ route, navigation }: ScreenProps<'StopLines'>)
                 key={line.id}
                 label={words.lines([line])}
                 hint={t('stop.directionHint')}
-                onPress={() => navigation.push('Timetable', { stopId, lineId: line.id })}
+                onPress={() => openTimetable(line.id)}
               >
                 <BesideBadge line={line}>
                   <Text bold>{words.lines([line])}</Text>

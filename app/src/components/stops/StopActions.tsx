@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LinkRow, Rows, Section } from '@/components/ui';
 import { planTripTo } from '@/hooks/plan-trip-to';
+import { useOpenTimetable } from '@/hooks/useWithCopy';
 import { openTab, useAppNavigation } from '@/navigation';
 import { appLinkTo } from '@/services/stop-links';
 import { changeDraft } from '@/stores/plan-draft';
@@ -21,12 +22,13 @@ export const StopActions = memo(function StopActions({
 }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openTimetable = useOpenTimetable(stopId);
   // Someone who came by a shared link has no Plan tab yet.
   const canPlan = useSettings((settings) => settings.isOnboarded);
 
-  function openTimetable() {
+  function chooseTimetable() {
     const [lineId, another] = lineIds;
-    if (lineId && !another) navigation.push('Timetable', { stopId, lineId });
+    if (lineId && !another) openTimetable(lineId);
     else navigation.push('StopLines', { stopId });
   }
   function planFromHere() {
@@ -46,7 +48,7 @@ export const StopActions = memo(function StopActions({
           icon={CalendarDays}
           title={t('timetable.title')}
           hint={t('stop.timetableHint')}
-          onPress={openTimetable}
+          onPress={chooseTimetable}
         />
         {canPlan && (
           <LinkRow

@@ -37,7 +37,7 @@ export const stops: typeof en.stops = {
 
 export const stop: typeof en.stop = {
   title: 'Спирка',
-  alert: 'Съобщение за движението',
+  alert: 'Съобщение',
   alertsFailed: 'Съобщенията за движението не се заредиха.',
   arrivals: 'Пристигания',
   towards: 'към {{headsign}}',
