@@ -69,7 +69,7 @@ function followCarriedRider(draft: Draft, stage: Stage): void {
   const { progress } = draft;
   if (!keepsWalkingPace(progress.motion, 30) || progress.ask) return;
   if (stage.type !== 'ride') beginLeg(draft, progress.legIndex);
-  else if (!isLastLeg(draft)) finishLeg(draft, { isByRider: true });
+  else if (!isLastLeg(draft)) finishLeg(draft, { isSurelyOff: true });
   else if (secondsSince(draft, progress.askFailedAt) > 30)
     askBackend(draft, 'plan', { isByRider: false });
 }

@@ -34,6 +34,8 @@ export function stageOf(state: GuidanceState): Stage {
 
 /** A vehicle whose time passed less than this long ago is still worth waiting for. */
 const JUST_DUE_MS = 60_000;
+/** The quickest way from a station's door to its platform. */
+const DESCENT_MS = 30_000;
 /** A call this near the boarding stop is behind the vehicle before boarding can be seen. */
 const SAME_STOP_M = 60;
 const FRESH_FIX_SECONDS = 10;
@@ -99,13 +101,14 @@ function beginWait(draft: Draft, waiting: Waiting, { preface, after, isEstimated
   const { leg, phase } = waiting;
   const { legIndex, clock } = draft.progress;
   const planned = listedTrip(draft, legIndex, leg.tripId) ?? plannedDeparture(leg);
-  const readyAt = phase.since - (isMetro(leg) ? 0 : JUST_DUE_MS);
+  const descentMs = after === 'walk' && !isEstimated ? DESCENT_MS : 0;
+  const readyAt = phase.since + (isMetro(leg) ? descentMs : -JUST_DUE_MS);
   const isLost = !isOutOfDate(leg, clock.now) && (planned.isCancelled || planned.at < readyAt);
   const next = departureFrom(draft, legIndex, isMetro(leg) ? readyAt : clock.now);
   phase.hasBeenAtStop = after !== undefined;
   const isPlannedNext = !isLost && planned.at >= readyAt && (!next || planned.at < next.at);
   // Trains are minutes apart, and the next is simply the one to take.
-  const isNews = isLost && (!isMetro(leg) || !next);
+  const isNews = isLost && (!isMetro(leg) || planned.isCancelled);
   awaitDeparture(draft, waiting, isNews ? null : isPlannedNext ? planned : next);
   phase.toldFirstLineId = lineBefore(draft, phase.departure)?.id ?? null;
 
@@ -161,7 +164,9 @@ export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }
     closestExitM: exitM + SAME_STOP_M,
     atExitSince: null,
     gapEndedAt: null,
-    slowSpell: 'slowed',
+    haltedCall: null,
+    askedCall: null,
+    isSurelyAboard: false,
   };
   const riding = { leg, phase };
   while (stopsLeft(riding) > 1 && callM[phase.leftCall + 1]! - callM[0]! <= SAME_STOP_M) {
@@ -199,7 +204,7 @@ function closeWalk(draft: Draft, leg: WalkLeg, walking: Walking): void {
 
 export function finishLeg(
   draft: Draft,
-  ending: Pick<Entry, 'at' | 'isEstimated'> & { isByRider?: boolean } = {},
+  ending: Pick<Entry, 'at' | 'isEstimated'> & { isByRider?: boolean; isSurelyOff?: boolean } = {},
 ): void {
   const { progress } = draft;
   const stage = stageOf(draft);
@@ -215,7 +220,7 @@ export function finishLeg(
     closeWalk(draft, stage.leg, stage);
     const isBeforeWalk = legAt(draft, progress.legIndex + 1)?.type === 'walk';
     if (isBeforeWalk) preface = (words) => words.reached(words.name(leg.toName));
-  } else if (!isByRider) {
+  } else if (!isByRider && !ending.isSurelyOff) {
     progress.justLeft = { legIndex: progress.legIndex, at: progress.clock.now };
     preface = (words) => words.onceOff;
   }

@@ -55,7 +55,7 @@ export function takeAction(draft: Draft, action: RiderAction): void {
     case 'imOff':
       return getOff(draft);
     case 'stillOnBoard':
-      if (stage.type === 'ride') stage.phase.slowSpell = 'answered';
+      if (stage.type === 'ride') stage.phase.isSurelyAboard = true;
       clearProblem(draft);
       return say(draft, 'answer', (words) => words.stillOnBoard);
     case 'walkToStop':

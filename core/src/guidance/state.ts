@@ -43,7 +43,7 @@ const trackSchema = z.object({
   guesses: z.array(z.object({ alongM: metres, cost: z.number() })),
   /** The last fix that was near the path. */
   matched: pointSchema.extend({ time }).nullable(),
-  /** How far the last fix was from the best guess, or null if it was not near the path. */
+  /** How far the last fix was from the path, or null if it was not near the path. */
   offM: metres.nullable(),
 });
 export type Track = z.infer<typeof trackSchema>;
@@ -111,8 +111,12 @@ const ridePhaseSchema = z.object({
   closestExitM: metres,
   atExitSince: time.nullable(),
   gapEndedAt: time.nullable(),
-  /** What has happened since the vehicle last moved at its own speed. */
-  slowSpell: z.enum(['slowed', 'halted', 'asked', 'answered']),
+  /** Since the vehicle last moved at its own speed: the call where it halted, and so opened its doors. */
+  haltedCall: index.nullable(),
+  /** The last such call after which the rider was asked about walking pace. */
+  askedCall: index.nullable(),
+  /** The rider has said so, which holds until the vehicle next moves at its own speed. */
+  isSurelyAboard: z.boolean(),
 });
 export type RidePhase = z.infer<typeof ridePhaseSchema>;
 

@@ -69,9 +69,12 @@ export function announceRide(draft: Draft, riding: Riding, sample: Sample): void
         priority: isGetReady ? 'critical' : undefined,
       });
     const message: Message = (words) =>
-      isNamed
-        ? words.getReady(exitName(leg, words))
-        : words.getReadyAt(words.name(nextCall.name), exitName(leg, words));
+      sentences(
+        isNamed
+          ? words.getReady(exitName(leg, words))
+          : words.getReadyAt(words.name(nextCall.name), exitName(leg, words)),
+        nextCall.name === exitCall(leg).name && words.sameName,
+      );
     if (isGetReady) alert(draft, riding, 'getReady', message);
     return;
   }

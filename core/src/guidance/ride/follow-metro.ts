@@ -79,7 +79,8 @@ export function followMetro(draft: Draft, riding: Riding, sample: Sample): void 
     const isNewPlace = !isUnbroken && alongM >= phase.passedM + NEW_PLACE_M;
     if (isTracked || (isPlausible && isNewPlace)) advance(draft, riding, sample);
   }
-  if (!phase.sighting?.isTracked && hasSurfaced(draft, riding, sample)) finishLeg(draft);
+  if (!phase.sighting?.isTracked && hasSurfaced(draft, riding, sample))
+    finishLeg(draft, { isSurelyOff: true });
 }
 
 /** Before another train no fix will come, so the running time alone ends the ride. */

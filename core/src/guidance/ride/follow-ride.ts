@@ -16,7 +16,6 @@ export const EARLY_EXIT_M = 150;
 const AT_EXIT_M = 20;
 /** How long a halt at the stop lasts before the next leg starts. At the trip's end there is no hurry. */
 const HALT_SECONDS = { atStop: 10, nearStop: 45, lastLeg: 45 };
-const HALTED_SPEED = 0.5;
 
 /** A vehicle standing at a stop seems to be a little past it half the time. */
 function leftMarginM(ride: RideLeg, call: number, sample: Sample, isMoving: boolean): number {
@@ -45,16 +44,21 @@ export function advance({ progress }: Draft, riding: Riding, sample: Sample): vo
   phase.anchor = { at: sample.time, runMs: interpolated(callM, runMs, alongM), isAssumed: false };
 }
 
-function noteVehicle({ progress }: Draft, { phase }: Riding, sample: Sample): void {
+function noteVehicle({ progress }: Draft, { leg, phase }: Riding, sample: Sample): void {
   const { motion } = progress;
   const { offM } = phase.track;
   phase.offSince = offM === null ? (phase.offSince ?? sample.time) : null;
   if (motion.isRiding) {
-    phase.usualOffM += 0.1 * ((offM ?? OFF_LINE_M) - phase.usualOffM);
+    // The line stops being the road in seconds; noise takes minutes to measure.
+    const share = (offM ?? OFF_LINE_M) > 50 || phase.usualOffM > 20 ? 0.1 : 0.015;
+    phase.usualOffM += share * ((offM ?? OFF_LINE_M) - phase.usualOffM);
     phase.vehicleCourse = motion.course ?? phase.vehicleCourse;
-    phase.slowSpell = 'slowed';
-  } else if (phase.slowSpell === 'slowed' && (motion.speed ?? Infinity) < HALTED_SPEED) {
-    phase.slowSpell = 'halted';
+    phase.haltedCall = null;
+    phase.isSurelyAboard = false;
+  } else if (motion.fastSince === null) {
+    const isAt = (call: number) =>
+      metresBetween(sample, leg.calls[call]!) <= AT_EXIT_M + 2 * sample.accuracy;
+    phase.haltedCall = [phase.leftCall + 1, phase.leftCall].find(isAt) ?? phase.haltedCall;
   }
 }
 

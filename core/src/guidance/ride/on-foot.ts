@@ -1,5 +1,5 @@
 import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
-import { secondsBetween, slowSeconds, WALKING_LIMIT } from '../sensing/motion.ts';
+import { secondsBetween, slowSeconds, trailBefore, WALKING_LIMIT } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
 import type { Riding } from './ride-messages.ts';
@@ -11,84 +11,104 @@ import { OFF_LINE_M, rideRouteOf } from './ride-route.ts';
 const NET_MOVEMENT_M = 20;
 const GOOD_FIX_M = 30;
 const SLOWEST_WALK = 0.5;
+const RECENT_SECONDS = 24;
 /** Fixes that run further off the drawn line than this show that it is not the road. */
-const LINE_IS_ROAD_M = 30;
+const LINE_IS_ROAD_M = { shaped: 30, chord: 15 };
 const ROAD_MEMORY_SECONDS = 120;
+/** Metres a second away from the road's direction, which a vehicle's readings do not keep up. */
+const STRAYING_SPEED = 0.5;
 
-const slowTrail = ({ trail, slowSince, last }: Motion): Sample[] =>
-  slowSince === null || !last
-    ? []
-    : [...trail.filter(({ time }) => time >= slowSince && time < last.time), last];
+const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/** What the receiver's own speeds, which do not drift with its positions, say of the last while. */
+const slowTrail = ({ trail, slowSince }: Motion, last: Sample): Sample[] => [
+  ...trail.filter(({ time }) => time >= (slowSince ?? Infinity) && time < last.time),
+  last,
+];
+
+/** The receiver's own speeds and courses do not drift with its positions. A 0 may mean unknown. */
+const readingsOf = (trail: Sample[], last: Sample) =>
+  trail.flatMap(({ time, speed, course }) =>
+    speed && secondsBetween({ time }, last) <= RECENT_SECONDS ? [{ speed, course }] : [],
+  );
+
 function paceOf(trail: Sample[], last: Sample): 'walking' | 'standing' | 'unknown' {
-  const speeds = trail
-    .filter((sample) => secondsBetween(sample, last) <= 20)
-    .flatMap(({ speed }) => (speed ? [speed] : []));
-  if (speeds.length < 3) return 'unknown';
-  const walking = speeds.filter((speed) => speed >= SLOWEST_WALK && speed <= WALKING_LIMIT);
-  if (walking.length >= 0.8 * speeds.length) return 'walking';
-  return walking.length <= 0.4 * speeds.length ? 'standing' : 'unknown';
+  const readings = readingsOf(trail, last);
+  const walking = readings.filter(({ speed }) => speed >= SLOWEST_WALK && speed <= WALKING_LIMIT);
+  if (readings.length >= 3 && walking.length >= 0.8 * readings.length) return 'walking';
+  return readings.length >= 2 && walking.length <= 0.4 * readings.length ? 'standing' : 'unknown';
 }
 
-/** The receiver's own courses: do they follow a bearing, or clearly not? */
-function followsBearing(trail: Sample[], bearing: number): boolean | null {
-  const turns = trail
-    .slice(-6)
-    .flatMap(({ speed, course }) =>
-      (speed ?? 0) >= SLOWEST_WALK && course !== null ? [turnBetween(bearing, course)] : [],
-    );
-  if (turns.length < 3) return null;
-  const radians = Math.PI / 180;
-  const sum = (part: (angle: number) => number) =>
-    turns.reduce((total, turn) => total + part(turn * radians), 0);
-  return Math.abs(Math.atan2(sum(Math.sin), sum(Math.cos))) < 25 * radians;
+/** How fast the readings lead sideways from a road or back along it, at whichever bend fits best. */
+function strayingSpeed(trail: Sample[], last: Sample, roadBearings: number[]): number | null {
+  const readings = readingsOf(trail, last).filter(({ course }) => course !== null);
+  if (readings.length < 4) return null;
+  const speeds = roadBearings.map((road) => {
+    const part = (wave: (radians: number) => number) =>
+      mean(readings.map(({ speed, course }) => speed * wave(((course! - road) * Math.PI) / 180)));
+    return Math.hypot(part(Math.sin), Math.min(0, part(Math.cos)));
+  });
+  return Math.min(...speeds);
+}
+
+/** Net movement, without whatever the last fix alone leapt. */
+function steadyMovementM(trail: Sample[], last: Sample): number {
+  const first = trail[0]!;
+  const earlier = trailBefore(trail, last, 3) ?? first;
+  const walkedM = metresBetween(first, earlier) + WALKING_LIMIT * secondsBetween(earlier, last);
+  return Math.min(metresBetween(first, last), walkedM);
 }
 
 /** The rider has walked off the vehicle's road, or back along it, for at least some seconds. */
 export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: number): boolean {
-  if (slowSeconds(motion) < seconds) return false;
-  const trail = slowTrail(motion);
-  const [first, last] = [trail[0]!, trail[trail.length - 1]!];
-  const accuracyM = trail.reduce((sum, { accuracy }) => sum + accuracy, 0) / trail.length;
+  const { last } = motion;
+  if (!last || slowSeconds(motion) < seconds) return false;
+  const trail = slowTrail(motion, last);
+  const movedM = steadyMovementM(trail, last);
+  if (movedM < NET_MOVEMENT_M) return false;
+  const accuracyM = mean(trail.map(({ accuracy }) => accuracy));
   const pace = paceOf(trail, last);
   if (Math.max(accuracyM, last.accuracy) > GOOD_FIX_M || pace === 'standing') return false;
 
   const { path, isChord } = rideRouteOf(leg);
   const alongM = likeliestM(phase.track);
-  const isLineTheRoad = phase.usualOffM <= (isChord[phase.leftCall] ? 0.5 : 1) * LINE_IS_ROAD_M;
-  const road = isLineTheRoad ? bearingAlong(path, alongM) : phase.vehicleCourse;
-  if (road === null) return false;
-  const follows = followsBearing(trail, road);
-  const isPlainlyWalking = pace === 'walking' && follows === false;
-  const noiseM = Math.max(accuracyM, isLineTheRoad ? 1.5 * phase.usualOffM : 0);
-  const neededM = Math.max(NET_MOVEMENT_M, (isPlainlyWalking ? 1 : 3) * noiseM);
-  const movedM = metresBetween(first, last);
-  if (movedM < neededM) return false;
-
-  const offM = phase.track.offM ?? OFF_LINE_M;
-  const turn = Math.abs(turnBetween(road, bearingBetween(first, last)));
-  if (!isLineTheRoad) {
-    // The road may bend anywhere, so only a clear turn soon after the halt counts.
-    const isSoon = slowSeconds(motion) <= ROAD_MEMORY_SECONDS;
-    return isSoon && phase.slowSpell !== 'slowed' && follows !== true && turn > 45;
+  const heading = bearingBetween(trail[0]!, last);
+  if (phase.usualOffM > LINE_IS_ROAD_M[isChord[phase.leftCall] ? 'chord' : 'shaped']) {
+    // The road may bend anywhere, so only a clear turn soon after a halt at a stop counts.
+    const road = phase.vehicleCourse;
+    if (road === null || phase.haltedCall === null) return false;
+    return (
+      slowSeconds(motion) <= ROAD_MEMORY_SECONDS &&
+      movedM >= (pace === 'walking' ? 1.5 : 3) * accuracyM &&
+      Math.abs(turnBetween(road, heading)) > 45 &&
+      (strayingSpeed(trail, last, [road]) ?? Infinity) >= STRAYING_SPEED
+    );
   }
+
+  const roads = [-movedM, -movedM / 2, 0, 10].map((metres) => bearingAlong(path, alongM + metres));
+  const isBackwards = roads.some((road) => Math.abs(turnBetween(road, heading)) > 90);
+  // A phone that overstates its accuracy gives itself away while the vehicle is moving.
+  const noiseM = Math.max(accuracyM, 1.9 * phase.usualOffM);
   const awayM = Math.hypot(
-    Math.max(0, offM - phase.usualOffM),
-    turn > 90 ? Math.min(movedM, Math.max(0, phase.passedM - alongM)) : 0,
+    Math.min(movedM, phase.track.offM ?? OFF_LINE_M),
+    isBackwards ? Math.max(0, Math.min(movedM, phase.passedM - alongM) - noiseM) : 0,
   );
-  return awayM >= (isPlainlyWalking ? neededM / 2 : follows ? 2 * neededM : neededM);
+  const straying = strayingSpeed(trail, last, roads);
+  if (straying === null) return awayM >= Math.max(NET_MOVEMENT_M, 3.3 * noiseM);
+  const isPlain = pace === 'walking' && straying >= STRAYING_SPEED;
+  return awayM >= (isPlain ? Math.max(10, noiseM) : Math.max(NET_MOVEMENT_M, 4 * noiseM));
 }
 
 /** Steady walking pace, in any direction. */
 export function keepsWalkingPace(motion: Motion, seconds: number): boolean {
-  if (slowSeconds(motion) < seconds) return false;
-  const last = motion.last!;
-  const trail = slowTrail(motion).filter((sample) => secondsBetween(sample, last) <= seconds);
-  const first = trail[0]!;
+  const { last } = motion;
+  if (!last || last.accuracy > GOOD_FIX_M || slowSeconds(motion) < seconds) return false;
+  const all = slowTrail(motion, last);
+  const trail = all.slice(all.indexOf(trailBefore(all, last, seconds) ?? all[0]!));
   const pace = paceOf(trail, last);
-  const neededM = Math.max(NET_MOVEMENT_M, (pace === 'walking' ? 1 : 2) * last.accuracy);
-  return (
-    pace !== 'standing' && last.accuracy <= GOOD_FIX_M && metresBetween(first, last) >= neededM
-  );
+  const hasReadings = readingsOf(trail, last).length >= 4;
+  if (pace === 'standing' || (hasReadings && pace !== 'walking')) return false;
+  const neededM = hasReadings
+    ? 0.75 * NET_MOVEMENT_M
+    : Math.max(NET_MOVEMENT_M, 2.2 * last.accuracy);
+  return steadyMovementM(trail, last) >= neededM;
 }

@@ -91,7 +91,7 @@ function chordCandidate(ride: RideLeg, hop: number, sample: Sample): Candidate |
   return {
     alongM: callM[hop]! + (lengthM * fromM) / (fromM + toM || 1),
     offM: Math.max(fromM, toM) > lengthM ? Math.min(fromM, toM) : sidewaysM(from, to, sample),
-    misfit: Math.min(1, detourM / 200),
+    misfit: misfitOf(detourM, 20 + 0.3 * lengthM),
   };
 }
 

@@ -32,8 +32,10 @@ export function reportMissedStop(draft: Draft, legIndex: number, ride: RideLeg):
 function hasPassedExit(draft: Draft, riding: Riding, sample: Sample): boolean {
   const { leg, phase } = riding;
   if (!isCarriedPast(draft, leg, sample)) return false;
-  const { exitM, onwardBearing } = rideRouteOf(leg);
-  const wasAtExit = phase.closestExitM <= PASSED_BY_M && phase.passedM >= exitM - 2 * PASSED_BY_M;
+  const { exitM, isChord, onwardBearing } = rideRouteOf(leg);
+  // A road can pass close by the stop and come round to it, so being near is not enough.
+  const shortM = isChord[isChord.length - 1] ? 2 * PASSED_BY_M : 20;
+  const wasAtExit = phase.closestExitM <= PASSED_BY_M && phase.passedM >= exitM - shortM;
   if (wasAtExit) return true;
 
   // No fix came near the stop. The vehicle is past it if it is now on the road beyond.
@@ -77,15 +79,29 @@ function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
   say(draft, 'onRoute', (words) => words.backOnLine);
 }
 
+/** Walking on from a stop beside the road looks just like a jam, so the rider is asked, not told. */
+function mayBeWalkingAlongLine({ progress }: Draft, { leg, phase }: Riding): boolean {
+  const { motion } = progress;
+  const call = phase.haltedCall;
+  if (!motion.last || call === null || call === 0 || call === phase.askedCall) return false;
+  const isPastCall = likeliestM(phase.track) > rideRouteOf(leg).callM[call]!;
+  const isClearOfCall = metresBetween(motion.last, leg.calls[call]!) >= 20;
+  const isLeaving =
+    isPastCall ||
+    (motion.course !== null &&
+      Math.abs(turnBetween(motion.course, bearingBetween(motion.last, leg.calls[call]!))) > 90);
+  return isClearOfCall && isLeaving && keepsWalkingPace(motion, ON_FOOT_SECONDS);
+}
+
 function watchForExit(draft: Draft, riding: Riding, sample: Sample): void {
   const { leg, phase } = riding;
   const { motion } = draft.progress;
   const metres = metresBetween(sample, exitCall(leg));
-  if (metres <= EARLY_EXIT_M || phase.slowSpell === 'answered' || isMetro(leg)) return;
+  if (metres <= EARLY_EXIT_M || phase.isSurelyAboard || isMetro(leg)) return;
   if (hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) {
     raise(draft, 'earlyExit', { metres });
-  } else if (phase.slowSpell === 'halted' && keepsWalkingPace(motion, ON_FOOT_SECONDS)) {
-    phase.slowSpell = 'asked';
+  } else if (mayBeWalkingAlongLine(draft, riding)) {
+    phase.askedCall = phase.haltedCall;
     say(draft, 'slowRide', (words) => words.slowRide(words.distance(metres)));
   }
 }

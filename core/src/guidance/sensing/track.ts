@@ -78,7 +78,11 @@ export function tracked(
     if (isNew && kept.length < MAX_GUESSES) kept.push({ alongM, cost: cost - best.cost });
   }
   const { lat, lon, time } = sample;
-  return { guesses: kept, matched: { lat, lon, time }, offM: best.offM };
+  return {
+    guesses: kept,
+    matched: { lat, lon, time },
+    offM: Math.min(...costed.map(({ offM }) => offM)),
+  };
 }
 
 export const likeliestM = ({ guesses }: Track): number => guesses[0]?.alongM ?? 0;

@@ -154,9 +154,13 @@ function ride(journey: Journey, leg: RideLeg, { traffic, earlyExit }: TripScript
   const isTrain = isMetro(leg);
   const lateMs = isTrain ? 0 : chance.between(0, traffic.maxLateSeconds) * SECOND_MS;
   const departures = [plannedDeparture(leg).at, ...(leg.laterDepartures ?? []).map(Date.parse)];
-  const readyAt = journey.time + (isTrain ? 0 : 15 * SECOND_MS);
-  const departsAt = departures.map((at) => at + lateMs).find((at) => at >= journey.time) ?? readyAt;
+  if (isTrain && !journey.isUnderground && legIndex > 0) {
+    journey.isUnderground = true;
+    linger(journey, STATION_STAIRS_SECONDS / 2);
+  }
   journey.isUnderground = isTrain;
+  const readyAt = journey.time + 15 * SECOND_MS;
+  const departsAt = departures.map((at) => at + lateMs).find((at) => at >= journey.time) ?? readyAt;
   journey.standOn(path, callM[0]!, (Math.max(departsAt, readyAt) - journey.time) / SECOND_MS);
 
   const pace = 1 + chance.between(-1, 1) * traffic.runningError;

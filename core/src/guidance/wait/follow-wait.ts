@@ -18,7 +18,7 @@ const TRAIN_SPEED = 25;
 /** With no fix for this long, the rider is taken to be underground. */
 const UNSEEN_SECONDS = 20;
 /** With no timetable to go by, or the train far off, the rider takes the first that comes. */
-const UNKNOWN_TRAIN_MS = MINUTE_MS;
+const UNKNOWN_TRAIN_MS = 30 * SECOND_MS;
 const LONGEST_PLATFORM_WAIT_MS = 30 * MINUTE_MS;
 
 /** Progress along the line at vehicle speed. */

@@ -29,7 +29,15 @@ function warn(draft: Draft, { leg, phase }: Walking, alongM: number): void {
     if (prompt.atM - alongM > WARNING_M) break;
     if (prompt.untilM + JUST_PASSED_M < alongM || phase.warned.includes(index)) continue;
     phase.warned = [...phase.warned, index];
-    say(draft, prompt.kind, promptMessage(prompt, prompt.atM - alongM));
+    const nearer = prompts
+      .slice(0, index)
+      .filter(
+        ({ kind, untilM }) =>
+          (kind === 'crossing' || kind === 'turn') && untilM > alongM && untilM < prompt.atM,
+      )
+      .pop();
+    const beyond = nearer && (nearer.steps.at(-1)?.kind === 'crossing' ? 'crossing' : 'turn');
+    say(draft, prompt.kind, promptMessage(prompt, prompt.atM - alongM, beyond));
   }
 }
 
@@ -81,9 +89,16 @@ export function announceWalk(draft: Draft, walking: Walking, sample: Sample): vo
     );
   if (!phase.hasToldWay && quietSeconds() >= BREATH_SECONDS && isClearOfTurns()) {
     const direction = wayOn(draft, walking);
-    phase.hasToldWay = direction !== null || alongM - phase.spokeAtM > 2 * WARNING_M;
-    if (direction)
-      say(draft, 'reassure', (words) => words.wayIs(direction), { priority: 'normal' });
+    phase.hasToldWay = direction !== null;
+    // A rider who has had a warning from further along needs no telling that the way is right.
+    if (direction && (direction !== 'ahead' || phase.warned.length === 0)) {
+      say(
+        draft,
+        'reassure',
+        (words) => (direction === 'ahead' ? words.rightWay : words.wayIs(direction)),
+        { priority: 'normal' },
+      );
+    }
   }
 
   const hasMoved = Math.abs(alongM - phase.spokeAtM) >= 20;

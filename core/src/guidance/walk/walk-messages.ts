@@ -82,10 +82,11 @@ function detailOf(step: WalkStep, words: CueWords): string {
   return words.name(step.instruction).replace(/[.\s]+$/, '');
 }
 
-function laterStep(step: WalkStep, words: CueWords): string {
+function laterStep(step: WalkStep, earlier: WalkStep[], words: CueWords): string {
   const detail = detailOf(step, words);
   if (step.kind !== 'crossing') return detail && `${words.next(withoutCapital(detail))}.`;
-  return `${words.next(words.theCrossing)}${detail && `: ${detail}`}.`;
+  const isSecond = earlier.some(({ kind }) => kind === 'crossing');
+  return `${words.next(isSecond ? words.anotherCrossing : words.theCrossing)}${detail && `: ${detail}`}.`;
 }
 
 function openingOf(prompt: Prompt, words: CueWords): string {
@@ -97,16 +98,25 @@ function openingOf(prompt: Prompt, words: CueWords): string {
   return prompt.kind === 'crossing' ? words.crossingAhead : words.turnAhead;
 }
 
-/** With no distance, it is the text of a label that must not change with every fix. */
+/**
+ * With no distance, it is the text of a label that must not change with every fix. `beyond` is a
+ * nearer point that the rider has heard of and not yet reached, so that the two are not confused.
+ */
 export const promptMessage =
-  (prompt: Prompt, distanceM: number | null): Message =>
+  (prompt: Prompt, distanceM: number | null, beyond?: 'crossing' | 'turn'): Message =>
   (words) => {
     const [first, ...rest] = prompt.steps as [WalkStep, ...WalkStep[]];
-    const opening =
-      distanceM !== null && distanceM >= TOO_CLOSE_TO_MEASURE_M
-        ? `${openingOf(prompt, words)}, ${words.inDistance(words.distance(distanceM))}`
-        : openingOf(prompt, words);
-    const later = rest.map((step) => laterStep(step, words));
+    const isMeasured = distanceM !== null && distanceM >= TOO_CLOSE_TO_MEASURE_M;
+    const opening = [
+      openingOf(prompt, words),
+      isMeasured && words.inDistance(words.distance(distanceM)),
+      beyond && words.afterPoint[beyond],
+    ]
+      .filter(Boolean)
+      .join(', ');
+    const later = rest.map((step, index) =>
+      laterStep(step, prompt.steps.slice(0, index + 1), words),
+    );
     if (prompt.kind === 'noPavement') {
       const length = first.lengthM && words.forDistance(words.distance(first.lengthM));
       return sentences(`${opening}.`, length || null, words.takeCare);

@@ -30,6 +30,7 @@ export const bulgarian: Phrasebook = {
   walkStart: (place, distance) => `Вървете ${distance} до ${place}.`,
   onceOff: 'След като слезете:',
   wayIs: (direction) => `Пътят е ${DIRECTIONS[direction]}.`,
+  rightWay: 'Вървите в правилната посока.',
   stopSide: (side) =>
     `Спирката ще бъде от ${side === 'left' ? 'лявата' : 'дясната'} страна на улицата.`,
   crossingAhead: 'Предстои пресичане',
@@ -37,9 +38,11 @@ export const bulgarian: Phrasebook = {
   noPavementAhead: 'Предстои участък без тротоар',
   featureAhead: (feature) => feature,
   inDistance: (distance) => `след ${distance}`,
+  afterPoint: { crossing: 'отвъд пресичането', turn: 'отвъд завоя' },
   first: (action) => `Първо ${action}`,
   next: (action) => `После ${action}`,
   theCrossing: 'е пресичането',
+  anotherCrossing: 'има още едно пресичане',
   forDistance: (distance) => `Дълъг е ${distance}.`,
   takeCare: 'Ослушвайте се за коли.',
   turnHere: (action) => `Някъде тук ${action}.`,
@@ -90,6 +93,7 @@ export const bulgarian: Phrasebook = {
   getReadyAt: (previous, name) =>
     `Пригответе се. Не слизайте на ${previous}. Вашата спирка е след нея: ${name}.`,
   getReadyLate: (name) => `Пригответе се. Вашата спирка е следващата: ${name}.`,
+  sameName: 'Двете са с едно и също име.',
   getOffTitle: 'Слезте на следващата спирка',
   getOff: (name) => `Слезте на следващата спирка: ${name}.`,
   requestStop: 'Спирката е по желание, дайте знак на водача.',

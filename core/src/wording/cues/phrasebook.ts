@@ -31,15 +31,18 @@ export interface Phrasebook {
   walkStart(place: string, distance: string): string;
   onceOff: string;
   wayIs(direction: RelativeDirection): string;
+  rightWay: string;
   stopSide(side: Exclude<StreetSide, 'unknown'>): string;
   crossingAhead: string;
   turnAhead: string;
   noPavementAhead: string;
   featureAhead(feature: string): string;
   inDistance(distance: string): string;
+  afterPoint: Record<'crossing' | 'turn', string>;
   first(action: string): string;
   next(action: string): string;
   theCrossing: string;
+  anotherCrossing: string;
   forDistance(distance: string): string;
   takeCare: string;
   turnHere(action: string): string;
@@ -86,6 +89,7 @@ export interface Phrasebook {
   getReady(name: string): string;
   getReadyAt(previous: string, name: string): string;
   getReadyLate(name: string): string;
+  sameName: string;
   getOffTitle: string;
   getOff(name: string): string;
   requestStop: string;
