@@ -10,7 +10,7 @@ export interface StopHeading {
   line?: number;
 }
 
-export interface StationEntrance extends Point {
+interface StationEntrance extends Point {
   name?: string;
 }
 

@@ -19,7 +19,7 @@ const NEXT_FEW = 3;
 /** Where nothing leaves within a day, such as on a Sunday, the list looks this far ahead. */
 const LONGEST_WAIT_MS = 7 * DAY_MS;
 
-export interface Departure {
+interface Departure {
   call: number;
   trip: number;
   scheduledMs: number;

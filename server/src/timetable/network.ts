@@ -9,7 +9,7 @@ import {
 } from '@transit/core/model';
 import { nameIn, spokenLine } from '@transit/core/wording';
 import Flatbush from 'flatbush';
-import { stopsOf, type StopHeading, type TimetableData } from './data.ts';
+import { callCount, stopsOf, type StopHeading, type TimetableData } from './data.ts';
 import type { Timetable } from './types.ts';
 
 const HEADING_WORDS = {
@@ -51,36 +51,33 @@ export function stopOf(data: TimetableData, index: number, lang: Language): Stop
   };
 }
 
-/** The busiest first. */
 export const patternsOf = (data: TimetableData, line: number): number[] =>
-  [...data.patternLine.keys()]
-    .slice(data.patternLine.indexOf(line), data.patternLine.lastIndexOf(line) + 1)
-    .sort((a, b) => data.patternDailyTrips[b] - data.patternDailyTrips[a]);
+  [...data.patternLine.keys()].filter((pattern) => data.patternLine[pattern] === line);
 
-/** A line's routes, leaving out short workings and runs to the depot that add no stop. */
-function mainPatterns(data: TimetableData, line: number): number[] {
-  const covered = new Set<string>();
-  const reach = (pattern: number) =>
-    data.patternDailyTrips[pattern] * stopsOf(data, pattern).length;
-  const coveredStops = new Set<number>();
-  return patternsOf(data, line)
-    .sort((a, b) => reach(b) - reach(a))
-    .filter((pattern) => {
-      const stops = [...stopsOf(data, pattern)];
-      // Both directions of a metro line have the same stops, but not the same hops.
-      const hops = stops.slice(1).map((stop, position) => `${stops[position]} ${stop}`);
-      const isMain =
-        stops.some((stop) => !coveredStops.has(stop)) ||
-        hops.filter((hop) => !covered.has(hop)).length > hops.length / 2;
-      if (!isMain) return false;
-      for (const stop of stops) coveredStops.add(stop);
-      for (const hop of hops) covered.add(hop);
-      return true;
-    });
+const headsignOf = (data: TimetableData, pattern: number): string =>
+  data.headsigns[data.callHeadsign[data.patternCallStart[pattern]]];
+
+/** Leaves out short workings and small detours, but not a branch to a place of its own. */
+function mainPatterns(data: TimetableData, busiestFirst: number[]): number[] {
+  // Both directions of a metro line have the same stops, but not the same hops.
+  const shownHops = new Set<string>();
+  const shownHeadsigns = new Set<string>();
+  return busiestFirst.filter((pattern) => {
+    const stops = [...stopsOf(data, pattern)];
+    const hops = stops.slice(1).map((stop, position) => `${stops[position]} ${stop}`);
+    const newHopCount = hops.filter((hop) => !shownHops.has(hop)).length;
+    const headsign = headsignOf(data, pattern);
+    if (newHopCount <= (shownHeadsigns.has(headsign) ? hops.length / 2 : 0)) return false;
+    for (const hop of hops) shownHops.add(hop);
+    shownHeadsigns.add(headsign);
+    return true;
+  });
 }
 
 export function lineOf(data: TimetableData, line: number, lang: Language): Line {
-  const patterns = mainPatterns(data, line);
+  const dailyCalls = (pattern: number) =>
+    data.patternDailyTrips[pattern] * callCount(data, pattern);
+  const patterns = patternsOf(data, line).sort((a, b) => dailyCalls(b) - dailyCalls(a));
   const stops = new Set(patterns.flatMap((pattern) => [...stopsOf(data, pattern)]));
   return {
     ...lineLabelOf(data, line, lang),
@@ -88,8 +85,8 @@ export function lineOf(data: TimetableData, line: number, lang: Language): Line 
     shape: SHAPE_OF_MODE[data.lines[line].mode],
     colour: data.lines[line].colour,
     stops: [...stops].map((stop) => stopOf(data, stop, lang)),
-    directions: patterns.map((pattern) => ({
-      headsign: nameIn(data.headsigns[data.callHeadsign[data.patternCallStart[pattern]]], lang),
+    directions: mainPatterns(data, patterns).map((pattern) => ({
+      headsign: nameIn(headsignOf(data, pattern), lang),
       stopIds: Array.from(stopsOf(data, pattern), (stop) => data.stops[stop].id),
     })),
   };

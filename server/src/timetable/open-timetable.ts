@@ -7,7 +7,7 @@ import {
   lineOfCall,
   nextDepartures,
 } from './departures.ts';
-import { lineLabelOf, lineOf, stopFinder, stopOf } from './network.ts';
+import { lineOf, stopFinder, stopOf } from './network.ts';
 import { rideLegOf } from './ride-leg.ts';
 import { openCalendar } from './service-days.ts';
 import { alertsAt } from './stop-alerts.ts';
@@ -36,7 +36,6 @@ export function openTimetable(data: TimetableData): Timetable {
     ...calendar,
     stopIndex: (id) => stops.get(id),
     stop: (index, lang) => stopOf(data, index, lang),
-    lineLabel: (index, lang) => lineLabelOf(data, index, lang),
     line: (id, lang) => lineOf(data, knownLine(id), lang),
     nearestStops: stopFinder(data.stops),
     arrivals: (stopId, atMs, lang) =>

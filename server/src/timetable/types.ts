@@ -2,7 +2,6 @@ import type {
   Arrival,
   Language,
   Line,
-  LineLabel,
   Point,
   RideLeg,
   ServiceAlert,
@@ -99,7 +98,6 @@ export interface Timetable extends ServiceCalendar {
   data: TimetableData;
   stopIndex(id: string): number | undefined;
   stop(index: number, lang: Language): Stop;
-  lineLabel(index: number, lang: Language): LineLabel;
   line(id: string, lang: Language): Line;
   /** Nearest first, in a straight line. */
   nearestStops(point: Point, count: number): { index: number; distanceM: number }[];

@@ -3,7 +3,7 @@ import type { FeedArchive } from './archive.ts';
 import { compareText } from './columns.ts';
 import { readTable } from './table.ts';
 
-export interface FeedAgencies extends Pick<TimetableData, 'timeZone' | 'agencies'> {
+interface FeedAgencies extends Pick<TimetableData, 'timeZone' | 'agencies'> {
   /** A two-letter code, or empty where the feed gives none. */
   language: string;
   /** The agency of a route that names none. */

@@ -35,6 +35,9 @@ const WEEKDAYS = [
   'saturday',
 ] as const;
 const WEEKDAY_OF_DAY_ZERO = 4;
+/** Values of `exception_type`. */
+const ADDED = 1;
+const REMOVED = 2;
 const DATE = /^(\d{4})-?(\d\d)-?(\d\d)$/;
 
 // Feeds write "always" as 19700101 to 99991231.
@@ -94,10 +97,10 @@ export async function readCalendar(archive: FeedArchive): Promise<Map<string, Se
       let rule = rules.get(id);
       if (!rule) rules.set(id, (rule = { added: [], removed: [] }));
       const day = readDay(row, at.date);
-      const type = row.text(at.exception_type);
-      if (type !== '1' && type !== '2') throw row.cellFault(at.exception_type, 'is not 1 or 2');
+      const type = row.whole(at.exception_type, REMOVED);
+      if (type < ADDED) throw row.cellFault(at.exception_type, 'is not 1 or 2');
       if (day < EARLIEST_DAY || day > LATEST_DAY) return;
-      (type === '1' ? rule.added : rule.removed).push(day);
+      (type === ADDED ? rule.added : rule.removed).push(day);
     },
   );
   return rules;

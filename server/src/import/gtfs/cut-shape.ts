@@ -19,7 +19,7 @@ const TOLERANCE_M = 2;
 const MAX_OFFSET_M = 150;
 /** Breaks ties in favour of the shorter ride, where a shape passes a stop twice. */
 const COST_PER_METRE_RIDDEN = 0.002;
-/** Matching takes time and memory by stops times segments. Sofia's largest pattern needs 30,000. */
+/** Matching takes time and memory by stops times segments. */
 const MAX_MATCH_CELLS = 20_000_000;
 
 const apart = (a: Flat, b: Flat): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);

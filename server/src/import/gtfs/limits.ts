@@ -1,4 +1,4 @@
-/** Each is more than twenty times Sofia's figure. */
+/** Far above any one city's feed. */
 export const FEED_LIMITS = {
   /** Of the files that the import reads, together. */
   unpackedBytes: 2 * 1024 ** 3,
@@ -16,6 +16,6 @@ export const FEED_LIMITS = {
 export const MAX_TRIP_SECONDS = 7 * 24 * 3600;
 
 /** A few faulty trips are left out with a warning. More than this share means a damaged feed. */
-export const MAX_FAULTY_SHARE = 0.02;
+export const MAX_FAULTY_SHARE = 0.05;
 
 export const counted = (count: number): string => count.toLocaleString('en');

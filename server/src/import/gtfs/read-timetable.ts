@@ -22,7 +22,7 @@ import { readTransfers } from './transfers.ts';
 import { completeTimes } from './trip-times.ts';
 import { FaultyTrips, readTrips, type FeedTrip } from './trips.ts';
 
-export interface TimetableOptions {
+interface TimetableOptions {
   cityId: string;
   quirks?: NamingQuirks;
   /** Also told, as a stage of its own, when faulty trips are left out. */

@@ -5,7 +5,8 @@ export const NO_TIME = -1;
 
 const CLOCK = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
 const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
-const WHOLE = /^\d+$/;
+/** Spreadsheets and data frames write 3 as 3.0. */
+const WHOLE = /^\d+(\.0*)?$/;
 
 /** The row being read. Cells are asked for by column index, where -1 is a column left out. */
 export class Row {

@@ -2,7 +2,7 @@ import { CAN_ALIGHT, CAN_BOARD, ON_REQUEST } from '../../timetable/data.ts';
 import type { FeedArchive } from './archive.ts';
 import { Column, groupRows, Numbering, type Groups } from './columns.ts';
 import { counted, FEED_LIMITS } from './limits.ts';
-import { PLATFORM, type FeedStops } from './stops.ts';
+import type { FeedStops } from './stops.ts';
 import { readTable } from './table.ts';
 import type { FaultyTrips, FeedTrip } from './trips.ts';
 
@@ -61,9 +61,8 @@ export async function readStopTimes(
       };
       if (!owner) return refuseTrip(at.trip_id, 'is not in trips.txt');
       if (stopIndex === undefined) return refuseTrip(at.stop_id, 'is not in stops.txt');
-      const { point, locationType } = stops.rows[stopIndex];
-      if (!point) return refuseTrip(at.stop_id, 'has no position in stops.txt');
-      if (locationType !== PLATFORM) return refuseTrip(at.stop_id, 'is not a stop or platform');
+      if (!stops.rows[stopIndex].point)
+        return refuseTrip(at.stop_id, 'has no position in stops.txt');
 
       trip.push(owner.index);
       stop.push(stopIndex);

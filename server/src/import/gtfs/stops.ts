@@ -5,7 +5,7 @@ import { compareText } from './columns.ts';
 import { readTable } from './table.ts';
 
 /** Values of `location_type`. */
-export const PLATFORM = 0;
+const PLATFORM = 0;
 export const STATION = 1;
 export const ENTRANCE = 2;
 const LAST_LOCATION_TYPE = 4;
@@ -58,7 +58,7 @@ export async function readStops(archive: FeedArchive, quirks: NamingQuirks): Pro
 
   const rows = [...byId.values()].sort((a, b) => compareText(a.id, b.id));
   for (const stop of rows) {
-    if (stop.locationType !== PLATFORM) continue;
+    if (stop.locationType > STATION) continue;
     const station = byId.get(stop.parentId);
     stop.name ||= station?.name || stop.code || stop.id;
     stop.point ??= station?.point;

@@ -5,7 +5,7 @@ import { FeedFault } from './feed-fault.ts';
 import { counted, FEED_LIMITS } from './limits.ts';
 import { Row } from './row.ts';
 
-export interface Table<Column extends string> {
+interface Table<Column extends string> {
   file: FeedFile;
   /** The file may be missing or have no rows. */
   isOptional?: boolean;
@@ -30,6 +30,9 @@ function rejoinPaddedQuotes(pieces: string[]): string[] {
 
 function findColumns<Column extends string>(table: Table<Column>, row: Row) {
   row.header = row.cells.map((_, column) => row.text(column).toLowerCase());
+  if (row.header.some((name) => name.includes('\r'))) {
+    throw row.fault('lines end in CR alone; save the file with LF or CRLF');
+  }
   const missing = table.required.find((name) => !row.header.includes(name));
   if (missing) {
     const hint = row.header.length === 1 ? ' (columns are separated by commas)' : '';

@@ -61,7 +61,8 @@ export async function readTransfers(
   const poleOfId = (id: string) => poles.poleOf[stops.indexOf.get(id) ?? -1] ?? UNSERVED;
   const endOf = (id: string) => {
     const isStation = stops.rows[stops.indexOf.get(id) ?? -1]?.locationType === STATION;
-    const ids = isStation ? (stops.childrenOf.get(id) ?? []).map((child) => child.id) : [id];
+    const platforms = isStation ? (stops.childrenOf.get(id) ?? []) : [];
+    const ids = [id, ...platforms.map((platform) => platform.id)];
     return { isStation, poles: ids.map(poleOfId).filter((pole) => pole !== UNSERVED) };
   };
 

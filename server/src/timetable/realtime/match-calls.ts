@@ -2,7 +2,7 @@ import { callCount, type TimetableData } from '../data.ts';
 import type { FeedIndex } from './feed-index.ts';
 import { given, type Gtfs } from './message.ts';
 
-export type StopUpdate = Gtfs.TripUpdate.IStopTimeUpdate;
+type StopUpdate = Gtfs.TripUpdate.IStopTimeUpdate;
 
 export interface MatchedCall {
   position: number;

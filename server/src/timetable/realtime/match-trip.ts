@@ -7,7 +7,7 @@ import type { FeedIndex } from './feed-index.ts';
 import { matchCalls, type MatchedCall } from './match-calls.ts';
 import { given, instantOf, type Gtfs } from './message.ts';
 
-export interface MatchContext {
+interface MatchContext {
   timetable: Timetable;
   data: TimetableData;
   index: FeedIndex;

@@ -1,5 +1,7 @@
 import { toIso } from '@transit/core/time';
 import { describe, expect, it } from 'vitest';
+import { sampleCity } from '../../../__tests__/support/index.ts';
+import { followRealtime } from '../../index.ts';
 import { gtfs } from '../message.ts';
 import { liveTown, messageAt, posix } from './live-town.ts';
 
@@ -192,4 +194,22 @@ describe('as time passes', () => {
     expect(town.next('A')).toBe('08:00 > 08:01');
     expect(town.realtime.status().tripUpdates?.problem).toContain('dated in the future');
   });
+});
+
+it('a cancelled trip is not planned', async () => {
+  const { timetable, planner } = await sampleCity();
+  const nowMs = posix('08:00') * 1000;
+  const { stopIds } = timetable.line(timetable.data.lines[0].id, 'en').directions[0];
+  const request = { from: { stopId: stopIds[0] }, to: { stopId: stopIds[stopIds.length - 1] } };
+  const tripsPlanned = () =>
+    planner
+      .plan(request, { nowMs, lang: 'en' })
+      .flatMap(({ legs }) => legs.flatMap((leg) => (leg.type === 'ride' ? leg.tripId : [])));
+
+  const [tripId] = tripsPlanned();
+  const tripUpdate = { trip: { tripId, scheduleRelationship: CANCELED } };
+  const realtime = followRealtime(timetable, {}, { now: () => nowMs });
+  await realtime.receive('tripUpdates', messageAt(posix('08:00'), [{ tripUpdate }]));
+  expect(realtime.status().tripUpdates?.matchedCount).toBe(1);
+  expect(tripsPlanned()).not.toContain(tripId);
 });
