@@ -1,6 +1,6 @@
 import { CROSSING_KINDS, CROSSING_MARK_SHIFT, edgeOfLane, type WayProfile } from '../data.ts';
-import { bearingOf, gap, rightOf, slantBetween } from '../plane.ts';
-import { isRoad, isTrack, type MetSegment, type StreetMap } from '../street-map.ts';
+import { bearingOf, gap, partWay, rightOf, slantBetween, type Spot } from '../plane.ts';
+import { isRoad, isTrack, type StreetMap } from '../street-map.ts';
 import { pieceAt, type Piece, type Track } from '../track.ts';
 import type { Draft } from './draft.ts';
 
@@ -19,13 +19,14 @@ const THERE_AND_BACK_M = 12;
 const ONE_CROSSING_M = 6;
 const LONGEST_CROSSING_M = 16;
 const RAIL_TO_KERB_M = 2;
+const JUNCTION_SIZE_M = 20;
 
 /** Roads that end where the lane does are a junction's arms, whose crossings the graph has. */
-function sharesJunction(map: StreetMap, piece: Piece, { edge }: MetSegment): boolean {
+function sharesJunction(map: StreetMap, piece: Piece, edge: number, spot: Spot): boolean {
   if (piece.kind !== 'lane') return false;
   const endsOf = (one: number) =>
     map.line(one).filter((_, i, all) => i === 0 || i === all.length - 1);
-  const ends = endsOf(edgeOfLane(piece.lane));
+  const ends = endsOf(edgeOfLane(piece.lane)).filter((end) => gap(end, spot) < JUNCTION_SIZE_M);
   return endsOf(edge).some((end) => ends.some((other) => gap(end, other) === 0));
 }
 
@@ -40,10 +41,9 @@ function meetingsOf(map: StreetMap, track: Track): Meeting[] {
       way.level === level && (isTrack(way) || (canMeetRoads && isRoad(way)));
     for (let i = piece.first; i < piece.last; i++) {
       const [a, b] = [track.line[i], track.line[i + 1]];
-      for (const met of map.segmentsMet(a, b, wanted)) {
-        const { edge, profile, from, to, share } = met;
+      for (const { edge, profile, from, to, share } of map.segmentsMet(a, b, wanted)) {
         if (slantBetween(bearingOf(a, b), bearingOf(from, to)) < SHALLOWEST_DEGREES) continue;
-        if (isRoad(profile) && sharesJunction(map, piece, met)) continue;
+        if (isRoad(profile) && sharesJunction(map, piece, edge, partWay(a, b, share))) continue;
         const atM = track.metres[i] + share * gap(a, b);
         const isRightwards = rightOf(from, to, b) > 0;
         const undone = meetings.findIndex(

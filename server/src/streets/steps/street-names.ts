@@ -25,7 +25,9 @@ function streetAtMetre(map: StreetMap, track: Track, atM: number): Street {
   const spot = partWay(from, to, (atM - track.metres[vertex]) / gap(from, to));
   const beside = map
     .edgesNear(spot, FARTHEST_ROAD_M, (way) => isRoad(way) && way.level === profile.level)
-    .filter(({ bearing }) => slantBetween(bearing, bearingOf(from, to)) < PARALLEL_DEGREES);
+    .filter(({ bearing }) => slantBetween(bearing, bearingOf(from, to)) < PARALLEL_DEGREES)
+    // A road that only starts further on is ahead, not beside.
+    .filter(({ rightM, awayM }) => Math.abs(rightM) > awayM * 0.8);
   const named = beside.find((road) => road.profile.name);
   if (!named) return {};
   const sides = new Set(beside.map(({ nearest }) => rightOf(from, to, nearest) > 0));
