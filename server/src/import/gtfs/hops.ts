@@ -1,5 +1,4 @@
-import { encodePath, metresBetween } from '@transit/core/geo';
-import type { Point } from '@transit/core/model';
+import { encodePath, measuredPath } from '@transit/core/geo';
 import type { TimetableData } from '../../timetable/data.ts';
 import { contentKey, Numbering } from './columns.ts';
 import { cutShape } from './cut-shape.ts';
@@ -7,9 +6,6 @@ import type { Pattern } from './patterns.ts';
 import type { ShapeFinder } from './shapes.ts';
 
 type Hops = Pick<TimetableData, 'callHop' | 'hopPaths' | 'hopMetres'>;
-
-const lengthOf = (way: Point[]): number =>
-  way.slice(1).reduce((sum, point, index) => sum + metresBetween(way[index], point), 0);
 
 /** Finds the way from every call to the next. Lines that share a way share its entry. */
 export function layOutHops(
@@ -31,7 +27,7 @@ export function layOutHops(
       const points = Array.from(stops, (stop) => data.stops[stop]);
       hops = cutShape(shapeOf(trip.shapeId), points).map((way) => {
         const hop = paths.of(encodePath(way));
-        metres[hop] ??= lengthOf(way);
+        metres[hop] ??= measuredPath(way[0], way).lengthM;
         return hop;
       });
       known.set(key, hops);

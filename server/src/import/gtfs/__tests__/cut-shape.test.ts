@@ -1,4 +1,4 @@
-import { metresBetween, movedBy } from '@transit/core/geo';
+import { measuredPath, movedBy } from '@transit/core/geo';
 import type { Point } from '@transit/core/model';
 import { describe, expect, it } from 'vitest';
 import { TINY_ORIGIN } from '../../../timetable/__tests__/tiny-feed.ts';
@@ -11,8 +11,7 @@ const points = (text: string): Point[] =>
     return movedBy(TINY_ORIGIN, eastM, northM);
   });
 
-const lengthOf = (way: Point[]) =>
-  way.slice(1).reduce((sum, point, index) => sum + metresBetween(way[index], point), 0);
+const lengthOf = (way: Point[]) => measuredPath(way[0], way).lengthM;
 
 describe('a shape cut at its stops', () => {
   it.each([
