@@ -46,7 +46,17 @@ export function PlanScreen() {
   const example = city && <ExampleTrip city={city} />;
 
   return (
-    <Screen title={t('plan.title')}>
+    <Screen
+      title={t('plan.title')}
+      footer={
+        <Button
+          icon={Search}
+          label={t('plan.search')}
+          hint={t('plan.searchHint')}
+          onPress={search}
+        />
+      }
+    >
       {trouble && <LocationNotice trouble={trouble} />}
       {!canStartHere && example}
       {!city && <RequestFailure query={citiesQuery} />}
@@ -80,13 +90,6 @@ export function PlanScreen() {
         <PlaceChips />
       </Card>
       {city && <TimeChooser city={city} />}
-      <Button
-        icon={Search}
-        label={t('plan.search')}
-        hint={t('plan.searchHint')}
-        onPress={search}
-        className="min-h-14"
-      />
       {canStartHere && city?.isSample && example}
     </Screen>
   );

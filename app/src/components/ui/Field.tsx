@@ -36,7 +36,7 @@ export function FieldFrame({
       <View aria-hidden>
         <Text bold>{label}</Text>
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row items-start gap-2">
         <View className="flex-1">{children}</View>
         {!isCramped && trailing}
       </View>
