@@ -57,7 +57,7 @@ export function useLine(lineId: string) {
 }
 
 /** A stop's coming arrivals: from now, or from a chosen instant. */
-export function useDepartures(stopId: string, isWatched: boolean, fromMs?: number) {
+export function useComingArrivals(stopId: string, isWatched: boolean, fromMs?: number) {
   const copy = useStopCopy(stopId);
   const offsets = useCity(stopId)?.utcOffsets;
   const query = useArrivals(stopId, isWatched, fromMs === undefined ? undefined : toIso(fromMs));

@@ -23,7 +23,7 @@ import {
 } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { usePosition } from '@/hooks/usePosition';
-import { useDepartures, useStopInCity } from '@/hooks/useWithCopy';
+import { useComingArrivals, useStopInCity } from '@/hooks/useWithCopy';
 import type { ScreenProps } from '@/navigation';
 import { directionKey, soonestFirst } from '@/services/departures';
 import {
@@ -63,7 +63,11 @@ function Departures({ stop, city, walkMinutes }: DeparturesProps) {
   const [chosenMs, setChosenMs] = useState<number>();
   const fromMs = chosenMs ?? (openedMinute + (walkMinutes ?? 0) + SPARE_MINUTES) * MINUTE_MS;
   const [date, time] = [cityDate(fromMs, offsets), cityTime(fromMs, offsets)];
-  const { arrivals, query, failure, isFromCopy } = useDepartures(stop.id, useIsFocused(), fromMs);
+  const { arrivals, query, failure, isFromCopy } = useComingArrivals(
+    stop.id,
+    useIsFocused(),
+    fromMs,
+  );
   const running = arrivals?.filter(({ isCancelled }) => !isCancelled).sort(soonestFirst);
 
   return (

@@ -16,7 +16,7 @@ import { Banner, EmptyState, Loading, Rows, Screen, Section } from '@/components
 import { useFailure } from '@/hooks/useFailure';
 import { useNow } from '@/hooks/useNow';
 import { useStopAlerts } from '@/hooks/useStopData';
-import { useDepartures, useOpenTimetable, useStopInCity } from '@/hooks/useWithCopy';
+import { useComingArrivals, useOpenTimetable, useStopInCity } from '@/hooks/useWithCopy';
 import type { ScreenProps } from '@/navigation';
 import { directionKey, nextByDirection } from '@/services/departures';
 import { findSaved, useSaved } from '@/stores/saved';
@@ -74,7 +74,7 @@ export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
   const { stop, city, request } = useStopInCity(stopId);
   const alerts = useStopAlerts(stopId, isFocused);
   const alertsFailure = useFailure(alerts);
-  const { arrivals, isFromCopy, ...live } = useDepartures(stopId, isFocused);
+  const { arrivals, isFromCopy, ...live } = useComingArrivals(stopId, isFocused);
   const savedLabel = useSaved((saved) => findSaved(saved, 'stop', stopId)?.label);
 
   const title = stop?.name ?? savedLabel ?? t('stop.title');

@@ -43,7 +43,7 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const placeSchema = pointSchema.extend({
+const placeSchema = pointSchema.extend({
   id: uuid,
   kind: z.enum(['home', 'work', 'custom']),
   label: labelSchema,
@@ -54,7 +54,7 @@ export const placeSchema = pointSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const savedItemSchema = z.object({
+const savedItemSchema = z.object({
   id: uuid,
   type: z.enum(['stop', 'line']),
   refId: reference,

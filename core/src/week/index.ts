@@ -16,7 +16,7 @@ const runSchema = z.object({
 
 /** A stop's timetables for the coming week, small enough for a phone to keep many. */
 export const stopWeekSchema = z.object({ dates: z.array(dateSchema), runs: z.array(runSchema) });
-export type StopWeek = z.infer<typeof stopWeekSchema>;
+type StopWeek = z.infer<typeof stopWeekSchema>;
 
 /** With each scheduled instant as `atMs`. Live delays can put a day's departures out of this order. */
 export const inScheduleOrder = (departures: Arrival[]): (Arrival & { atMs: number })[] =>

@@ -5,7 +5,7 @@ import type { z } from 'zod';
 import { backendAddress } from './address';
 import { BackendFailure } from './failure';
 
-export const DEADLINE_MS = 8 * SECOND_MS;
+const DEADLINE_MS = 8 * SECOND_MS;
 
 export const http = axios.create({ timeout: DEADLINE_MS, validateStatus: () => true });
 

@@ -8,7 +8,7 @@ const STALE_AFTER_MS = 2 * MINUTE_MS;
 const DUE_GRACE_MS = MINUTE_MS;
 const SHOWN_PER_DIRECTION = 3;
 
-export type ArrivalStatus = 'live' | 'scheduled' | 'stale' | 'cancelled';
+type ArrivalStatus = 'live' | 'scheduled' | 'stale' | 'cancelled';
 
 export function statusOf(
   arrival: Pick<Arrival, 'isCancelled' | 'estimatedAt' | 'estimateMadeAt'>,

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { noteWrite, useStorageTrouble } from './trouble';
 
-export const STORED_VERSION = 1;
+const STORED_VERSION = 1;
 
 export const packState = (state: unknown): string =>
   JSON.stringify({ version: STORED_VERSION, state });
@@ -19,7 +19,7 @@ export function unpackState<T>(text: string, schema: z.ZodType<T>): T | undefine
   }
 }
 
-export interface StoredState<T> {
+interface StoredState<T> {
   store: UseBoundStore<StoreApi<T>>;
   /** Settles once the stored value is in the store. Never rejects. */
   ready: Promise<void>;
