@@ -18,11 +18,18 @@ const GAP = 8;
 /** A button's edges and padding. */
 const TRIMMINGS = 18;
 
-/** The most generous arrangement that fits in one row, or else two rows of words alone. */
-function arrange(labelWidths: number[], room: number, isShort: boolean) {
-  const row = labelWidths.reduce((sum, width) => sum + width + TRIMMINGS + GAP, -GAP);
-  if (row + labelWidths.length * (ICON_SIZE + GAP) <= room) return 'iconBeside';
-  return row <= room && !isShort ? 'iconAbove' : 'wordsOnly';
+const rowWidth = (labels: string[], fontSize: number, extra = 0) =>
+  labels.reduce((sum, label) => sum + textWidth(label, fontSize) + extra + TRIMMINGS + GAP, -GAP);
+
+/** The most generous arrangement that fits one row; failing that, the first action above the rest. */
+function arrange(labels: string[], wantedSize: number, room: number, isShort: boolean) {
+  let fontSize = wantedSize;
+  if (rowWidth(labels, fontSize, ICON_SIZE + GAP) <= room)
+    return { fontSize, layout: 'iconBeside' } as const;
+  if (rowWidth(labels, fontSize) <= room)
+    return { fontSize, layout: isShort ? 'wordsOnly' : 'iconAbove' } as const;
+  while (fontSize > fontSizeAt('body', 1) && rowWidth(labels.slice(1), fontSize) > room) fontSize--;
+  return { fontSize, layout: 'twoRows' } as const;
 }
 
 /** A few actions that stay together in a screen's footer at every text size. */
@@ -30,16 +37,9 @@ export function ActionBar({ actions }: { actions: BarAction[] }) {
   const { scale, width, columnWidth, gutter, isShort } = useSizing();
   const insets = useSafeAreaInsets();
   const room = Math.min(width - insets.left - insets.right, columnWidth) - 2 * gutter;
-  const widthsAt = (size: number) => actions.map(({ label }) => textWidth(label, size));
-  const fitsTwoRows = (size: number) =>
-    [1, actions.length - 1].some((cut) =>
-      [widthsAt(size).slice(0, cut), widthsAt(size).slice(cut)].every(
-        (row) => row.reduce((sum, label) => sum + label + TRIMMINGS + GAP, -GAP) <= room,
-      ),
-    );
-  let fontSize = Math.min(fontSizeAt('body', scale), MAX_LABEL_SIZE);
-  while (fontSize > fontSizeAt('body', 1) && !fitsTwoRows(fontSize)) fontSize -= 1;
-  const arrangement = arrange(widthsAt(fontSize), room, isShort);
+  const labels = actions.map(({ label }) => label);
+  const wantedSize = Math.min(fontSizeAt('body', scale), MAX_LABEL_SIZE);
+  const { fontSize, layout } = arrange(labels, wantedSize, room, isShort);
 
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -53,10 +53,11 @@ export function ActionBar({ actions }: { actions: BarAction[] }) {
           className={cn(
             buttonClasses({ variant }),
             'max-w-full grow px-1.5 py-1',
-            arrangement === 'iconBeside' && 'flex-row gap-2',
+            layout === 'iconBeside' && 'flex-row gap-2',
+            layout === 'twoRows' && index === 0 && 'w-full',
           )}
         >
-          {arrangement !== 'wordsOnly' && (
+          {(layout === 'iconBeside' || layout === 'iconAbove') && (
             <Icon icon={icon} tone={BUTTON_TONES[variant]} size={ICON_SIZE} />
           )}
           <Text bold centred tone={BUTTON_TONES[variant]} maxFontSize={fontSize}>

@@ -6,7 +6,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSizing } from '@/theme';
+import { fontSizeAt, lineHeightOf, useSizing } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { Group } from './Card';
 import { cn } from './cn';
@@ -55,7 +55,9 @@ export function Banner({
   action,
   children,
 }: BannerProps) {
-  const { isCramped } = useSizing();
+  const { isCramped, scale } = useSizing();
+  const size = large ? 'title' : 'body';
+  const firstLine = lineHeightOf(fontSizeAt(size, scale));
   const { tone } = KINDS[kind];
   const spoken = body ? `${title.replace(/\.$/, '')}. ${body}` : title;
   useEffect(() => {
@@ -64,16 +66,12 @@ export function Banner({
 
   return (
     <View className={bannerClasses({ kind })}>
-      <Group
-        spoken={spoken}
-        className={cn(
-          isCramped ? 'gap-1' : 'flex-row gap-2.5',
-          !body && !isCramped && 'items-center',
-        )}
-      >
-        <Icon icon={icon ?? KINDS[kind].icon} tone={tone} />
+      <Group spoken={spoken} className={isCramped ? 'gap-1' : 'flex-row items-start gap-2.5'}>
+        <View className="justify-center" style={{ minHeight: isCramped ? 0 : firstLine }}>
+          <Icon icon={icon ?? KINDS[kind].icon} tone={tone} />
+        </View>
         <View className={cn('gap-0.5', !isCramped && 'flex-1')}>
-          <Text bold size={large ? 'title' : 'body'} tone={tone}>
+          <Text bold size={size} tone={tone}>
             {title}
           </Text>
           {!!body && <Text tone={tone}>{body}</Text>}

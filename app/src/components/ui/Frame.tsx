@@ -14,6 +14,8 @@ import { useScreenFocus } from './useScreenFocus';
 export interface FrameProps {
   title: string;
   spokenTitle?: string;
+  /** The title only says where the rider is, and must not push an instruction off the screen. */
+  quietTitle?: boolean;
   /** Pinned under the content while there is room; otherwise it follows the content. */
   footer?: ReactNode;
   /** `false` hides Back; a function replaces what it does. */
@@ -53,7 +55,7 @@ function useHeight(guess: number) {
 
 /** Header band and footer around a scrolling area. Pinned bars never take over a third of the screen. */
 export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => ReactNode }) {
-  const { title, spokenTitle, footer, back = true, focusesField, children } = props;
+  const { title, spokenTitle, quietTitle, footer, back = true, focusesField, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { height, isStacked, isShort } = useSizing();
@@ -76,6 +78,7 @@ export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => Re
     <HeaderBand
       title={title}
       spokenTitle={spokenTitle}
+      isQuiet={quietTitle}
       titleRef={titleRef}
       onLayout={measureHeader}
       exit={

@@ -11,20 +11,31 @@ import { Text } from './Text';
 interface HeaderBandProps {
   title: string;
   spokenTitle?: string;
+  isQuiet?: boolean;
   titleRef: Ref<NativeText>;
   /** Back, or Close. */
   exit?: Action & { icon: LucideIcon };
   onLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function HeaderBand({ title, spokenTitle, titleRef, exit, onLayout }: HeaderBandProps) {
+const MAX_QUIET_SIZE = 28;
+
+export function HeaderBand({
+  title,
+  spokenTitle,
+  isQuiet,
+  titleRef,
+  exit,
+  onLayout,
+}: HeaderBandProps) {
   const { scale, width, iconSize, isCramped } = useSizing();
   const { left, right } = useSafeAreaInsets();
-  const fontSize = fontSizeAt('title', scale);
+  const fontSize = Math.min(fontSizeAt('title', scale), isQuiet ? MAX_QUIET_SIZE : Infinity);
   const exitWidth = iconSize + 24;
   const room = width - left - right - 16;
   const centred = textWidth(title, fontSize) <= room - (exit ? 2 * exitWidth : 16);
-  const isBelowExit = exit && isCramped && textWidth(title, fontSize) > room - exitWidth;
+  const isBelowExit =
+    exit && isCramped && !isQuiet && textWidth(title, fontSize) > room - exitWidth;
 
   return (
     <View
@@ -54,6 +65,7 @@ export function HeaderBand({ title, spokenTitle, titleRef, exit, onLayout }: Hea
         <Text
           ref={titleRef}
           size="title"
+          maxFontSize={fontSize}
           tone="headerText"
           headingLevel={1}
           centred={centred}

@@ -9,7 +9,7 @@ import { KeyboardAvoidingView, Modal, Platform, View, type Text as NativeText } 
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReduceMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ThemeScope, useSizing, useTheme } from '@/theme';
+import { fontSizeAt, textWidth, ThemeScope, useSizing, useTheme } from '@/theme';
 import { Button, IconButton, type ButtonProps } from './Button';
 import { cn } from './cn';
 import { PressReport, type Labelled } from './Control';
@@ -46,7 +46,8 @@ const PEEK = 16;
 /** Inside a Modal, which is what holds focus and answers Escape and Android's Back. */
 export function Sheet({ open, title, onClose, full, children }: SheetProps) {
   const { t } = useTranslation();
-  const { reduceMotion, isCramped } = useSizing();
+  const { reduceMotion, isCramped, scale, width } = useSizing();
+  const isBelowClose = isCramped && textWidth(title, fontSizeAt('title', scale)) > width * 0.65;
   const insets = useSafeAreaInsets();
   const titleRef = useRef<NativeText>(null);
   if (!open) return null;
@@ -100,10 +101,10 @@ export function Sheet({ open, title, onClose, full, children }: SheetProps) {
                     <View
                       className={cn(
                         'gap-3',
-                        isCramped ? 'flex-col-reverse' : 'flex-row items-center',
+                        isBelowClose ? 'flex-col-reverse' : 'flex-row items-center',
                       )}
                     >
-                      <Heading ref={titleRef} className={isCramped ? undefined : 'flex-1'}>
+                      <Heading ref={titleRef} className={isBelowClose ? undefined : 'flex-1'}>
                         {title}
                       </Heading>
                       <IconButton
@@ -111,7 +112,7 @@ export function Sheet({ open, title, onClose, full, children }: SheetProps) {
                         label={t('common.close')}
                         hint={t('common.closeHint')}
                         onPress={onClose}
-                        className={isCramped ? 'self-end' : 'self-start'}
+                        className={isBelowClose ? 'self-end' : 'self-start'}
                       />
                     </View>
                     {children}

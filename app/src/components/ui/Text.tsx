@@ -38,7 +38,7 @@ export interface TextProps {
   spoken?: string;
   /** For words that are not in the app's language. */
   language?: Language;
-  /** Only for pinned bars, which must leave room for the content. */
+  /** Only for bars, which must leave room for the content. */
   maxFontSize?: number;
   headingLevel?: 1 | 2 | 3;
   className?: string;

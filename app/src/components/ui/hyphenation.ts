@@ -7,7 +7,10 @@ const STARTS_SYLLABLE = /^(йо|tion|sion|y[aou])$/;
 const ONSET = /^([бвгдкптфх]р|[бгкпф]л|с[кт]|[bcdfgkpt]r|[bcfgkp]l|s[kt])$/;
 /** Keeps English from "ti-metable" and "schedu-led". */
 const SILENT_E = /^e([sd]?$|[^aeiou][aeiou])/i;
-const MIN_PART = 2;
+const MIN_HEAD = 2;
+const MIN_TAIL = 3;
+/** A word, or one part of a name such as OpenStreetMap. */
+const LETTERS = /[A-ZА-Я]*[a-zа-я]+|[A-ZА-Я]+/g;
 /** A run that a line keeps whole: up to a space, or to just after a hyphen. */
 const UNBROKEN = /[^ \n-]+-?/g;
 
@@ -31,7 +34,7 @@ function breakOffsets(word: string): number[] {
     }
     offset += sound.length;
   }
-  return offsets.filter((at) => at >= MIN_PART && at <= word.length - MIN_PART);
+  return offsets.filter((at) => at >= MIN_HEAD && at <= word.length - MIN_TAIL);
 }
 
 function carriedOver(consonants: string[], vowel: string): string {
@@ -45,8 +48,10 @@ export function splitAtHyphens(text: string, isTooWide: (word: string) => boolea
   const cuts = [0];
   for (const word of text.matchAll(UNBROKEN)) {
     if (!isTooWide(word[0])) continue;
-    for (const letters of word[0].matchAll(/[a-zа-я]+/gi)) {
-      cuts.push(...breakOffsets(letters[0]).map((at) => word.index + letters.index + at));
+    for (const { 0: letters, index } of word[0].matchAll(LETTERS)) {
+      const followsLetter = /[a-zа-я]/.test(word[0].charAt(index - 1));
+      const offsets = followsLetter ? [0, ...breakOffsets(letters)] : breakOffsets(letters);
+      cuts.push(...offsets.map((at) => word.index + index + at));
     }
   }
   return cuts.map((from, index) => text.slice(from, cuts[index + 1]));

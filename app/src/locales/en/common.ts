@@ -12,8 +12,6 @@ export const common = {
   save: 'Save',
   loading: 'Loading…',
   noConnection: 'No connection',
-  live: 'live',
-  scheduled: 'scheduled',
   crashTitle: 'Something went wrong',
   crashBody: 'This screen could not be shown. Your saved items and any running trip are safe.',
   weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],

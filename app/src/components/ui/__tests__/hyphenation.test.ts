@@ -4,7 +4,7 @@ import { splitAtHyphens } from '../hyphenation';
 const hyphenated = (text: string) => splitAtHyphens(text, () => true).join('·');
 
 it.each([
-  'Стран·но·при·ем·ни·ца·та',
+  'Стран·но·при·ем·ни·цата',
   'ме·тро·стан·ция',
   'Ца·ри·град·ско',
   'пре·кач·ва·ния',
@@ -14,6 +14,7 @@ it.each([
   'ЗА·НА·ЯТ·ЧИЙ·СКА',
   'Tsa·ri·grad·sko',
   'Time·table',
+  'Open·Street·Map',
   'an·nounce·ments',
   'No·ti·fi·ca·tions',
 ])('breaks %s between syllables', (expected) => {

@@ -23,7 +23,7 @@ it('hyphenates a word wider than its line, and gives the screen reader the whole
   await changeSettings({ textScale: 3 });
   renderScreen(<Text>до Странноприемницата</Text>);
   const text = screen.getByLabelText('до Странноприемницата');
-  expect(text.props.children).toBe('до Стран\u00ADно\u00ADпри\u00ADем\u00ADни\u00ADца\u00ADта');
+  expect(text.props.children).toBe('до Стран\u00ADно\u00ADпри\u00ADем\u00ADни\u00ADцата');
   expect(text.props).toMatchObject({
     android_hyphenationFrequency: 'normal',
     allowFontScaling: false,
