@@ -11,6 +11,7 @@ import {
   PracticeNotice,
   PracticeSpeeds,
   RidePanel,
+  RiderActions,
   TripBanners,
   TripBar,
   TripControls,
@@ -41,10 +42,12 @@ function UnderWay({ phase }: { phase: 'walk' | 'wait' | 'ride' }) {
       {phase === 'wait' && <WaitPanel />}
       {phase === 'ride' && <RidePanel />}
       <TripControls />
-      <LastWords />
-      <Cautions areBlinding={false} />
+      {isPractice && <LastWords />}
       {phase === 'walk' && <MapCard />}
       {phase === 'ride' && <UpcomingStops />}
+      {!isPractice && <RiderActions />}
+      {!isPractice && <LastWords />}
+      <Cautions areBlinding={false} />
       {phase === 'ride' && <NextArrivals />}
       <TripSheets open={sheet} onClose={() => openSheet(null)} />
     </Screen>
@@ -68,7 +71,7 @@ function Arrived() {
     >
       {isPractice && <PracticeNotice title={t('trip.practice.finished')} />}
       <ArrivalPanel />
-      <LastWords />
+      {isPractice && <LastWords />}
     </Screen>
   );
 }

@@ -6,7 +6,8 @@ import { fixesAlong, nextPlans, travel } from '../../travel.ts';
 import type { Scene, Stage } from '../scene.ts';
 import { reachDetails, reachOptions } from './plan.ts';
 
-const LIBRARY = 'Библиотека';
+const SECONDS_A_FIX = 3;
+const POST_OFFICE = 'Пощата';
 const LONG_STATION = 'Интер Експо';
 const BY_WEST_STATION = pointAt([-1800, 60]);
 
@@ -23,7 +24,7 @@ interface Ride {
 function onTrip(
   state: string,
   reach: (ride: Ride) => Promise<unknown>,
-  { to = LIBRARY, ...options }: Pick<Scene, 'position' | 'accuracy'> & { to?: string } = {},
+  { to = POST_OFFICE, ...options }: Pick<Scene, 'position' | 'accuracy'> & { to?: string } = {},
 ): Scene {
   return {
     ...options,
@@ -36,7 +37,7 @@ function onTrip(
       await stage.press('options.start');
       await stage.see('trip.repeat');
       const [itinerary] = await plans;
-      const fixes = fixesAlong(itinerary);
+      const fixes = fixesAlong(itinerary).filter((_, second) => second % SECONDS_A_FIX === 0);
       const follow = (count: number) => travel(stage, stage.backend, fixes.slice(0, count));
       await reach({
         stage,
@@ -90,7 +91,7 @@ export const TRIP_SCENES: Scene[] = [
     screen: 'Trip',
     state: 'practice-paused',
     async reach(stage) {
-      await reachDetails(stage, LIBRARY);
+      await reachDetails(stage, POST_OFFICE);
       await stage.press('details.practise');
       await stage.press('trip.pause');
       await stage.see('trip.pausedBody');
@@ -104,7 +105,7 @@ export const TRIP_SCENES: Scene[] = [
   opening('nearby', 'trip.nearby', 'trip.nearby'),
   opening('end', 'trip.end', 'trip.endQuestion'),
   onTrip('wait', async ({ stage, leg, until }) => {
-    await until(leg.calls[0], 2);
+    await until(leg.calls[0], 12);
     await stage.see('trip.wait.at');
   }),
   onTrip('ride', async ({ stage, leg, until }) => {
@@ -113,7 +114,7 @@ export const TRIP_SCENES: Scene[] = [
   }),
   onTrip('get-off', ({ leg, until }) => until(leg.calls[leg.calls.length - 1], 200)),
   onTrip('early-exit', async ({ stage, leg, until }) => {
-    const left = await until(leg.calls[1], 5);
+    const left = await until(leg.calls[1], 30);
     const walk = Array.from({ length: 60 }, (_, second) => ({
       ...movedBy(left, second * 0.9, second * 0.9),
       time: left.time + (second + 1) * 1000,

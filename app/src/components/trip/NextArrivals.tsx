@@ -1,13 +1,29 @@
+import type { Arrival } from '@transit/core/model';
 import { MINUTE_MS } from '@transit/core/time';
 import { useTranslation } from 'react-i18next';
 import { BesideBadge, useStopWords } from '@/components/stops';
 import { Card, Group, Heading, sentence, Text } from '@/components/ui';
 import { useArrivals } from '@/hooks/useStopData';
-import { expectedMs, nextByDirection, statusOf } from '@/services/departures';
+import { directionKey, expectedMs, nextByDirection, statusOf } from '@/services/departures';
 import { useIsPractice, useTrip } from '@/stores/trip';
 import { useCard, useCityClock } from './trip-parts';
 
 const SHOWN_LINES = 4;
+
+function OtherLine({ arrival }: { arrival: Arrival }) {
+  const { t } = useTranslation();
+  const words = useStopWords();
+  const time = useCityClock()(expectedMs(arrival));
+  const status = t(`stop.status.${useTrip(({ trip }) => statusOf(arrival, trip?.nowMs ?? 0))}`);
+  return (
+    <Group spoken={sentence(words.direction(arrival), t('stop.at', { time }), status)}>
+      <BesideBadge line={arrival.line}>
+        <Text bold>{words.towards(arrival.headsign)}</Text>
+        <Text tone="muted">{sentence(time, status)}</Text>
+      </BesideBadge>
+    </Group>
+  );
+}
 
 interface NextStop {
   stopId: string;
@@ -19,9 +35,8 @@ interface NextStop {
 function ArrivalsAt({ stopId, name, scheduledAt, ownLineId }: NextStop) {
   const { t } = useTranslation();
   const words = useStopWords();
-  const clock = useCityClock();
   const query = useArrivals(stopId, true, useIsPractice() ? scheduledAt : undefined);
-  const nowMs = useTrip(({ trip }) => Math.ceil((trip?.nowMs ?? 0) / MINUTE_MS) * MINUTE_MS);
+  const nowMs = useTrip(({ trip }) => Math.floor((trip?.nowMs ?? 0) / MINUTE_MS) * MINUTE_MS);
   const others = nextByDirection(query.data ?? [], nowMs)
     .map(([next]) => next)
     .filter(({ lineId }) => lineId !== ownLineId)
@@ -30,21 +45,9 @@ function ArrivalsAt({ stopId, name, scheduledAt, ownLineId }: NextStop) {
   return (
     <Card>
       <Heading spoken={words.spoken(title)}>{title}</Heading>
-      {others.map((arrival) => {
-        const time = clock(expectedMs(arrival));
-        const status = t(`stop.status.${statusOf(arrival, nowMs)}`);
-        return (
-          <Group
-            key={`${arrival.lineId} ${arrival.headsign}`}
-            spoken={sentence(words.direction(arrival), t('stop.at', { time }), status)}
-          >
-            <BesideBadge line={arrival.line}>
-              <Text bold>{words.towards(arrival.headsign)}</Text>
-              <Text tone="muted">{sentence(time, status)}</Text>
-            </BesideBadge>
-          </Group>
-        );
-      })}
+      {others.map((arrival) => (
+        <OtherLine key={directionKey(arrival)} arrival={arrival} />
+      ))}
       {others.length === 0 && (
         // Not spoken, and with no Retry: it tries again by itself, and the ride doesn't need it.
         <Text tone="muted">

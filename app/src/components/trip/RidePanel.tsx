@@ -7,6 +7,7 @@ import { Button, Card, Group, LinkRow, Rows, Sheet, Text } from '@/components/ui
 import { useLanguage } from '@/i18n';
 import { send } from '@/services/guidance';
 import { useIsPractice } from '@/stores/trip';
+import { useSizing } from '@/theme';
 import { LineHeading } from './LineHeading';
 import { useCard } from './trip-parts';
 import { Rule } from './Vehicle';
@@ -47,6 +48,7 @@ export function RidePanel() {
   const { t } = useTranslation();
   const language = useLanguage();
   const words = useStopWords();
+  const { isStacked } = useSizing();
   const isPractice = useIsPractice();
   const card = useCard('ride', ({ line, lineName, headsign, exitName, isEstimated, upcoming }) => ({
     line,
@@ -61,10 +63,11 @@ export function RidePanel() {
   const lead = t(isEstimated ? 'trip.ride.getOffInAbout' : 'trip.ride.getOffIn');
   const stops = counted(stopsLeft, line?.mode === 'metro' ? 'station' : 'stop', language);
   const at = t('trip.ride.at', { name: exitName });
+  const heading = <LineHeading line={line} lineName={lineName} headsign={headsign} />;
   return (
     <Card>
-      <LineHeading line={line} lineName={lineName} headsign={headsign} />
-      <Rule />
+      {!isStacked && heading}
+      {!isStacked && <Rule />}
       <Group spoken={`${lead} ${stops}, ${words.spoken(at)}`}>
         <Text size="title">{lead}</Text>
         <Text size="instruction">{stops}</Text>
@@ -72,6 +75,8 @@ export function RidePanel() {
           {at}
         </Text>
       </Group>
+      {isStacked && <Rule />}
+      {isStacked && heading}
       {isEstimated && <Text tone="muted">{t('trip.ride.estimated')}</Text>}
       {isEstimated && !isPractice && <StationCorrection />}
     </Card>

@@ -46,9 +46,12 @@ function Reached() {
   );
 }
 
+/** "Crossing ahead", without the street and its kind: the card below has those. */
+const openingWords = (text: string) => text.split(/[:.,]/, 1)[0];
+
 function Warnings() {
   const { t } = useTranslation();
-  const near = useCard('walk', ({ next }) => (next?.isNear ? next.text : null));
+  const near = useCard('walk', ({ next }) => (next?.isNear ? openingWords(next.text) : null));
   const lacksPavement = useCard('walk', (card) => card.isWithoutPavement);
   const rideAlert = useCard('ride', (card) => card.alert);
   const headline = useTripView((view) => view.headline) ?? '';

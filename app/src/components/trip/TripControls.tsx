@@ -3,14 +3,11 @@ import Volume from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Card, Group, Text } from '@/components/ui';
 import { send, whereAmI } from '@/services/guidance';
-import { useIsPractice, useTrip, useTripView } from '@/stores/trip';
+import { useTrip, useTripView } from '@/stores/trip';
 import { EngineButton } from './EngineButton';
 
 export function TripControls() {
   const { t } = useTranslation();
-  const actions = useTripView((view) => view.actions);
-  // The simulated rider answers for itself.
-  const offered = useIsPractice() ? [] : actions;
   return (
     <ButtonRow>
       <Button
@@ -27,11 +24,14 @@ export function TripControls() {
         hint={t('trip.whereAmIHint')}
         onPress={whereAmI}
       />
-      {offered?.map((action) => (
-        <EngineButton key={action.type} {...action} />
-      ))}
     </ButtonRow>
   );
+}
+
+/** "I'm here" and its like. They can't be undone, so they stand apart from Repeat. */
+export function RiderActions() {
+  const actions = useTripView((view) => view.actions);
+  return actions?.map((action) => <EngineButton key={action.type} {...action} />);
 }
 
 /** For a rider who can't hear the speech, or missed it in traffic. */

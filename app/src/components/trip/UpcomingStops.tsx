@@ -56,7 +56,7 @@ const UpcomingStop = memo(function UpcomingStop({
     const time = found && (isNext || isExit) ? cityTime(found.expectedAt, offsets) : undefined;
     return found && { name: found.name, isRequestStop: found.isRequestStop, time };
   });
-  const role = sentence(isNext && t('trip.ride.next'), isExit && t('trip.ride.yours'));
+  const role = isExit ? t('trip.ride.yours') : isNext && t('trip.ride.next');
   const onRequest = isExit && call?.isRequestStop && t('stops.onRequest');
   const time = call?.time ? t('trip.ride.about', { time: call.time }) : '';
   const steadyTime = useSteady(time);

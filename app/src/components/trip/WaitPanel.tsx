@@ -49,10 +49,6 @@ export function WaitPanel() {
     comesFirst && t('trip.wait.comesFirst', { line: spokenLine(comesFirst, language) });
   return (
     <Card>
-      <Group spoken={`${t('trip.wait.at')} ${words.spoken(stopName)}`}>
-        <Text tone="muted">{t('trip.wait.at')}</Text>
-        <Text size="title">{stopName}</Text>
-      </Group>
       <LineHeading line={line} lineName={card.lineName} headsign={card.headsign} />
       <Rule />
       {departure ? (
@@ -60,6 +56,11 @@ export function WaitPanel() {
       ) : (
         <Text size="title">{t('trip.wait.unknown')}</Text>
       )}
+      <Rule />
+      <Group spoken={`${t('trip.wait.at')} ${words.spoken(stopName)}`}>
+        <Text tone="muted">{t('trip.wait.at')}</Text>
+        <Text size="title">{stopName}</Text>
+      </Group>
       <Text spoken={words.spoken(rideTo)}>{rideTo}</Text>
       {letPass && (
         <>

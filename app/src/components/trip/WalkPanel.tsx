@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { useStopWords } from '@/components/stops';
 import { Card, Group, Icon, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
+import { useSizing } from '@/theme';
 import { useCard, useCityClock, useLeg } from './trip-parts';
 import { useSteady } from './useSteady';
 import { Rule, Vehicle } from './Vehicle';
@@ -60,8 +61,8 @@ function NextStep({ text }: { text: string }) {
   const spoken = useSteady(sentence(inDistance(spokenDistance), useStopWords().spoken(text)));
   return (
     <Group spoken={spoken}>
-      <Text tone="muted">{inDistance(shortDistance)}</Text>
-      <Text bold>{text}</Text>
+      <Text bold>{inDistance(shortDistance)}</Text>
+      <Text>{text}</Text>
     </Group>
   );
 }
@@ -73,7 +74,9 @@ function ThenRide() {
   const clock = useCityClock();
   const ride = useLeg(1);
   if (ride?.type !== 'ride' || !ride.line) return null;
-  const then = t('trip.walk.then', { line: spokenLine(ride.line, language) });
+  const then = t('trip.walk.then', {
+    line: spokenLine(ride.line, language).replace(/^./, (first) => first.toLowerCase()),
+  });
   const detail = sentence(
     words.towards(ride.headsign ?? ''),
     t('stop.at', { time: clock(Date.parse(ride.departAt)) }),
@@ -92,12 +95,13 @@ function ThenRide() {
 export function WalkPanel() {
   const { t } = useTranslation();
   const words = useStopWords();
+  // Large text leaves room for little, so the instruction comes first.
+  const { isStacked } = useSizing();
   const ride = useLeg(1);
   const card = useCard('walk', ({ targetName, streetSide, next }) => ({
     targetName,
     streetSide,
-    // Once it is near, the banner above has it.
-    nextText: next && !next.isNear ? next.text : null,
+    nextText: next?.text,
   }));
   if (!card) return null;
   const { targetName, streetSide, nextText } = card;
@@ -105,11 +109,12 @@ export function WalkPanel() {
   const lead = t(`trip.walk.${ride?.type === 'ride' ? toVehicle : 'toPlace'}`);
   return (
     <Card>
+      {isStacked && <Bearing />}
       <Group spoken={`${lead} ${words.spoken(targetName)}`}>
         <Text tone="muted">{lead}</Text>
         <Text size="title">{targetName}</Text>
       </Group>
-      <Bearing />
+      {!isStacked && <Bearing />}
       {nextText && <NextStep key={nextText} text={nextText} />}
       {streetSide !== 'unknown' && <Text>{t(`trip.walk.sides.${streetSide}`)}</Text>}
       <ThenRide />

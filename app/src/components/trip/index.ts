@@ -5,7 +5,7 @@ export { PracticeNotice, PracticeSpeeds } from './PracticePanel';
 export { RidePanel } from './RidePanel';
 export { Cautions, TripBanners } from './TripBanners';
 export { TripBar, TripSheets, type TripSheet } from './TripBar';
-export { LastWords, TripControls } from './TripControls';
+export { LastWords, RiderActions, TripControls } from './TripControls';
 export { UpcomingStops } from './UpcomingStops';
 export { useOpenTrip } from './useOpenTrip';
 export { useTripStarter } from './useTripStarter';

@@ -55,9 +55,18 @@ describe('the trip screen', () => {
     expect(screen.getByLabelText('Walk to the stop Linden')).toBeTruthy();
     expect(screen.getByLabelText(/^(150|200) metres, Ahead/)).toBeTruthy();
     expect(screen.getByText('The stop is on the right side of the street.')).toBeTruthy();
-    expect(labels()).toContainEqual(expect.stringMatching(/^Cross.*Oak Street/));
+    expect(screen.getByLabelText('Crossing ahead')).toBeTruthy();
+    expect(screen.getByLabelText(/^In 25 metres, Crossing ahead.*Oak Street/)).toBeTruthy();
     expect(screen.queryByTestId('walk-map')).toBeNull();
     expect(screen.getByTestId('walk-map', { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  it('closes a walk with a card that needs no tap, and counts down to the vehicle', async () => {
+    await openAfter(() => rider.walkTo([0, LINE_NORTH_M - 5]));
+    expect(screen.getByLabelText(/^You have reached Linden/)).toBeTruthy();
+    expect(screen.getByLabelText('Due in 1 minute, at 09:05, scheduled')).toBeTruthy();
+    await act(() => rider.stand(40));
+    expect(screen.queryByLabelText(/^You have reached Linden/)).toBeNull();
   });
 
   it('lists a ride’s coming stops, and the arrivals at the next one', async () => {
@@ -164,7 +173,7 @@ describe('a new fix', () => {
     await act(travel);
     return [...redrawn];
   }
-  const always = ['TripBanners', 'TripControls', 'LastWords', 'TripBar'] as const;
+  const always = ['TripBanners', 'TripControls', 'RiderActions', 'LastWords', 'TripBar'] as const;
 
   it('redraws only the map on a walk, while the rounded distances hold', async () => {
     await startTrip(itineraryBy());
