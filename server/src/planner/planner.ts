@@ -5,7 +5,7 @@ import { walksAround, type Mobility } from './changes/change-table.ts';
 import { HORIZON_SECONDS } from './limits.ts';
 import { NEVER } from './network/network.ts';
 import { openRouter } from './search/router.ts';
-import { sweep } from './search/sweep.ts';
+import { sweepToFinish } from './search/sweep.ts';
 import { endsOf } from './trips/ends.ts';
 import { walkLegOf, type TripAsked } from './trips/legs.ts';
 import { planTrip } from './trips/plan.ts';
@@ -37,7 +37,11 @@ export function openPlanner(parts: PlannerParts): Planner {
     const { layout, course, askedAt: startAt } = router(wishes, nearFrom, nearTo);
     const walk = nearFrom.find(({ stop }) => stop === toStop);
     const onFootAt = walk ? startAt + walkSeconds(walk, USUAL_MOBILITY.pace) : NEVER;
-    const { finishAt } = sweep(course, startAt, Math.min(onFootAt, startAt + HORIZON_SECONDS));
+    const { finishAt } = sweepToFinish(
+      course,
+      startAt,
+      Math.min(onFootAt, startAt + HORIZON_SECONDS),
+    );
     const arrivalAt = Math.min(finishAt, onFootAt);
     return arrivalAt === NEVER ? undefined : layout.originMs + arrivalAt * SECOND_MS;
   }

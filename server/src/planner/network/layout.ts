@@ -1,10 +1,10 @@
 import { DAY_MS, SECOND_MS } from '@transit/core/time';
 import type { LiveChanges, ServiceDay, Timetable } from '../../timetable/index.ts';
 import type { ChangeData } from '../changes/change-data.ts';
-import { groupIndexes } from '../grouping.ts';
+
 import { HORIZON_SECONDS } from '../limits.ts';
 import { laneSorter, type Lane } from './lanes.ts';
-import { mirrorOf, type Network } from './network.ts';
+import { mirrorOf, networkOf, type Network } from './network.ts';
 import { runsOn, runTimesOf, type RunTimes } from './runs.ts';
 
 const HORIZON_MS = HORIZON_SECONDS * SECOND_MS;
@@ -31,12 +31,12 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
   });
   const byCall = () => new Int32Array(laneCallStart[lanes.length]);
   const byRun = () => new Int32Array(laneRunStart[lanes.length]);
-  const [callLane, callStop, boardSegment, alightSegment] = Array.from({ length: 4 }, byCall);
+  const [callStop, boardSegment, alightSegment] = Array.from({ length: 3 }, byCall);
   const [runRow, runShift, runTrip] = Array.from({ length: 3 }, byRun);
   const runDay: ServiceDay[] = [];
   lanes.forEach(({ stops, boardSegments, alightSegments, runs }, lane) => {
     const firstCall = laneCallStart[lane];
-    callLane.fill(lane, firstCall, laneCallStart[lane + 1]);
+
     callStop.set(stops, firstCall);
     boardSegment.set(boardSegments, firstCall);
     alightSegment.set(alightSegments, firstCall);
@@ -47,20 +47,22 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
       runTrip[run] = trip;
     }
   });
-  const forward: Network = {
-    sign: 1,
-    laneCallStart,
-    laneRunStart,
-    callLane,
-    callStop,
-    boardSegment,
-    alightSegment,
-    boardings: groupIndexes(boardSegment, segmentCount),
-    boardTimes: times.departures,
-    alightTimes: times.arrivals,
-    runRow,
-    runShift,
-  };
+  const forward = networkOf(
+    {
+      sign: 1,
+      laneCallStart,
+      laneRunStart,
+      callStop,
+      boardSegment,
+      alightSegment,
+
+      boardTimes: times.departures,
+      alightTimes: times.arrivals,
+      runRow,
+      runShift,
+    },
+    segmentCount,
+  );
   return { forward, mirrored: mirrorOf(forward), runTrip, runDay };
 }
 

@@ -16,6 +16,8 @@ export interface Network {
   laneRunStart: Int32Array;
   callLane: Int32Array;
   callStop: Int32Array;
+  /** The end of the runs of each call's lane. */
+  callRunEnd: Int32Array;
   /** The segment that a rider leaves on, or comes in on, at a call; -1 where that is not allowed. */
   boardSegment: Int32Array;
   alightSegment: Int32Array;
@@ -44,13 +46,11 @@ export function firstRunFrom(
   low: number,
   high: number,
 ): number {
-  // A rider who is aboard already can seldom catch an earlier run, so one look usually settles it.
-  if (low === high || boardTime(network, high - 1, call) < time) return high;
-  high--;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (boardTime(network, middle, call) < time) low = middle + 1;
-    else high = middle;
+  // The answer is seldom far below `high`, so the steps start small and grow up to a halving.
+  for (let step = 1; low < high; step *= 3) {
+    const run = Math.max(high - step, (low + high) >> 1);
+    if (boardTime(network, run, call) < time) low = run + 1;
+    else high = run;
   }
   return high;
 }
@@ -64,22 +64,50 @@ export const mirroredRun = (network: Network, run: number): number =>
 const mirroredStarts = (starts: Int32Array) =>
   starts.toReversed().map((start) => starts[starts.length - 1] - start);
 
-export function mirrorOf(network: Network): Network {
-  const lastLane = network.laneCallStart.length - 2;
-  const lastCall = network.callLane.length - 1;
-  const boardSegment = network.alightSegment.toReversed();
+export function networkOf(
+  parts: Omit<Network, 'callLane' | 'callRunEnd' | 'boardings'>,
+  segmentCount: number,
+): Network {
+  const { laneCallStart, laneRunStart, boardSegment } = parts;
+  const callLane = new Int32Array(boardSegment.length);
+  const callRunEnd = new Int32Array(boardSegment.length);
+  for (let lane = 0; lane < laneCallStart.length - 1; lane++) {
+    callLane.fill(lane, laneCallStart[lane], laneCallStart[lane + 1]);
+    callRunEnd.fill(laneRunStart[lane + 1], laneCallStart[lane], laneCallStart[lane + 1]);
+  }
+  // Spelt out, so that both directions have one shape and the search's code stays monomorphic.
   return {
-    sign: -1,
-    laneCallStart: mirroredStarts(network.laneCallStart),
-    laneRunStart: mirroredStarts(network.laneRunStart),
-    callLane: network.callLane.toReversed().map((lane) => lastLane - lane),
-    callStop: network.callStop.toReversed(),
+    sign: parts.sign,
+    laneCallStart,
+    laneRunStart,
+    callLane,
+    callRunEnd,
+    callStop: parts.callStop,
     boardSegment,
-    alightSegment: network.boardSegment.toReversed(),
-    boardings: groupIndexes(boardSegment, network.boardings.start.length - 1),
-    boardTimes: network.alightTimes,
-    alightTimes: network.boardTimes,
-    runRow: network.runRow.toReversed().map((row) => row + lastCall),
-    runShift: network.runShift.toReversed().map((shift) => -shift),
+    alightSegment: parts.alightSegment,
+    boardings: groupIndexes(boardSegment, segmentCount),
+    boardTimes: parts.boardTimes,
+    alightTimes: parts.alightTimes,
+    runRow: parts.runRow,
+    runShift: parts.runShift,
   };
+}
+
+export function mirrorOf(network: Network): Network {
+  const lastCall = network.callLane.length - 1;
+  return networkOf(
+    {
+      sign: -1,
+      laneCallStart: mirroredStarts(network.laneCallStart),
+      laneRunStart: mirroredStarts(network.laneRunStart),
+      callStop: network.callStop.toReversed(),
+      boardSegment: network.alightSegment.toReversed(),
+      alightSegment: network.boardSegment.toReversed(),
+      boardTimes: network.alightTimes,
+      alightTimes: network.boardTimes,
+      runRow: network.runRow.toReversed().map((row) => row + lastCall),
+      runShift: network.runShift.toReversed().map((shift) => -shift),
+    },
+    network.boardings.start.length - 1,
+  );
 }

@@ -1,9 +1,9 @@
 import { MOST_RIDES, RIDE_EFFORT_M } from '../limits.ts';
-import { alightTime, firstRunFrom, NEVER } from '../network/network.ts';
+import { alightTime, firstRunFrom, mirroredCall, mirroredRun, NEVER } from '../network/network.ts';
 import { finishTime } from './clock.ts';
 import { NO_EXIT, type Course } from './course.ts';
 import { Labels, NO_LABEL } from './labels.ts';
-import { LaneQueue } from './lane-queue.ts';
+import { Passengers } from './passengers.ts';
 import type { Route, RouteRide } from './route.ts';
 import type { Sweep } from './sweep.ts';
 
@@ -12,157 +12,171 @@ export interface Span {
   /** No route finishes sooner. */
   earliestFinish: number;
   deadline: number;
+  /** The sweep back from the deadline, which says what is too late. */
+  latest: Sweep;
 }
 
-// Searches run one at a time, so they share one pool.
-const labels = new Labels();
-
 /**
- * McRAPTOR: every route within a span that no other matches on time, rides and effort together.
- * `latest` is the opposite direction's sweep from the deadline, which bounds the times worth having.
+ * Each segment has a bag of labels waiting at its start, numbered as it is, and a bag of those that
+ * have arrived at its end. A bag is fresh when the step before this one added to it.
  */
-export function findTradeOffs(course: Course, span: Span, latest: Sweep, onFoot?: Route): Route[] {
-  const { network, changes, exits, callExit } = course;
-  const { laneCallStart, laneRunStart, boardSegment, alightSegment } = network;
-  const queue = new LaneQueue(network);
-  const segmentCount = queue.roundOf.length;
-  // Bags: one for waiting at each segment's start, one for each segment's end, and the finish.
-  const arrivedBags = segmentCount;
-  const finishBag = 2 * segmentCount;
-  labels.clear(finishBag + 1);
+interface Search extends Span {
+  course: Course;
+  firstArrivedBag: number;
+  finishBag: number;
+  isFresh: Uint8Array;
+  /** The first label that the step before this one made. */
+  firstFresh: number;
+  leastExitM: number;
+}
 
-  const leastExitM = exits.reduce((least, { metres }) => Math.min(least, metres), NEVER);
+// Searches run one at a time, so they share their working memory.
+const labels = new Labels();
+const aboard = new Passengers();
+
+function waitAt(search: Search, segment: number, time: number, effort: number, parent: number) {
+  if (time + search.latest.arrivedAt[segment] > 0) return;
+  if (labels.offer(segment, time, effort, parent) !== NO_LABEL) search.isFresh[segment] = 1;
+}
+
+function getOff(search: Search, place: number, call: number, bag: number, time: number, walkM = 0) {
+  const label = labels.offer(bag, time, aboard.effort[place] + walkM, aboard.label[place]);
+  if (label === NO_LABEL) return;
+  labels.run[label] = aboard.run[place];
+  labels.boardCall[label] = aboard.boardCall[place];
+  labels.alightCall[label] = call;
+  search.isFresh[bag] = 1;
+}
+
+function alightAll(search: Search, call: number) {
+  const { network, exits, callExit } = search.course;
+  const segment = network.alightSegment[call];
+  if (segment < 0) return;
+  for (let place = 0; place < aboard.count; place++) {
+    const time = alightTime(network, aboard.run[place], call);
+    if (time + search.latest.readyAt[segment] > 0) return;
+    getOff(search, place, call, search.firstArrivedBag + segment, time);
+    if (callExit[call] === NO_EXIT) continue;
+    const { seconds, metres } = exits[callExit[call]];
+    const finishAt = finishTime(time, seconds);
+    if (finishAt <= search.deadline)
+      getOff(search, place, call, search.finishBag, finishAt, metres);
+  }
+}
+
+function boardAll(search: Search, call: number, firstRun: number, runEnd: number) {
+  const { network } = search.course;
+  let run = firstRun;
+  let label = labels.firstIn[network.boardSegment[call]];
+  for (; label !== NO_LABEL; label = labels.next[label]) {
+    if (label < search.firstFresh) continue;
+    run = firstRunFrom(network, call, labels.time[label], run, runEnd);
+    if (run === runEnd) return;
+    aboard.board(run, labels.effort[label], label, call);
+  }
+}
+
+function rideRound(search: Search) {
+  const { isFresh, latest, course } = search;
+  const { network } = course;
+  const { laneCallStart, laneRunStart, boardSegment } = network;
+  for (let lane = 0; lane < laneCallStart.length - 1; lane++) {
+    aboard.count = 0;
+    for (let call = laneCallStart[lane]; call < laneCallStart[lane + 1] - 1; call++) {
+      const runEnd = mirroredRun(network, latest.firstRun[mirroredCall(network, call)]) + 1;
+      if (runEnd === laneRunStart[lane]) break;
+      aboard.keepBefore(runEnd);
+      const segment = boardSegment[call];
+      if (segment >= 0 && isFresh[segment] === 1)
+        boardAll(search, call, laneRunStart[lane], runEnd);
+      if (aboard.count > 0) alightAll(search, call + 1);
+    }
+  }
+}
+
+function changeFrom(search: Search, segment: number, label: number) {
+  const { start, to, seconds, metres } = search.course.changes;
+  const time = labels.time[label];
+  const effort = labels.effort[label] + RIDE_EFFORT_M;
+  const toBeat = labels.leastEffortBy(
+    search.finishBag,
+    Math.max(time, search.earliestFinish),
+    NEVER,
+  );
+  const spareM = toBeat - effort - search.leastExitM;
+  for (let change = start[segment]; change < start[segment + 1]; change++) {
+    if (metres[change] >= spareM) continue;
+    waitAt(search, to[change], time + seconds[change], effort + metres[change], label);
+  }
+}
+
+function changeRound(search: Search) {
+  const { isFresh, firstArrivedBag, finishBag, firstFresh } = search;
+  for (let bag = firstArrivedBag; bag < finishBag; bag++) {
+    if (isFresh[bag] === 0) continue;
+    for (let label = labels.firstIn[bag]; label !== NO_LABEL; label = labels.next[label]) {
+      if (label >= firstFresh) changeFrom(search, bag - firstArrivedBag, label);
+    }
+  }
+}
+
+function routeTo(finish: number, startAt: number): Route {
+  const rides: RouteRide[] = [];
+  for (let label = finish; label !== NO_LABEL;) {
+    const waited = labels.parent[label];
+    const before = labels.parent[waited];
+    const isFirst = before === NO_LABEL;
+    rides.unshift({
+      run: labels.run[label],
+      boardCall: labels.boardCall[label],
+      alightCall: labels.alightCall[label],
+      secondsBefore: labels.time[waited] - (isFirst ? startAt : labels.time[before]),
+      metresBefore: labels.effort[waited] - (isFirst ? 0 : labels.effort[before]) - RIDE_EFFORT_M,
+    });
+    label = before;
+  }
+  const lastWalkM = labels.effort[finish] - labels.effort[labels.parent[finish]];
+  return { rides, lastWalkM, finishAt: labels.time[finish] };
+}
+
+/** McRAPTOR: every route within a span that no other matches on time, rides and effort together. */
+export function findTradeOffs(course: Course, span: Span, onFoot?: Route): Route[] {
+  const segmentCount = span.latest.readyAt.length;
+  const finishBag = 2 * segmentCount;
+  const { startAt, earliestFinish, deadline, latest } = span;
+  const search: Search = {
+    startAt,
+    earliestFinish,
+    deadline,
+    latest,
+    course,
+    firstArrivedBag: segmentCount,
+    finishBag,
+    isFresh: new Uint8Array(finishBag + 1),
+    firstFresh: 0,
+    leastExitM: course.exits.reduce((least, { metres }) => Math.min(least, metres), NEVER),
+  };
+  labels.clear(finishBag + 1);
   const routes = onFoot ? [onFoot] : [];
   if (onFoot) labels.offer(finishBag, onFoot.finishAt, onFoot.lastWalkM, NO_LABEL);
-  let round = 1;
-  let firstWaiting = 0;
-  const arrivedInRound = new Uint8Array(segmentCount);
-
-  const effortCeiling = (time: number) =>
-    labels.leastEffortBy(finishBag, Math.max(time, span.earliestFinish), NEVER) - leastExitM;
-
-  // Those aboard the lane being ridden: no two on one run, and the later the run the less effort.
-  const aboardRun: number[] = [];
-  const aboardLabel: number[] = [];
-  const aboardCall: number[] = [];
-  let aboardCount = 0;
-
-  function board(label: number, run: number, call: number) {
-    const effort = labels.effort[label];
-    let kept = 0;
-    for (let each = 0; each < aboardCount; each++) {
-      const other = labels.effort[aboardLabel[each]];
-      if (aboardRun[each] < run ? other <= effort : aboardRun[each] === run && other < effort)
-        return;
-    }
-    // On a tie the later call wins: it is the shorter ride, and skips a loop.
-    for (let each = 0; each < aboardCount; each++) {
-      if (aboardRun[each] >= run && labels.effort[aboardLabel[each]] >= effort) continue;
-      aboardRun[kept] = aboardRun[each];
-      aboardLabel[kept] = aboardLabel[each];
-      aboardCall[kept++] = aboardCall[each];
-    }
-    aboardRun[kept] = run;
-    aboardLabel[kept] = label;
-    aboardCall[kept] = call;
-    aboardCount = kept + 1;
-  }
-
-  function getOff(each: number, call: number, bag: number, time: number, walkM: number): boolean {
-    const waited = aboardLabel[each];
-    const label = labels.offer(bag, time, labels.effort[waited] + walkM, waited);
-    if (label === NO_LABEL) return false;
-    labels.run[label] = aboardRun[each];
-    labels.boardCall[label] = aboardCall[each];
-    labels.alightCall[label] = call;
-    return true;
-  }
-
-  function alightAll(segment: number, call: number) {
-    for (let each = 0; each < aboardCount; each++) {
-      const time = alightTime(network, aboardRun[each], call);
-      if (time > -latest.readyAt[segment]) continue;
-      if (getOff(each, call, arrivedBags + segment, time, 0)) arrivedInRound[segment] = round;
-      if (callExit[call] === NO_EXIT) continue;
-      const { seconds, metres } = exits[callExit[call]];
-      const finishAt = finishTime(time, seconds);
-      if (finishAt <= span.deadline) getOff(each, call, finishBag, finishAt, metres);
-    }
-  }
-
-  function ride(lane: number, firstCall: number) {
-    const noRun = laneRunStart[lane + 1];
-    aboardCount = 0;
-    for (let call = firstCall; call < laneCallStart[lane + 1]; call++) {
-      if (alightSegment[call] >= 0) alightAll(alightSegment[call], call);
-      const segment = boardSegment[call];
-      if (segment < 0 || queue.roundOf[segment] !== round) continue;
-      let run = laneRunStart[lane];
-      for (let label = labels.firstIn[segment]; label !== NO_LABEL; label = labels.next[label]) {
-        if (label < firstWaiting) continue;
-        run = firstRunFrom(network, call, labels.time[label], run, noRun);
-        if (run === noRun) break;
-        board(label, run, call);
-      }
-    }
-  }
-
-  function wait(segment: number, time: number, effort: number, parent: number, forRound: number) {
-    if (time > -latest.arrivedAt[segment]) return;
-    if (labels.offer(segment, time, effort, parent) !== NO_LABEL) queue.add(segment, forRound);
-  }
-
-  function changeFrom(segment: number, label: number) {
-    const { start, to, seconds, metres } = changes;
-    const time = labels.time[label];
-    const effort = labels.effort[label] + RIDE_EFFORT_M;
-    const spareM = effortCeiling(time) - effort;
-    for (let change = start[segment]; change < start[segment + 1]; change++) {
-      if (metres[change] >= spareM) continue;
-      wait(to[change], time + seconds[change], effort + metres[change], label, round + 1);
-    }
-  }
-
-  function routeTo(finish: number): Route {
-    const rides: RouteRide[] = [];
-    for (let label = finish; label !== NO_LABEL;) {
-      const waited = labels.parent[label];
-      const before = labels.parent[waited];
-      const isFirst = before === NO_LABEL;
-      rides.unshift({
-        run: labels.run[label],
-        boardCall: labels.boardCall[label],
-        alightCall: labels.alightCall[label],
-        secondsBefore: labels.time[waited] - (isFirst ? span.startAt : labels.time[before]),
-        metresBefore: labels.effort[waited] - (isFirst ? 0 : labels.effort[before]) - RIDE_EFFORT_M,
-      });
-      label = before;
-    }
-    const lastWalkM = labels.effort[finish] - labels.effort[labels.parent[finish]];
-    return { rides, lastWalkM, finishAt: labels.time[finish] };
-  }
-
   for (const { segment, seconds, metres } of course.entries) {
-    wait(segment, span.startAt + seconds, metres + RIDE_EFFORT_M, NO_LABEL, round);
+    waitAt(search, segment, startAt + seconds, metres + RIDE_EFFORT_M, NO_LABEL);
   }
-  for (; ; round++) {
-    const firstArrived = labels.count;
-    queue.drain(ride);
-    if (labels.count === firstArrived) break;
 
+  function step(work: (search: Search) => void) {
+    const firstMade = labels.count;
+    work(search);
+    search.firstFresh = firstMade;
+  }
+
+  for (let round = 1; round <= MOST_RIDES && search.firstFresh < labels.count; round++) {
+    step(rideRound);
     for (let label = labels.firstIn[finishBag]; label !== NO_LABEL; label = labels.next[label]) {
-      if (label >= firstArrived) routes.push(routeTo(label));
+      if (label >= search.firstFresh) routes.push(routeTo(label, startAt));
     }
-    if (round === MOST_RIDES) break;
-
-    firstWaiting = labels.count;
-    for (let segment = 0; segment < segmentCount; segment++) {
-      if (arrivedInRound[segment] !== round) continue;
-      let label = labels.firstIn[arrivedBags + segment];
-      for (; label !== NO_LABEL; label = labels.next[label]) {
-        if (label >= firstArrived) changeFrom(segment, label);
-      }
-    }
+    search.isFresh.fill(0, 0, segmentCount);
+    if (round < MOST_RIDES) step(changeRound);
+    search.isFresh.fill(0, segmentCount);
   }
   return routes;
 }

@@ -4,7 +4,7 @@ import { NEVER } from '../network/network.ts';
 import { finishTime, wholeMinuteFrom } from '../search/clock.ts';
 import type { Course } from '../search/course.ts';
 import type { Route } from '../search/route.ts';
-import { sweep } from '../search/sweep.ts';
+import { sweepBack, sweepToFinish, type Sweep } from '../search/sweep.ts';
 import { findTradeOffs } from '../search/trade-offs.ts';
 import { withoutLoops } from './loops.ts';
 import { rankRoutes, windowEnd, type Winner } from './ranking.ts';
@@ -26,13 +26,14 @@ export interface Choice {
   afterWait?: Winner[];
 }
 
-export const earliestFinishOf = (course: Course, askedAt: number): number =>
-  sweep(course, askedAt, askedAt + HORIZON_SECONDS).finishAt;
+export const sweepFrom = (course: Course, askedAt: number): Sweep =>
+  sweepToFinish(course, askedAt, askedAt + HORIZON_SECONDS);
 
 /** Gives nothing when there is no way at all. */
 export function chooseRoutes(question: Question): Choice | undefined {
   const { course, opposite, askedAt, stops, walkWithin } = question;
-  const byVehicle = earliestFinishOf(course, askedAt);
+  const onward = sweepFrom(course, askedAt);
+  const byVehicle = onward.finishAt;
   const walk = walkWithin(windowEnd(askedAt, wholeMinuteFrom(byVehicle)) - askedAt);
   const earliestFinish = Math.min(byVehicle, walk ? askedAt + walk.seconds : NEVER);
   if (earliestFinish === NEVER) return undefined;
@@ -40,13 +41,13 @@ export function chooseRoutes(question: Question): Choice | undefined {
 
   function winnersFrom(startAt: number, countFrom: number): Winner[] | undefined {
     const deadline = windowEnd(countFrom, fastestBy);
-    const latest = sweep(opposite, -deadline, -startAt, true);
+    const latest = sweepBack(opposite, startAt, deadline, onward);
     const onFoot: Route | undefined = walk && {
       rides: [],
       finishAt: finishTime(startAt, walk.seconds),
       lastWalkM: walk.metres,
     };
-    const routes = findTradeOffs(course, { startAt, earliestFinish, deadline }, latest, onFoot);
+    const routes = findTradeOffs(course, { startAt, earliestFinish, deadline, latest }, onFoot);
     if (!routes.length) return undefined;
     return rankRoutes(routes, countFrom, (route) =>
       withoutLoops(route, { course, startAt, stops }),
@@ -56,7 +57,7 @@ export function chooseRoutes(question: Question): Choice | undefined {
   const fromNow = () => winnersFrom(askedAt, askedAt)!;
   const longWaitEnd = askedAt + LONG_WAIT_SECONDS;
   if (earliestFinish < byVehicle || fastestBy <= longWaitEnd) return { fromNow };
-  const latestStart = -sweep(opposite, -fastestBy, -longWaitEnd).finishAt;
+  const latestStart = -sweepToFinish(opposite, -fastestBy, -longWaitEnd).finishAt;
   if (latestStart <= longWaitEnd) return { fromNow };
   // A nearer stop or a slower line may call for an earlier start than the fastest does.
   return { fromNow, afterWait: winnersFrom(latestStart - WINDOW_SECONDS, latestStart) };

@@ -15,7 +15,7 @@ import { NEVER } from '../network/network.ts';
 import type { Router } from '../search/router.ts';
 import type { PlannerParts } from '../types.ts';
 import { cardsOf, waitMsBefore, withDurations } from './cards.ts';
-import { chooseRoutes, earliestFinishOf, type Question } from './choice.ts';
+import { chooseRoutes, sweepFrom, type Question } from './choice.ts';
 import { stopsNear } from './ends.ts';
 import { legMaker, type TripAsked } from './legs.ts';
 import type { Winner } from './ranking.ts';
@@ -86,7 +86,7 @@ function whyNoOptions(parts: PlannerParts, router: Router, asked: TripAsked): Er
   // The timetable's edge is to blame only if the trip can be made on the other side of the time asked.
   const horizonMs = asked.askedMs + course.network.sign * HORIZON_SECONDS * SECOND_MS;
   const edge = outsideTimetable(parts.timetable, horizonMs);
-  return edge && earliestFinishOf(opposite, -askedAt) !== NEVER ? edge : 'noRoute';
+  return edge && sweepFrom(opposite, -askedAt).finishAt !== NEVER ? edge : 'noRoute';
 }
 
 export function planTrip(parts: PlannerParts, router: Router, asked: TripAsked): Itinerary[] {
