@@ -1,24 +1,22 @@
-import { metresBetween } from '../geo/index.ts';
-import { MINUTE_MS } from '../time/index.ts';
+import { SECOND_MS } from '../time/index.ts';
+import { catchUp } from './catch-up.ts';
 import { hasProblem, say, secondsSince, type Draft } from './draft.ts';
 import type { Fix } from './events.ts';
 import { signalLostMessage } from './instruction.ts';
-import { exitCall, isLastLeg, isMetro, legAt, plannedMs, rideAt, rideIndexFrom } from './legs.ts';
-import { beginLeg, board, finishLeg, moveToLeg, stageOf, type Stage } from './phases.ts';
+import { isLastLeg, isMetro, legAt, plannedMs, rideAt } from './legs.ts';
+import { beginLeg, finishLeg, stageOf, type Stage } from './phases.ts';
 import { askBackend, startingPoint } from './problems.ts';
 import { announceByRunningTimes, announceRide, reassureRide } from './ride/announce-ride.ts';
 import { followMetro, followMetroByTime } from './ride/follow-metro.ts';
-import { followHaltAtExit, followRide } from './ride/follow-ride.ts';
+import { followHaltAtExit, followRide, followRideOutOfSight } from './ride/follow-ride.ts';
 import { keepsWalkingPace } from './ride/on-foot.ts';
-import { rideRouteOf, trackedOnRide } from './ride/ride-route.ts';
 import { isEstimated } from './ride/running-times.ts';
 import { isCarriedPast, reportMissedStop, watchRide } from './ride/watch-ride.ts';
 import { timedFixes } from './sensing/clock.ts';
 import { sampleOf, withSample } from './sensing/motion.ts';
-import { NO_TRACK } from './sensing/track.ts';
 import type { GuidanceState, Sample } from './state.ts';
 import { announceWait } from './wait/announce-wait.ts';
-import { followWait, followWaitByTime, showsBoarding, watchWait } from './wait/follow-wait.ts';
+import { followWait, followWaitByTime, watchWait } from './wait/follow-wait.ts';
 import { announceWalk } from './walk/announce-walk.ts';
 import { followWalk, followWalkByTime, watchWalk } from './walk/follow-walk.ts';
 
@@ -32,37 +30,8 @@ const LIMITS = {
   ride: { accuracyM: 100, freshSeconds: 20, lostSeconds: 45 },
 };
 /** Longer than any halt at a stop: a rider who is still there has got off. */
-const STILL_ABOARD_SECONDS = 150;
+const STILL_ABOARD_SECONDS = { walk: 150, wait: 60, ride: 0 };
 const REACHED_CARD_SECONDS = 12;
-
-/** A gap, or a stop a few steps from the last, can hide the whole of a change. */
-function catchUpWithNextRide(draft: Draft, stage: Stage, sample: Sample): boolean {
-  const { motion, legIndex, clock } = draft.progress;
-  if (!motion.isRiding || stage.type === 'wait') return false;
-  if (stage.type === 'ride') {
-    const { leg, phase } = stage;
-    const hasLeftLine = phase.track.offM === null || phase.passedM >= rideRouteOf(leg).exitM - 20;
-    const couldHaveChanged =
-      phase.gapEndedAt !== null && secondsSince(draft, phase.gapEndedAt) < 60;
-    if (!hasLeftLine || !couldHaveChanged || metresBetween(sample, exitCall(leg)) < 100)
-      return false;
-  }
-  const rideIndex = rideIndexFrom(draft, legIndex + 1);
-  const ride = rideAt(draft, rideIndex);
-  if (!ride || hasProblem(draft, 'missedStop')) return false;
-  // A vehicle that is not due for minutes is not the one that the rider is on.
-  const mayStillBeAboard = stage.type === 'ride' || draft.progress.justLeft !== null;
-  const earlyMs = Date.parse(ride.departAt) - clock.now;
-  if (mayStillBeAboard && earlyMs > 2 * MINUTE_MS && earlyMs < 60 * MINUTE_MS) return false;
-
-  const track = trackedOnRide(ride, NO_TRACK, sample, 0);
-  if (!showsBoarding(ride, track, motion) || (track.offM ?? 0) > 20 + 2 * sample.accuracy) {
-    return false;
-  }
-  moveToLeg(draft, rideIndex, sample.time);
-  board(draft, ride, { track });
-  return true;
-}
 
 /** After a missed stop, the trip goes on from wherever the rider next walks. */
 function followCarriedRider(draft: Draft, stage: Stage): void {
@@ -83,7 +52,7 @@ function follow(draft: Draft, sample: Sample): void {
   else followRide(draft, stage, sample);
   const isSameStage = draft.progress.phase === stage.phase;
   const isBlind = stage.type === 'ride' && isEstimated(draft, stage);
-  if (isSameStage && !isBlind) catchUpWithNextRide(draft, stage, sample);
+  if (isSameStage && !isBlind) catchUp(draft, stage, sample);
 }
 
 export function takeFixes(draft: Draft, batch: readonly Fix[]): void {
@@ -107,7 +76,8 @@ export function expectsFixes(state: GuidanceState): boolean {
   const isComingUp =
     isMetro(legAt(state, state.progress.legIndex - 1)) && !stage.phase.track.matched;
   return (
-    !isComingUp || secondsSince(state, stage.phase.since) > 5 * 60 + plannedMs(stage.leg) / 1000
+    !isComingUp ||
+    secondsSince(state, stage.phase.since) > 5 * 60 + plannedMs(stage.leg) / SECOND_MS
   );
 }
 
@@ -136,9 +106,13 @@ function followTime(draft: Draft): void {
     if (stage.type === 'walk') followWalkByTime(draft, stage);
     else if (stage.type === 'wait') followWaitByTime(draft, stage);
     else followHaltAtExit(draft, stage);
-    if (stage.type === 'ride' && phase === progress.phase) followMetroByTime(draft, stage);
+    if (stage.type !== 'ride' || phase !== progress.phase) continue;
+    if (isMetro(stage.leg)) followMetroByTime(draft, stage);
+    else followRideOutOfSight(draft, stage);
   }
-  if (secondsSince(draft, progress.justLeft?.at ?? null) > STILL_ABOARD_SECONDS)
+  if (
+    secondsSince(draft, progress.justLeft?.at ?? null) > STILL_ABOARD_SECONDS[progress.phase.type]
+  )
     progress.justLeft = null;
   if (secondsSince(draft, progress.reached?.at ?? null) > REACHED_CARD_SECONDS)
     progress.reached = null;

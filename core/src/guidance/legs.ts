@@ -27,6 +27,15 @@ export const isMetroChange = (state: GuidanceState, index: number): boolean =>
   isMetro(legAt(state, index - 1)) &&
   isMetro(legAt(state, index + 1));
 
+const STATION_WALK_M = 60;
+
+/** The leg is a metro ride, or a walk to one so short that it may give no fix. */
+export function isNearStation(state: GuidanceState, index: number): boolean {
+  const leg = legAt(state, index);
+  if (leg?.type !== 'walk') return isMetro(leg);
+  return leg.distanceM <= STATION_WALK_M && isMetro(legAt(state, index + 1));
+}
+
 export const boardingCall = (ride: RideLeg): Call => ride.calls[0]!;
 export const exitCall = (ride: RideLeg): Call => ride.calls[ride.calls.length - 1]!;
 export const callBeforeExit = (ride: RideLeg): Call => ride.calls[ride.calls.length - 2]!;

@@ -163,7 +163,7 @@ export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }
     nearestNextM: metresBetween(boardingCall(leg), leg.calls[1]!),
     closestExitM: exitM + SAME_STOP_M,
     atExitSince: null,
-    gapEndedAt: null,
+
     haltedCall: null,
     askedCall: null,
     isSurelyAboard: false,

@@ -26,6 +26,8 @@ const motionSchema = z.object({
   /** Since when the believed fixes have agreed with each other. */
   agreedSince: time,
   jumpedAt: time.nullable(),
+  /** The last gap in the believed fixes. */
+  outage: z.object({ endedAt: time, seconds: z.number() }).nullable(),
   /** Fixes that agree with each other but not with the believed ones. */
   doubted: z.object({ first: sampleSchema, last: sampleSchema }).nullable(),
   speed: z.number().nullable(),
@@ -110,7 +112,7 @@ const ridePhaseSchema = z.object({
   nearestNextM: metres,
   closestExitM: metres,
   atExitSince: time.nullable(),
-  gapEndedAt: time.nullable(),
+
   /** Since the vehicle last moved at its own speed: the call where it halted, and so opened its doors. */
   haltedCall: index.nullable(),
   /** The last such call after which the rider was asked about walking pace. */

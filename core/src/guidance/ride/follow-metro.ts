@@ -7,8 +7,8 @@ import { finishLeg } from '../phases.ts';
 import { slowSeconds } from '../sensing/motion.ts';
 import { NO_TRACK, surestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
-import { trackedOnWalk } from '../walk/walk-place.ts';
-import { advance, followRide } from './follow-ride.ts';
+
+import { advance, followRide, isOnNextWalk } from './follow-ride.ts';
 import { keepsWalkingPace } from './on-foot.ts';
 import { rideLengthMessage, stopsLeft, type Riding } from './ride-messages.ts';
 import { rideRouteOf, trackedOnRide } from './ride-route.ts';
@@ -32,13 +32,11 @@ function isReachable({ leg, phase }: Riding, alongM: number, time: number): bool
 }
 
 function hasSurfaced(draft: Draft, { leg, phase }: Riding, sample: Sample): boolean {
-  const { motion, legIndex } = draft.progress;
+  const { motion } = draft.progress;
   const exitAt = exitExpectedAt(leg, phase.anchor);
   const errorMs = RUNNING_ERROR * (exitAt - phase.anchor.at);
-  const next = legAt(draft, legIndex + 1);
-  const isByExit =
-    metresBetween(sample, exitCall(leg)) <= STATION_M ||
-    (next?.type === 'walk' && trackedOnWalk(next, NO_TRACK, sample, 1).offM !== null);
+
+  const isByExit = metresBetween(sample, exitCall(leg)) <= STATION_M || isOnNextWalk(draft, sample);
   // A confident fix can stand still anywhere underground, but it does not walk.
   const isWalking = keepsWalkingPace(motion, 20);
   if (!isByExit) return isWalking && sample.time > exitAt + errorMs && slowSeconds(motion) >= 45;
@@ -63,7 +61,7 @@ export function followMetro(draft: Draft, riding: Riding, sample: Sample): void 
     return;
   }
 
-  const track = trackedOnRide(leg, isUnbroken ? phase.track : NO_TRACK, sample, motion.speed ?? 0);
+  const track = trackedOnRide(leg, isUnbroken ? phase.track : NO_TRACK, sample, motion);
   phase.track = track;
   phase.sighting = null;
   if (track.offM !== null) {

@@ -1,21 +1,24 @@
 import { interpolated, metresBetween } from '../../geo/index.ts';
 import type { RideLeg } from '../../model/index.ts';
 import { hasProblem, secondsSince, type Draft } from '../draft.ts';
-import { exitCall, isLastLeg, legAt } from '../legs.ts';
+import { exitCall, isLastLeg, isNearStation, legAt } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
-import { GAP_SECONDS, secondsBetween, slowSeconds } from '../sensing/motion.ts';
-import { NO_TRACK, surestM } from '../sensing/track.ts';
+import { recentOutageSeconds, slowSeconds } from '../sensing/motion.ts';
+import { surestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
-import { trackedOnWalk } from '../walk/walk-place.ts';
+import { isOnWalk } from '../walk/walk-place.ts';
 import { ARRIVING_M } from './announce-ride.ts';
 import { hasWalkedAway } from './on-foot.ts';
 import { stopsLeft, type Riding } from './ride-messages.ts';
+import { exitExpectedAt } from './running-times.ts';
 import { OFF_LINE_M, rideRouteOf, trackedOnRide } from './ride-route.ts';
 
 export const EARLY_EXIT_M = 150;
 const AT_EXIT_M = 20;
 /** How long a halt at the stop lasts before the next leg starts. At the trip's end there is no hurry. */
 const HALT_SECONDS = { atStop: 10, nearStop: 45, lastLeg: 45 };
+
+const OUT_OF_SIGHT_SECONDS = 75;
 
 /** A vehicle standing at a stop seems to be a little past it half the time. */
 function leftMarginM(ride: RideLeg, call: number, sample: Sample, isMoving: boolean): number {
@@ -47,10 +50,14 @@ export function advance({ progress }: Draft, riding: Riding, sample: Sample): vo
 function noteVehicle({ progress }: Draft, { leg, phase }: Riding, sample: Sample): void {
   const { motion } = progress;
   const { offM } = phase.track;
-  phase.offSince = offM === null ? (phase.offSince ?? sample.time) : null;
+  const isUnbroken = motion.outage?.endedAt !== sample.time;
+  phase.offSince = offM === null ? (isUnbroken && phase.offSince) || sample.time : null;
   if (motion.isRiding) {
     // The line stops being the road in seconds; noise takes minutes to measure.
-    const share = (offM ?? OFF_LINE_M) > 50 || phase.usualOffM > 20 ? 0.1 : 0.015;
+    const isNoise =
+      !rideRouteOf(leg).isChord[phase.leftCall] &&
+      Math.max(offM ?? OFF_LINE_M, phase.usualOffM) < 40;
+    const share = isNoise ? 0.015 : 0.15;
     phase.usualOffM += share * ((offM ?? OFF_LINE_M) - phase.usualOffM);
     phase.vehicleCourse = motion.course ?? phase.vehicleCourse;
     phase.haltedCall = null;
@@ -62,12 +69,10 @@ function noteVehicle({ progress }: Draft, { leg, phase }: Riding, sample: Sample
   }
 }
 
-function isOnNextWalk(draft: Draft, sample: Sample): boolean {
-  const next = legAt(draft, draft.progress.legIndex + 1);
-  return next?.type === 'walk' && trackedOnWalk(next, NO_TRACK, sample, 1).offM !== null;
-}
+export const isOnNextWalk = (draft: Draft, sample: Sample): boolean =>
+  isOnWalk(legAt(draft, draft.progress.legIndex + 1), sample);
 
-export function hasGotOff(draft: Draft, riding: Riding, sample: Sample): boolean {
+function hasGotOff(draft: Draft, riding: Riding, sample: Sample): boolean {
   const { leg, phase } = riding;
   const { motion } = draft.progress;
   const distanceM = metresBetween(sample, exitCall(leg));
@@ -88,10 +93,10 @@ export function hasGotOff(draft: Draft, riding: Riding, sample: Sample): boolean
     return !isLastLeg(draft) || phase.closestExitM <= ARRIVING_M;
   }
   // The stop may have come and gone in a gap in the fixes.
-  const isAfterGap = phase.gapEndedAt !== null && secondsSince(draft, phase.gapEndedAt) < 60;
+
   const isOffLine = (phase.track.offM ?? OFF_LINE_M) > phase.usualOffM + 20 + 2 * sample.accuracy;
   return (
-    (isAfterGap || hasProblem(draft, 'earlyExit')) &&
+    (recentOutageSeconds(motion, 60) > 0 || hasProblem(draft, 'earlyExit')) &&
     isOffLine &&
     slowSeconds(motion) >= 8 &&
     isOnNextWalk(draft, sample)
@@ -100,12 +105,8 @@ export function hasGotOff(draft: Draft, riding: Riding, sample: Sample): boolean
 
 export function followRide(draft: Draft, riding: Riding, sample: Sample): void {
   const { leg, phase } = riding;
-  const { matched } = phase.track;
-  const wasOnLine = phase.track.offM !== null;
-  if (matched && wasOnLine && secondsBetween(matched, sample) >= GAP_SECONDS) {
-    phase.gapEndedAt = sample.time;
-  }
-  phase.track = trackedOnRide(leg, phase.track, sample, draft.progress.motion.speed ?? 0);
+
+  phase.track = trackedOnRide(leg, phase.track, sample, draft.progress.motion, phase.leftCall);
   if (phase.track.offM !== null) advance(draft, riding, sample);
   noteVehicle(draft, riding, sample);
   if (hasGotOff(draft, riding, sample)) finishLeg(draft);
@@ -124,4 +125,18 @@ export function followHaltAtExit(draft: Draft, { leg, phase }: Riding): void {
     ? haltSeconds >= HALT_SECONDS.lastLeg || (isLongHaltNearby && saidSeconds >= 120)
     : haltSeconds >= HALT_SECONDS.atStop || isLongHaltNearby;
   if (isOver) finishLeg(draft);
+}
+
+/** A rider who steps off and goes straight down to the metro may give no fix at the stop. */
+export function followRideOutOfSight(draft: Draft, riding: Riding): void {
+  const { leg, phase } = riding;
+  if (
+    stopsLeft(riding) > 1 ||
+    phase.alert === null ||
+    !isNearStation(draft, draft.progress.legIndex + 1)
+  )
+    return;
+  const exitAt = exitExpectedAt(leg, phase.anchor);
+  if (secondsSince(draft, exitAt) >= OUT_OF_SIGHT_SECONDS)
+    finishLeg(draft, { at: exitAt, isEstimated: true });
 }

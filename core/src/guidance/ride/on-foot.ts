@@ -14,7 +14,7 @@ const SLOWEST_WALK = 0.5;
 const RECENT_SECONDS = 24;
 /** Fixes that run further off the drawn line than this show that it is not the road. */
 const LINE_IS_ROAD_M = { shaped: 30, chord: 15 };
-const ROAD_MEMORY_SECONDS = 120;
+const ROAD_MEMORY_SECONDS = 75;
 /** Metres a second away from the road's direction, which a vehicle's readings do not keep up. */
 const STRAYING_SPEED = 0.5;
 
@@ -72,14 +72,18 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
   const { path, isChord } = rideRouteOf(leg);
   const alongM = likeliestM(phase.track);
   const heading = bearingBetween(trail[0]!, last);
-  if (phase.usualOffM > LINE_IS_ROAD_M[isChord[phase.leftCall] ? 'chord' : 'shaped']) {
+  const hasTurnedOff =
+    phase.vehicleCourse === null || Math.abs(turnBetween(phase.vehicleCourse, heading)) > 45;
+  const isRoadUnknown = isChord[phase.leftCall];
+  if (isRoadUnknown && !hasTurnedOff) return false;
+  if (phase.usualOffM > LINE_IS_ROAD_M[isRoadUnknown ? 'chord' : 'shaped']) {
     // The road may bend anywhere, so only a clear turn soon after a halt at a stop counts.
     const road = phase.vehicleCourse;
     if (road === null || phase.haltedCall === null) return false;
     return (
       slowSeconds(motion) <= ROAD_MEMORY_SECONDS &&
       movedM >= (pace === 'walking' ? 1.5 : 3) * accuracyM &&
-      Math.abs(turnBetween(road, heading)) > 45 &&
+      hasTurnedOff &&
       (strayingSpeed(trail, last, [road]) ?? Infinity) >= STRAYING_SPEED
     );
   }
@@ -92,9 +96,11 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
     Math.min(movedM, phase.track.offM ?? OFF_LINE_M),
     isBackwards ? Math.max(0, Math.min(movedM, phase.passedM - alongM) - noiseM) : 0,
   );
+  if (isRoadUnknown && phase.haltedCall === null && slowSeconds(motion) > ROAD_MEMORY_SECONDS)
+    return false;
   const straying = strayingSpeed(trail, last, roads);
   if (straying === null) return awayM >= Math.max(NET_MOVEMENT_M, 3.3 * noiseM);
-  const isPlain = pace === 'walking' && straying >= STRAYING_SPEED;
+  const isPlain = phase.haltedCall !== null && pace === 'walking' && straying >= STRAYING_SPEED;
   return awayM >= (isPlain ? Math.max(10, noiseM) : Math.max(NET_MOVEMENT_M, 4 * noiseM));
 }
 

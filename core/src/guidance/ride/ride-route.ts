@@ -6,14 +6,20 @@ import {
   measuredPath,
   metresBetween,
   placesInOrder,
-  placesNear,
   type MeasuredPath,
 } from '../../geo/index.ts';
 import type { Point, RideLeg } from '../../model/index.ts';
 import { SECOND_MS } from '../../time/index.ts';
 import { boardingCall, exitCall, oncePerLeg } from '../legs.ts';
-import { misfitOf, reachM, tracked, type Candidate, type Gait } from '../sensing/track.ts';
-import type { Sample, Track } from '../state.ts';
+import {
+  candidatesOn,
+  misfitOf,
+  reachM,
+  tracked,
+  type Candidate,
+  type Gait,
+} from '../sensing/track.ts';
+import type { Motion, Sample, Track } from '../state.ts';
 
 export const OFF_LINE_M = 100;
 /** A shape that misses a call by more than this belongs to some other trip. */
@@ -87,7 +93,7 @@ function chordCandidate(ride: RideLeg, hop: number, sample: Sample): Candidate |
   const lengthM = callM[hop + 1]! - callM[hop]!;
   const [fromM, toM] = [metresBetween(from, sample), metresBetween(sample, to)];
   const detourM = Math.max(0, (fromM + toM - lengthM) / 2);
-  if (detourM > Math.max(2 * OFF_LINE_M, lengthM)) return null;
+  if (detourM > Math.max(2 * OFF_LINE_M, 1.5 * lengthM)) return null;
   return {
     alongM: callM[hop]! + (lengthM * fromM) / (fromM + toM || 1),
     offM: Math.max(fromM, toM) > lengthM ? Math.min(fromM, toM) : sidewaysM(from, to, sample),
@@ -95,20 +101,29 @@ function chordCandidate(ride: RideLeg, hop: number, sample: Sample): Candidate |
   };
 }
 
-export function trackedOnRide(ride: RideLeg, track: Track, sample: Sample, speed: number): Track {
+export function trackedOnRide(
+  ride: RideLeg,
+  track: Track,
+  sample: Sample,
+  motion: Motion,
+  leftCall = 0,
+): Track {
   const { path, callM, isChord } = rideRouteOf(ride);
-  const candidates: Candidate[] = placesNear(path, sample, OFF_LINE_M + sample.accuracy / 2)
-    .filter(({ alongM }) => !isChord[intervalAt(callM, alongM)])
-    .map((place) => ({ ...place, misfit: misfitOf(place.offM, 10 + sample.accuracy) }));
+  const withinM = OFF_LINE_M + sample.accuracy / 2;
+  const candidates = candidatesOn(path, sample, motion, withinM, 10 + sample.accuracy).filter(
+    ({ alongM }) => !isChord[intervalAt(callM, alongM)],
+  );
 
   const reach = reachM(track, sample, IN_VEHICLE);
   const alongs = track.guesses.length > 0 ? track.guesses.map(({ alongM }) => alongM) : [0];
   const lastHop = intervalAt(callM, Math.max(...alongs) + reach);
   for (let hop = intervalAt(callM, Math.min(...alongs) - reach); hop <= lastHop; hop++) {
     const candidate = isChord[hop] && chordCandidate(ride, hop, sample);
-    if (candidate) candidates.push(candidate);
+    // A hop already done is a candidate only for a vehicle that is plainly back on it.
+    if (candidate && (hop >= leftCall || candidate.offM <= OFF_LINE_M / 2))
+      candidates.push(candidate);
   }
-  return tracked(track, sample, speed, candidates, IN_VEHICLE);
+  return tracked(track, sample, motion, candidates, IN_VEHICLE);
 }
 
 /** Metres to go to a call, along the road where it is known. */

@@ -1,13 +1,15 @@
 import { bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
 import type { RideLeg } from '../../model/index.ts';
-import { clearProblem, hasProblem, say, secondsSince, type Draft } from '../draft.ts';
+import { SECOND_MS } from '../../time/index.ts';
+import { clearProblem, hasProblem, say, type Draft } from '../draft.ts';
 import { exitCall, isMetro } from '../legs.ts';
 import { askBackend, raise } from '../problems.ts';
+import { recentOutageSeconds } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
 import { EARLY_EXIT_M } from './follow-ride.ts';
 import { hasWalkedAway, keepsWalkingPace } from './on-foot.ts';
-import { stopsLeft, type Riding } from './ride-messages.ts';
+import type { Riding } from './ride-messages.ts';
 import { rideRouteOf, sidewaysM } from './ride-route.ts';
 
 const MISSED_STOP_M = 100;
@@ -16,6 +18,7 @@ export const BACKWARDS_M = 300;
 const OFF_LINE_SECONDS = 30;
 const ON_FOOT_SECONDS = 30;
 const GOOD_FIX_M = 50;
+const TOP_VEHICLE_SPEED = 25;
 
 export const isCarriedPast = ({ progress }: Draft, ride: RideLeg, sample: Sample): boolean =>
   progress.motion.isRiding &&
@@ -43,7 +46,8 @@ function hasPassedExit(draft: Draft, riding: Riding, sample: Sample): boolean {
   const isBeyond = Math.abs(turnBetween(onwardBearing, bearingBetween(exit, sample))) <= 30;
   const isAtLineEnd =
     phase.track.offM === null || phase.track.offM >= metresBetween(sample, exit) - 1;
-  const isAfterGap = phase.gapEndedAt !== null && secondsSince(draft, phase.gapEndedAt) < 10;
+  const gapSeconds = recentOutageSeconds(draft.progress.motion, 15);
+  const isAfterGap = gapSeconds * TOP_VEHICLE_SPEED > exitM - phase.passedM;
   return isBeyond && isAtLineEnd && isAfterGap;
 }
 
@@ -62,7 +66,7 @@ function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
   const backM = backwardsM(riding, sample);
   const alongM = likeliestM(phase.track);
   if (problem?.kind !== 'wrongWay') {
-    const isOffLine = secondsSince(draft, phase.offSince) >= OFF_LINE_SECONDS;
+    const isOffLine = sample.time - (phase.offSince ?? Infinity) >= OFF_LINE_SECONDS * SECOND_MS;
     if (motion.isRiding && sample.accuracy <= GOOD_FIX_M && (isOffLine || backM >= BACKWARDS_M)) {
       raise(draft, 'wrongWay', { metres: alongM });
     }
@@ -113,10 +117,7 @@ export function watchRide(draft: Draft, riding: Riding, sample: Sample): void {
     clearProblem(draft);
     say(draft, 'onRoute', (words) => words.stillOnBoard);
   }
-  if (
-    (stopsLeft(riding) === 1 || riding.phase.gapEndedAt !== null) &&
-    hasPassedExit(draft, riding, sample)
-  ) {
+  if (hasPassedExit(draft, riding, sample)) {
     reportMissedStop(draft, draft.progress.legIndex, riding.leg);
     return;
   }

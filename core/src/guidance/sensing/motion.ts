@@ -7,7 +7,7 @@ import type { Motion, Sample } from '../state.ts';
 export const WALKING_LIMIT = 2.5;
 const TOP_SPEED = 50;
 const ASSUMED_ACCURACY_M = 12;
-export const GAP_SECONDS = 10;
+const GAP_SECONDS = 10;
 const TRAIL_STEP_SECONDS = 3;
 const TRAIL_SECONDS = 48;
 /** Speed from positions needs this long a base, or it is mostly noise. */
@@ -18,6 +18,7 @@ export const NO_MOTION: Motion = {
   trail: [],
   agreedSince: 0,
   jumpedAt: null,
+  outage: null,
   doubted: null,
   speed: null,
   course: null,
@@ -64,6 +65,9 @@ export function withSample(motion: Motion, sample: Sample): Motion {
   if (sample.time <= (doubted?.last ?? last).time) return motion;
 
   const isAfterGap = secondsBetween(last, sample) >= GAP_SECONDS;
+  const outage = isAfterGap
+    ? { endedAt: sample.time, seconds: secondsBetween(last, sample) }
+    : motion.outage;
   const joinsDoubted =
     doubted !== null &&
     secondsBetween(doubted.last, sample) <= 1.5 * GAP_SECONDS &&
@@ -76,7 +80,7 @@ export function withSample(motion: Motion, sample: Sample): Motion {
       return { ...motion, doubted: { first: sample, last: sample } };
     }
     const agreedSince = isAfterGap ? sample.time - BASE_SECONDS * SECOND_MS : motion.agreedSince;
-    return believed({ ...motion, agreedSince }, sample);
+    return believed({ ...motion, agreedSince, outage }, sample);
   }
 
   const first = joinsDoubted ? doubted.first : sample;
@@ -85,7 +89,7 @@ export function withSample(motion: Motion, sample: Sample): Motion {
   }
   const jumpedAt = canFollow(last, first, motion.speed) ? motion.jumpedAt : sample.time;
   const trail = first === sample ? [] : [first];
-  return believed({ ...NO_MOTION, trail, agreedSince: first.time, jumpedAt }, sample);
+  return believed({ ...NO_MOTION, trail, agreedSince: first.time, jumpedAt, outage }, sample);
 }
 
 /** The newest fix of the trail that is at least some seconds older than a moment. */
@@ -172,3 +176,7 @@ export function hasStoodFor({ last, trail }: Motion, seconds: number): boolean {
     last && from && metresBetween(from, last) < Math.min(0.5 * seconds, last.accuracy),
   );
 }
+
+/** The length of a gap in the fixes that ended within the last seconds, or 0. */
+export const recentOutageSeconds = ({ last, outage }: Motion, withinSeconds: number): number =>
+  last && outage && last.time - outage.endedAt <= withinSeconds * SECOND_MS ? outage.seconds : 0;

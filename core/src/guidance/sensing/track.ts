@@ -1,5 +1,5 @@
-import { metresBetween } from '../../geo/index.ts';
-import type { Sample, Track } from '../state.ts';
+import { bearingAlong, metresBetween, placesNear, type MeasuredPath } from '../../geo/index.ts';
+import type { Motion, Sample, Track } from '../state.ts';
 import { secondsBetween } from './motion.ts';
 
 // A path can pass one spot twice, so a fix alone does not say how far along it the rider is.
@@ -31,6 +31,20 @@ const SAME_PLACE_M = 5;
 export const misfitOf = (offM: number, spreadM: number): number =>
   Math.min(MAX_MISFIT, 0.5 * (offM / spreadM) ** 2);
 
+/** The places of a path near a fix. Where the path doubles back, the course tells its two ways apart. */
+export function candidatesOn(
+  path: MeasuredPath,
+  sample: Sample,
+  { course }: Motion,
+  withinM: number,
+  spreadM: number,
+): Candidate[] {
+  return placesNear(path, sample, withinM).map(({ alongM, offM }) => {
+    const radians = course === null ? 0 : ((course - bearingAlong(path, alongM)) * Math.PI) / 180;
+    return { alongM, offM, misfit: misfitOf(offM, spreadM) + 1 - Math.cos(radians) };
+  });
+}
+
 /** How far from the last guess the rider can be by now. */
 export function reachM({ matched }: Track, sample: Sample, gait: Gait): number {
   if (!matched) return Infinity;
@@ -41,7 +55,7 @@ export function reachM({ matched }: Track, sample: Sample, gait: Gait): number {
 export function tracked(
   track: Track,
   sample: Sample,
-  speed: number,
+  { speed }: Motion,
   candidates: readonly Candidate[],
   gait: Gait,
 ): Track {
@@ -51,7 +65,7 @@ export function tracked(
   const limitM = reachM(track, sample, gait);
   const scaleM = gait.mismatchM + 0.5 * movedM + 0.05 * gait.topSpeed * seconds;
   // Errors drift slowly, so a hundred fixes in one spot are hardly more evidence than one.
-  const weight = matched ? Math.min(1, 0.02 + (speed * seconds) / (3 * gait.mismatchM)) : 1;
+  const weight = matched ? Math.min(1, 0.02 + ((speed ?? 0) * seconds) / (3 * gait.mismatchM)) : 1;
 
   const costOfStep = (stepM: number) => {
     if (Math.abs(stepM) > limitM) return Infinity;

@@ -47,7 +47,7 @@ export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void
   const { leg, phase } = waiting;
   const { motion } = draft.progress;
   const distanceM = metresBetween(sample, boardingCall(leg));
-  phase.track = trackedOnRide(leg, phase.track, sample, motion.speed ?? 0);
+  phase.track = trackedOnRide(leg, phase.track, sample, motion);
 
   if (!isMetro(leg)) {
     phase.hasBeenAtStop ||= distanceM <= AT_STOP_M;

@@ -1,7 +1,7 @@
 import { metresBetween } from '../../geo/index.ts';
 import { roundedMetres } from '../../wording/index.ts';
 import { clearProblem, hasProblem, say, secondsSince, type Draft } from '../draft.ts';
-import { isLastLeg, isMetro, isMetroChange, legAt, plannedMs } from '../legs.ts';
+import { isLastLeg, isMetro, isMetroChange, isNearStation, legAt, plannedMs } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
 import { askBackend, raise } from '../problems.ts';
 import { hasStoodFor } from '../sensing/motion.ts';
@@ -28,7 +28,7 @@ function steadyDistance(shownM: number, metres: number): number {
 
 export function placeOnWalk({ progress }: Draft, walking: Walking, sample: Sample): void {
   const { leg, phase } = walking;
-  phase.track = trackedOnWalk(leg, phase.track, sample, progress.motion.speed ?? 1);
+  phase.track = trackedOnWalk(leg, phase.track, sample, progress.motion);
   phase.offSince = phase.track.offM === null ? (phase.offSince ?? sample.time) : null;
   phase.furthestM = Math.max(phase.furthestM, likeliestM(phase.track));
   phase.shownM = steadyDistance(phase.shownM, remainingWalkM(walking));
@@ -67,7 +67,9 @@ export function followWalkByTime(draft: Draft, walking: Walking): void {
   if (!isMetro(legAt(draft, legIndex + 1))) return;
   const seenAt = phase.track.matched?.time ?? phase.since;
   if (secondsSince(draft, seenAt) < GONE_DOWN_SECONDS) return;
-  if (isMetroChange(draft, legIndex) && !phase.track.matched) {
+  const mayHaveNoFix =
+    isMetroChange(draft, legIndex) || (legIndex > 0 && isNearStation(draft, legIndex));
+  if (mayHaveNoFix && !phase.track.matched) {
     const walkedAt = phase.since + plannedMs(leg);
     // Assuming too early a train makes the alerts early; too late a train would lose them.
     const readyAt = phase.since + plannedMs(leg) / 2;

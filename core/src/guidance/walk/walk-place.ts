@@ -1,9 +1,9 @@
 import { metresBetween, nearestPlace, placesNear, pointAlong } from '../../geo/index.ts';
-import type { WalkLeg } from '../../model/index.ts';
+import type { Leg, WalkLeg } from '../../model/index.ts';
 import type { RelativeDirection } from '../../wording/index.ts';
 import { directionTo } from '../sensing/heading.ts';
-import { likeliestM, misfitOf, tracked, type Gait } from '../sensing/track.ts';
-import type { GuidanceState, Sample, Track, WalkPhase } from '../state.ts';
+import { candidatesOn, likeliestM, tracked, type Gait } from '../sensing/track.ts';
+import type { GuidanceState, Motion, Sample, Track, WalkPhase } from '../state.ts';
 import { walkRouteOf } from './walk-route.ts';
 
 const ON_FOOT: Gait = { topSpeed: 5, leapM: 60, mismatchM: 5 };
@@ -15,14 +15,23 @@ export interface Walking {
   phase: WalkPhase;
 }
 
-export const offRouteLimitM = (sample: Sample): number => Math.max(25, 2 * sample.accuracy);
+const offRouteLimitM = (sample: Sample): number => Math.max(25, 2 * sample.accuracy);
 
-export function trackedOnWalk(leg: WalkLeg, track: Track, sample: Sample, speed: number): Track {
-  const candidates = placesNear(walkRouteOf(leg).path, sample, offRouteLimitM(sample)).map(
-    (place) => ({ ...place, misfit: misfitOf(place.offM, Math.max(5, sample.accuracy)) }),
+export function trackedOnWalk(leg: WalkLeg, track: Track, sample: Sample, motion: Motion): Track {
+  const { path } = walkRouteOf(leg);
+  const candidates = candidatesOn(
+    path,
+    sample,
+    motion,
+    offRouteLimitM(sample),
+    Math.max(5, sample.accuracy),
   );
-  return tracked(track, sample, speed, candidates, ON_FOOT);
+  return tracked(track, sample, motion, candidates, ON_FOOT);
 }
+
+export const isOnWalk = (leg: Leg | undefined, sample: Sample): boolean =>
+  leg?.type === 'walk' &&
+  placesNear(walkRouteOf(leg).path, sample, offRouteLimitM(sample)).length > 0;
 
 export const remainingWalkM = ({ leg, phase }: Walking): number =>
   walkRouteOf(leg).path.lengthM - likeliestM(phase.track);

@@ -1,0 +1,61 @@
+import { metresBetween } from '../geo/index.ts';
+import { MINUTE_MS } from '../time/index.ts';
+import { hasProblem, type Draft } from './draft.ts';
+import { boardingCall, exitCall, rideAt, rideIndexFrom } from './legs.ts';
+import { beginLeg, board, moveToLeg, type Stage } from './phases.ts';
+import { rideRouteOf, trackedOnRide } from './ride/ride-route.ts';
+import { recentOutageSeconds, slowSeconds } from './sensing/motion.ts';
+import { NO_TRACK } from './sensing/track.ts';
+import type { Sample } from './state.ts';
+import { showsBoarding } from './wait/follow-wait.ts';
+import { isOnWalk } from './walk/walk-place.ts';
+
+// Legs can go by unseen: in a gap, while the app was dead, or between stops a few steps apart.
+
+const LONG_OUTAGE_SECONDS = 90;
+const AT_STOP_M = 40;
+
+function isOffLeg(stage: Stage, sample: Sample): boolean {
+  const { offM } = stage.phase.track;
+  if (stage.type !== 'ride') return offM === null;
+  const isPastEnd = stage.phase.passedM >= rideRouteOf(stage.leg).exitM - 20;
+  return (offM === null || isPastEnd) && metresBetween(sample, exitCall(stage.leg)) >= 100;
+}
+
+function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
+  const { motion, legIndex, clock, justLeft } = draft.progress;
+  const couldHaveChanged = recentOutageSeconds(motion, 60) > 0 && isOffLeg(stage, sample);
+  if (stage.type !== 'walk' && !couldHaveChanged) return;
+  const rideIndex = rideIndexFrom(draft, legIndex + 1);
+  const ride = rideAt(draft, rideIndex);
+  if (!ride) return;
+  // A vehicle that is not due for minutes is not the one that the rider is on.
+  const mayStillBeAboard = stage.type === 'ride' || justLeft !== null;
+  const earlyMs = Date.parse(ride.departAt) - clock.now;
+  if (mayStillBeAboard && earlyMs > 2 * MINUTE_MS && earlyMs < 60 * MINUTE_MS) return;
+
+  const track = trackedOnRide(ride, NO_TRACK, sample, motion);
+  if (!showsBoarding(ride, track, motion) || (track.offM ?? 0) > 20 + 2 * sample.accuracy) return;
+  moveToLeg(draft, rideIndex, sample.time);
+  board(draft, ride, { track });
+}
+
+function catchUpOnFoot(draft: Draft, stage: Stage, sample: Sample): void {
+  const { motion, legIndex } = draft.progress;
+  if (recentOutageSeconds(motion, 60) < LONG_OUTAGE_SECONDS || slowSeconds(motion) < 8) return;
+  if (!isOffLeg(stage, sample)) return;
+  const found = draft.plan.itinerary.legs.findIndex(
+    (leg, index) =>
+      index > legIndex &&
+      (leg.type === 'walk'
+        ? isOnWalk(leg, sample)
+        : metresBetween(sample, boardingCall(leg)) <= AT_STOP_M),
+  );
+  if (found >= 0) beginLeg(draft, found);
+}
+
+export function catchUp(draft: Draft, stage: Stage, sample: Sample): void {
+  if (hasProblem(draft, 'missedStop')) return;
+  if (draft.progress.motion.isRiding) catchUpWithRide(draft, stage, sample);
+  else catchUpOnFoot(draft, stage, sample);
+}

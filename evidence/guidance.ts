@@ -1,0 +1,177 @@
+import { isDeepStrictEqual } from 'node:util';
+import { seededChance, type Chance } from '@transit/core/chance';
+import { playEvents, simulateTrip, type SimulationOptions } from '@transit/core/guidance';
+import type { Itinerary } from '@transit/core/model';
+import { planned } from '../core/src/guidance/__tests__/support/itineraries.ts';
+import { cuesAcrossDeaths } from '../core/src/guidance/__tests__/support/restoring.ts';
+import { realCity } from '../server/src/__tests__/support/cities.ts';
+import type { Finding } from './finding.ts';
+import { everyday, harsh } from './guidance/conditions.ts';
+import { faultsOfRide, recordedRides } from './guidance/recorded-rides.ts';
+import { faultsOfTrack, RECORDED_TRACKS } from './guidance/recorded-tracks.ts';
+import {
+  exitEarly,
+  metroNotices,
+  plannedTrips,
+  rideThrough,
+  withoutShapes,
+} from './guidance/simulated-trips.ts';
+import { jitlessWorkOn } from './guidance/work-per-fix.ts';
+
+const SEED = 2025;
+const TRIPS = { surface: 1000, stress: 300, metro: 500, restored: 50 };
+const WORK_LIMIT_MS = 0.5;
+
+const share = (count: number, total: number) =>
+  `${((100 * count) / total).toFixed(1)}% of ${total}`;
+
+function faultFinding(
+  check: string,
+  faults: string[],
+  target: string | null = 'no fault',
+): Finding {
+  const counts = [...Map.groupBy(faults, (fault) => fault)].map(
+    ([fault, all]) => `${all.length} ${fault}`,
+  );
+  return {
+    check,
+    target: target ?? 'none set',
+    measured: counts.join('; ') || 'no fault',
+    isMet: target === null || faults.length === 0,
+  };
+}
+
+async function recordings(): Promise<Finding[]> {
+  const rides = recordedRides();
+  const tracks = await Promise.all(RECORDED_TRACKS.map((track) => faultsOfTrack(...track)));
+  return [
+    faultFinding(
+      `${rides.length} recorded bus rides: get ready, get off, no early exit`,
+      rides.flatMap(faultsOfRide),
+    ),
+    faultFinding(
+      'Recorded walks, trains and jumps: no invented turn, exit or backward progress',
+      tracks.flat(),
+    ),
+  ];
+}
+
+function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
+  const faultsOf = (
+    count: number,
+    conditions: (chance: Chance) => SimulationOptions,
+    told = (trip: Itinerary) => trip,
+  ) =>
+    trips
+      .slice(0, count)
+      .flatMap((trip) => rideThrough(trip, conditions(chance), told(trip)).faults);
+  return [
+    faultFinding(
+      `${TRIPS.surface} simulated Sofia surface trips`,
+      faultsOf(TRIPS.surface, everyday),
+    ),
+    faultFinding(
+      `${TRIPS.stress} of them with harsh reception`,
+      faultsOf(TRIPS.stress, harsh),
+      null,
+    ),
+    faultFinding(
+      `${TRIPS.stress} of them with no shapes`,
+      faultsOf(TRIPS.stress, everyday, withoutShapes),
+      null,
+    ),
+  ];
+}
+
+function earlyExits(trips: Itinerary[], chance: Chance): Finding[] {
+  const exits = trips.flatMap((trip) => exitEarly(trip, everyday(chance), chance) ?? []);
+  const finding = (
+    check: string,
+    some: typeof exits,
+    isHit: (exit: (typeof exits)[0]) => boolean,
+  ): Finding => {
+    const hits = some.filter(isHit).length;
+    return {
+      check,
+      target: '99%',
+      measured: share(hits, some.length),
+      isMet: hits >= 0.99 * some.length,
+    };
+  };
+  const isTold = ({ heard }: (typeof exits)[0]) => heard === 'told';
+  return [
+    finding(
+      'Early exits in any direction: told or asked within 45 s',
+      exits,
+      ({ heard }) => heard !== 'nothing',
+    ),
+    finding('Early exits in any direction: told outright within 45 s', exits, isTold),
+    finding(
+      'Early exits at 45° or more to the road: told outright within 45 s',
+      exits.filter(({ degrees }) => Math.abs(degrees) >= 45),
+      isTold,
+    ),
+  ];
+}
+
+function metroRides(trips: Itinerary[], chance: Chance): Finding[] {
+  return [true, false].map((taps) => {
+    const notices = trips.flatMap((trip) => metroNotices(trip, everyday(chance), taps));
+    const inTime = notices.filter((seconds) => seconds !== null).sort((a, b) => a - b);
+    return {
+      check: `Metro with no fixes, times off by up to 10%, ${taps ? 'tapping' : 'never tapping'} I'm on board: warned on the way`,
+      target: '99%',
+      measured: `${share(inTime.length, notices.length)}; median notice ${inTime[inTime.length >> 1]} s`,
+      isMet: inTime.length >= 0.99 * notices.length,
+    };
+  });
+}
+
+function restoring(trips: Itinerary[], chance: Chance): Finding {
+  const differing = trips.filter((trip) => {
+    const { events } = simulateTrip(trip, harsh(chance));
+    const deaths = Array.from({ length: 20 }, () => Math.floor(chance.next() * events.length));
+    return !isDeepStrictEqual(
+      cuesAcrossDeaths(planned(trip), events, deaths),
+      playEvents(planned(trip), events).cues,
+    );
+  });
+  return faultFinding(
+    `${trips.length} trips, each saved and restored at 20 random fixes`,
+    differing.map(() => 'with other cues'),
+  );
+}
+
+function workPerFix(): Finding[] {
+  const [short, long] = [jitlessWorkOn(2500), jitlessWorkOn(25_000)];
+  const ms = (value: number) => `${value.toFixed(3)} ms`;
+  return [
+    {
+      check: 'Work per fix under node --jitless, 25 km trip, p99',
+      target: `under ${WORK_LIMIT_MS} ms`,
+      measured: `${ms(long.p99Ms)}; stored progress at most ${long.progressBytes} bytes`,
+      isMet: long.p99Ms < WORK_LIMIT_MS,
+    },
+    {
+      check: 'Median work per fix, 25 km against 2.5 km',
+      target: 'under 1.5 times',
+      measured: `${ms(long.medianMs)} against ${ms(short.medianMs)}`,
+      isMet: long.medianMs < 1.5 * short.medianMs,
+    },
+  ];
+}
+
+export async function measure(): Promise<Finding[]> {
+  const city = await realCity('sofia');
+  const surface = plannedTrips(city, SEED, TRIPS.surface, 'surface');
+  const metro = plannedTrips(city, SEED, TRIPS.metro, 'metro');
+  const mixed = [surface, metro].flatMap((trips) => trips.slice(0, TRIPS.restored / 2));
+  return [
+    ...(await recordings()),
+    ...surfaceTrips(surface, seededChance(SEED + 1)),
+    ...earlyExits(surface, seededChance(SEED + 2)),
+    ...metroRides(metro, seededChance(SEED + 3)),
+    restoring(mixed, seededChance(SEED + 4)),
+    ...workPerFix(),
+  ];
+}
