@@ -28,7 +28,7 @@ export const RIDE_EFFORT_M = 100;
 export const TURN_BACK_SECONDS = 150;
 
 /** A route loops when it goes away from a stop and comes back. A loop may spare this much walking. */
-export const LOOP = { awayM: 300, backWithinM: 120, worthM: 250 };
+export const LOOP = { awayM: 300, backWithinM: 120, worthM: LONGEST_CHANGE_M };
 
 /** The other options may take this much longer than the fastest, or half again if that is more. */
 export const WINDOW_SECONDS = 20 * 60;

@@ -1,5 +1,6 @@
 import type { PlanRequest } from '@transit/core/model';
-import { SECOND_MS } from '@transit/core/time';
+import { DAY_MS, SECOND_MS, toIso } from '@transit/core/time';
+import { RequestFault } from '../faults.ts';
 import { walkSeconds } from '../streets/index.ts';
 import { walksAround, type Mobility } from './changes/change-table.ts';
 import { HORIZON_SECONDS } from './limits.ts';
@@ -11,6 +12,7 @@ import { walkLegOf, type TripAsked } from './trips/legs.ts';
 import { planTrip } from './trips/plan.ts';
 import type { Planner, PlannerParts, RequestContext } from './types.ts';
 
+const WARM_UP_PLANS = 6;
 const USUAL_MOBILITY: Mobility = { avoidSteps: false, pace: 'normal' };
 
 function tripAsked(parts: PlannerParts, request: PlanRequest, context: RequestContext): TripAsked {
@@ -23,6 +25,22 @@ function tripAsked(parts: PlannerParts, request: PlanRequest, context: RequestCo
   const askedMs = (arriveBy ? Math.floor(seconds) : Math.ceil(seconds)) * SECOND_MS;
   const { lang } = context;
   return { ...endsOf(parts, request, lang), askedMs, arriveBy, avoidSteps, pace, lang };
+}
+
+/** A few trips between busy stops, today or else on the timetable's nearest day. */
+function warmUpRequests({ timetable }: PlannerParts, nowMs: number): PlanRequest[] {
+  const { stops, firstDate, lastDate } = timetable.data;
+  const [firstMs, lastMs] = [firstDate, lastDate].map(
+    (date) => timetable.serviceDay(date).originMs,
+  );
+  const time = toIso(Math.min(Math.max(nowMs, firstMs + DAY_MS / 2), lastMs + DAY_MS / 2));
+  const busiest = stops.toSorted((a, b) => b.dailyCalls - a.dailyCalls).slice(0, WARM_UP_PLANS + 1);
+  return busiest.slice(1).map(({ lat, lon }, index) => ({
+    from: { stopId: busiest[index].id },
+    to: { lat, lon },
+    time,
+    arriveBy: index % 2 === 1,
+  }));
 }
 
 export function openPlanner(parts: PlannerParts): Planner {
@@ -46,8 +64,11 @@ export function openPlanner(parts: PlannerParts): Planner {
     return arrivalAt === NEVER ? undefined : layout.originMs + arrivalAt * SECOND_MS;
   }
 
+  const plan: Planner['plan'] = (request, context) =>
+    planTrip(parts, router, tripAsked(parts, request, context));
+
   return {
-    plan: (request, context) => planTrip(parts, router, tripAsked(parts, request, context)),
+    plan,
     walk(request, context) {
       const asked = tripAsked(parts, request, context);
       const { from, to } = asked;
@@ -56,7 +77,13 @@ export function openPlanner(parts: PlannerParts): Planner {
     },
     earliestArrival,
     warmUp(nowMs) {
-      earliestArrival(0, parts.timetable.data.stops.length - 1, nowMs);
+      for (const request of warmUpRequests(parts, nowMs)) {
+        try {
+          plan(request, { nowMs, lang: 'en' });
+        } catch (error) {
+          if (!(error instanceof RequestFault)) throw error;
+        }
+      }
     },
   };
 }

@@ -30,6 +30,6 @@ export interface Planner {
   walk(request: WalkRequest, context: RequestContext): WalkLeg;
   /** The earliest instant at which a rider who stands at one stop can stand at another. */
   earliestArrival(fromStop: number, toStop: number, atMs: number): number | undefined;
-  /** Lays out the day's network ahead of the first request. */
+  /** Lays out the day's network and gets the search compiled ahead of the first request. */
   warmUp(nowMs: number): void;
 }

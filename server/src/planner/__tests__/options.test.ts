@@ -185,6 +185,22 @@ describe('what a rider would choose', () => {
     );
   });
 
+  it('cuts out a loop to a shared terminus, though the lines stop differently on the way', async () => {
+    const city = await tinyCity(`
+      stop A 0 0
+      stop B 4000 0
+      stop Out 5000 0
+      stop End 6000 0
+      stop Across 4000 60
+      stop Z 4000 6000
+      bus 1: A 08:00, B 08:10, Out 08:12, End 08:14
+      bus 2: End 08:20, Across 08:24, Z 08:40
+    `);
+    const route = '1 A 08:00 B 08:10, walk 60 m, 2 Across 08:24 Z 08:40';
+    expect(city.routes('A', 'Z', '08:00')).toEqual([route, route, route]);
+    expect(city.routes('A', 'Z', '08:40', { arriveBy: true })).toEqual([route, route, route]);
+  });
+
   it('rides on and comes back where the vehicle sets nobody down on the way out', async () => {
     const city = await tinyCity(`
       stop A 0 0

@@ -1,6 +1,7 @@
 import type { ErrorCode } from '@transit/core/model';
 import { describe, expect, it } from 'vitest';
-import { differencesInRandomCity } from './support/random-city.ts';
+import { verdictsInRandomCity } from './support/random-city.ts';
+import { differencesAmong } from './support/reference.ts';
 import { at, tinyCity } from './support/tiny-city.ts';
 
 const TOWN = `
@@ -101,7 +102,7 @@ describe('the search', () => {
   it.each([1, 2, 3, 4, 5, 6, 7, 8])(
     'agrees with the reference search in random town %i',
     async (seed) => {
-      expect(await differencesInRandomCity(seed, 16)).toEqual([]);
+      expect(differencesAmong(await verdictsInRandomCity(seed, 16))).toEqual([]);
     },
   );
 });

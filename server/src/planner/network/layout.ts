@@ -2,12 +2,10 @@ import { DAY_MS, SECOND_MS } from '@transit/core/time';
 import type { LiveChanges, ServiceDay, Timetable } from '../../timetable/index.ts';
 import type { ChangeData } from '../changes/change-data.ts';
 
-import { HORIZON_SECONDS } from '../limits.ts';
 import { laneSorter, type Lane } from './lanes.ts';
 import { mirrorOf, networkOf, type Network } from './network.ts';
-import { runsOn, runTimesOf, type RunTimes } from './runs.ts';
+import { LAYOUT_SPAN, runsOn, runTimesOf, type RunTimes } from './runs.ts';
 
-const HORIZON_MS = HORIZON_SECONDS * SECOND_MS;
 const LAYOUTS_KEPT = 3;
 
 /** All that runs within the horizon of any instant of one UTC day. */
@@ -68,7 +66,10 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
 
 function layOut(timetable: Timetable, changes: ChangeData, originMs: number, live: LiveChanges) {
   const { data } = timetable;
-  const days = timetable.serviceDaysBetween(originMs - HORIZON_MS, originMs + DAY_MS + HORIZON_MS);
+  const days = timetable.serviceDaysBetween(
+    originMs + LAYOUT_SPAN.from * SECOND_MS,
+    originMs + LAYOUT_SPAN.to * SECOND_MS,
+  );
   const times = runTimesOf(data, days, live);
   const source = { data, live, times, originMs };
   const lanesOf = laneSorter(data, changes, times);

@@ -1,12 +1,17 @@
-import { SECOND_MS } from '@transit/core/time';
+import { DAY_MS, SECOND_MS } from '@transit/core/time';
 import {
   CALL_PASSED,
   CALL_SKIPPED,
+  callCount,
   type LiveChanges,
   type LiveTrip,
   type ServiceDay,
   type TimetableData,
 } from '../../timetable/index.ts';
+import { HORIZON_SECONDS } from '../limits.ts';
+
+/** Seconds from a layout's origin: its day, and the horizon on both sides. */
+export const LAYOUT_SPAN = { from: -HORIZON_SECONDS, to: DAY_MS / SECOND_MS + HORIZON_SECONDS };
 
 export interface Run {
   day: ServiceDay;
@@ -63,7 +68,7 @@ function skippedBy(trip: LiveTrip | undefined): readonly number[] {
   return [...trip.callStates.keys()].filter((at) => trip.callStates[at] === CALL_SKIPPED);
 }
 
-/** A pattern's runs on one day, without those that are cancelled. */
+/** A pattern's runs on one day that are not cancelled, and are under way within the layout's span. */
 export function runsOn(
   day: ServiceDay,
   pattern: number,
@@ -72,6 +77,7 @@ export function runsOn(
   const { data, times } = source;
   const liveTrips = source.live.days.get(day.date);
   const shift = (day.originMs - source.originMs) / SECOND_MS;
+  const lastPosition = callCount(data, pattern) - 1;
   const runs: Run[] = [];
   for (let place = day.patternStart[pattern]; place < day.patternStart[pattern + 1]; place++) {
     const trip = day.trips[place];
@@ -79,6 +85,8 @@ export function runsOn(
     const row = live ? times.liveRows.get(live) : data.tripTimeStart[trip];
     if (row === undefined) continue;
     const leavesAt = times.departures[row] + shift;
+    if (leavesAt > LAYOUT_SPAN.to || times.arrivals[row + lastPosition] + shift < LAYOUT_SPAN.from)
+      continue;
     runs.push({ day, trip, row, shift, leavesAt, isLive: !!live, skipped: skippedBy(live) });
   }
   return runs;

@@ -101,7 +101,8 @@ export function pointlessRides(option: Itinerary): string[] {
 /** Cards that another card matches on every measure shown and beats on one, or that are misranked. */
 export function beatenOptions(options: Itinerary[]): string[] {
   const measures = ['durationMin', 'transfers', 'walkM'] as const;
-  const allowedMin = options[0].durationMin + Math.max(20, Math.ceil(options[0].durationMin / 2));
+  const fastestMin = options[0]?.durationMin ?? 0;
+  const allowedMin = fastestMin + Math.max(20, Math.ceil(fastestMin / 2));
   return options.flatMap((card, place) =>
     [
       options.some(

@@ -3,7 +3,7 @@ import { tinyFeed, tinyTimetable } from '../../../timetable/__tests__/tiny-feed.
 import { CALL_SKIPPED, type LiveTrip } from '../../../timetable/index.ts';
 import type { Terrain } from './open-ground.ts';
 import { randomJourneys } from './random-journeys.ts';
-import { referenceJudge } from './reference.ts';
+import { referenceJudge, type Verdict } from './reference.ts';
 import { cityOnOpenGround, delay, TINY_DATE } from './tiny-city.ts';
 
 const TOWN_M = 5000;
@@ -101,11 +101,8 @@ const randomMishap = (chance: Chance) => (live: LiveTrip) => {
   else delay(live, whole(chance, 30, 3000), position);
 };
 
-/** Makes a town from a seed and gives its plans that differ from the reference search's. */
-export async function differencesInRandomCity(
-  seed: number,
-  journeyCount: number,
-): Promise<string[]> {
+/** Makes a town from a seed and holds plans in it against the reference search. */
+export async function verdictsInRandomCity(seed: number, journeyCount: number): Promise<Verdict[]> {
   const chance = seededChance(seed);
   const { text, trips } = randomLines(chance);
   const data = await tinyTimetable(text, {
@@ -116,10 +113,10 @@ export async function differencesInRandomCity(
   const date = chance.pick(DATES);
   const unlucky = [...data.tripIds.keys()].filter(() => chance.next() < 0.25);
   if (seed % 2) city.goLive(date, new Map(unlucky.map((trip) => [trip, randomMishap(chance)])));
-  const judge = referenceJudge(city);
-  return randomJourneys(city, chance, journeyCount, {
+  const journeys = randomJourneys(city, chance, journeyCount, {
     date,
     hours: [0, 24],
     isVaried: true,
-  }).flatMap((journey) => judge(journey)?.concat(` in town ${seed}`) ?? []);
+  });
+  return journeys.map(referenceJudge(city));
 }

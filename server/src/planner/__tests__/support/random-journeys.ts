@@ -2,11 +2,17 @@ import type { Chance } from '@transit/core/chance';
 import { movedBy } from '@transit/core/geo';
 import type { TripEnd } from '@transit/core/model';
 import { SECOND_MS, toIso } from '@transit/core/time';
+import { realCity, type TestCity } from '../../../__tests__/support/index.ts';
 import { RequestFault } from '../../../faults.ts';
 import { endsOf } from '../../trips/ends.ts';
 import type { PlannedCity, TimedRequest } from './reference.ts';
 
 const DOOR_WITHIN_M = 250;
+
+export async function plannedCity(name: TestCity): Promise<PlannedCity> {
+  const city = await realCity(name);
+  return { ...city, bounds: city.info.bounds };
+}
 
 export interface JourneyMix {
   date: string;

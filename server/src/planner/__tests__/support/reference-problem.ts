@@ -6,6 +6,7 @@ import {
   CAN_ALIGHT,
   CAN_BOARD,
   CHANGE_FORBIDDEN,
+  type ServiceDay,
   type TimetableData,
 } from '../../../timetable/index.ts';
 import type { Mobility } from '../../changes/change-table.ts';
@@ -95,40 +96,37 @@ function changesIn({ timetable: { data }, streets }: City, kinds: Kind[], mobili
   );
 }
 
-/** The trips under way in a span, with times in seconds since 1970. */
-function tripsBetween({ timetable }: City, firstKinds: number[], from: number, to: number) {
+/** A day's trips, with times in seconds since 1970. */
+function tripsOn({ timetable }: City, firstKinds: number[], day: ServiceDay): PlainTrip[] {
   const { data } = timetable;
-  return timetable.serviceDaysBetween(from * SECOND_MS, to * SECOND_MS).flatMap((day) =>
-    [...day.trips].flatMap((trip): PlainTrip[] => {
-      const live = timetable.live().days.get(day.date)?.get(trip);
-      if (live && live.state !== 'running') return [];
-      const [first, end] = [0, 1].map(
-        (next) => data.patternCallStart[data.tripPattern[trip] + next],
-      );
-      const timeAt = (times: 'arrivals' | 'departures', position: number) =>
-        day.originMs / SECOND_MS +
-        (live?.[times][position] ?? data[times][data.tripTimeStart[trip] + position]);
-      if (timeAt('departures', 0) > to || timeAt('arrivals', end - first - 1) < from) return [];
-      const calls = Array.from({ length: end - first }, (_, position) => {
-        const state = live?.callStates[position];
-        const rules = state === CALL_SKIPPED ? 0 : data.callRules[first + position];
-        return {
-          kind: firstKinds[trip] + position,
-          stop: data.callStop[first + position],
-          arrival: timeAt('arrivals', position),
-          departure: timeAt('departures', position),
-          canBoard: (rules & CAN_BOARD) !== 0 && state !== CALL_PASSED,
-          canAlight: (rules & CAN_ALIGHT) !== 0,
-        };
-      });
-      return [{ calls }];
-    }),
-  );
+  return [...day.trips].flatMap((trip): PlainTrip[] => {
+    const live = timetable.live().days.get(day.date)?.get(trip);
+    if (live && live.state !== 'running') return [];
+    const [first, end] = [0, 1].map((next) => data.patternCallStart[data.tripPattern[trip] + next]);
+    const timeAt = (times: 'arrivals' | 'departures', position: number) =>
+      day.originMs / SECOND_MS +
+      (live?.[times][position] ?? data[times][data.tripTimeStart[trip] + position]);
+
+    const calls = Array.from({ length: end - first }, (_, position) => {
+      const state = live?.callStates[position];
+      const rules = state === CALL_SKIPPED ? 0 : data.callRules[first + position];
+      return {
+        kind: firstKinds[trip] + position,
+        stop: data.callStop[first + position],
+        arrival: timeAt('arrivals', position),
+        departure: timeAt('departures', position),
+        canBoard: (rules & CAN_BOARD) !== 0 && state !== CALL_PASSED,
+        canAlight: (rules & CAN_ALIGHT) !== 0,
+      };
+    });
+    return [{ calls }];
+  });
 }
 
 const playedBackwards = ({ calls }: PlainTrip): PlainTrip => ({
   calls: calls.toReversed().map((call) => ({
-    ...call,
+    kind: call.kind,
+    stop: call.stop,
     arrival: -call.departure,
     departure: -call.arrival,
     canBoard: call.canAlight,
@@ -140,6 +138,9 @@ export type ProblemSetter = (
   near: { from: ReachedStop[]; to: ReachedStop[] },
   span: { startAt: number; deadline: number; isBackwards: boolean },
 ) => PlainProblem;
+
+// A city's live changes must be set before it is first judged.
+const tripsByDay = new WeakMap<ServiceDay, PlainTrip[]>();
 
 /** Spells a city out for the reference search. Backwards, every time is negated. */
 export function problemSetter(city: City, mobility: Mobility): ProblemSetter {
@@ -164,18 +165,20 @@ export function problemSetter(city: City, mobility: Mobility): ProblemSetter {
   return (near, { startAt, deadline, isBackwards }) => {
     const toFirstStop = costs(near.from, limits.BOARDING_MARGIN_SECONDS);
     const fromLastStop = costs(near.to, 0);
-    return isBackwards
-      ? {
-          trips: tripsBetween(city, firstKinds, -deadline, -startAt).map(playedBackwards),
-          firstWalks: fromLastStop,
-          lastWalks: toFirstStop,
-          changesFrom: (kind) => back.get(kind) ?? [],
-        }
-      : {
-          trips: tripsBetween(city, firstKinds, startAt, deadline),
-          firstWalks: toFirstStop,
-          lastWalks: fromLastStop,
-          changesFrom: (kind) => onward.get(kind) ?? [],
-        };
+    const [from, to] = isBackwards ? [-deadline, -startAt] : [startAt, deadline];
+    const trips = city.timetable
+      .serviceDaysBetween(from * SECOND_MS, to * SECOND_MS)
+      .flatMap((day) => {
+        if (!tripsByDay.has(day)) tripsByDay.set(day, tripsOn(city, firstKinds, day));
+        return tripsByDay.get(day)!;
+      })
+      .filter(({ calls }) => calls[0].departure <= to && calls[calls.length - 1].arrival >= from);
+    return {
+      kindCount: kinds.length,
+      trips: isBackwards ? trips.map(playedBackwards) : trips,
+      firstWalks: isBackwards ? fromLastStop : toFirstStop,
+      lastWalks: isBackwards ? toFirstStop : fromLastStop,
+      changesFrom: (kind) => (isBackwards ? back : onward).get(kind) ?? [],
+    };
   };
 }

@@ -22,6 +22,7 @@ export interface Cost {
 
 export interface PlainProblem {
   trips: PlainTrip[];
+  kindCount: number;
   /** By stop. */
   firstWalks: Map<number, Cost>;
   lastWalks: Map<number, Cost>;
@@ -35,18 +36,32 @@ export interface Ending {
   lastWalkSeconds: number;
   rides: number;
   metres: number;
+  lastRide?: PlainRide;
+}
+
+export interface PlainRide {
+  calls: PlainCall[];
+  board: PlainCall;
+  alight: PlainCall;
+  before?: PlainRide;
 }
 
 interface State {
   time: number;
   metres: number;
+  lastRide?: PlainRide;
 }
 
+/** By kind of call. */
+type States = (State[] | undefined)[];
+
 /** Keeps a state unless one as early and with as little walking is known. */
-function keep(known: Map<number, State[]>, kind: number, state: State): boolean {
-  const others = known.get(kind) ?? [];
-  if (others.some(({ time, metres }) => time <= state.time && metres <= state.metres)) return false;
-  known.set(kind, [...others.filter((o) => o.time < state.time || o.metres < state.metres), state]);
+function keep(known: States, kind: number, state: State): boolean {
+  const others = known[kind] ?? [];
+  for (const { time, metres } of others)
+    if (time <= state.time && metres <= state.metres) return false;
+  known[kind] = others.filter(({ time, metres }) => time < state.time || metres < state.metres);
+  known[kind].push(state);
   return true;
 }
 
@@ -64,24 +79,27 @@ function lastWalkFrom(problem: PlainProblem, call: PlainCall, calls: PlainCall[]
  * assumes no order among trips, and knows no bound but the deadline.
  */
 export function allEndings(problem: PlainProblem, startAt: number, deadline: number): Ending[] {
-  const trips = problem.trips.filter(
-    ({ calls }) => calls[0].departure <= deadline && calls[calls.length - 1].arrival >= startAt,
-  );
+  const { trips } = problem;
   const endings: Ending[] = [];
-  const everArrived = new Map<number, State[]>();
-  let waiting = new Map<number, State[]>();
-  for (const { kind, stop } of trips.flatMap(({ calls }) => calls)) {
-    const walk = problem.firstWalks.get(stop);
-    if (walk) keep(waiting, kind, { time: startAt + walk.seconds, metres: walk.metres });
+  const noStates = (): States => Array.from({ length: problem.kindCount });
+  const everArrived = noStates();
+  let waiting = noStates();
+  for (const { calls } of trips) {
+    for (const { kind, stop } of calls) {
+      const walk = problem.firstWalks.get(stop);
+      if (walk) keep(waiting, kind, { time: startAt + walk.seconds, metres: walk.metres });
+    }
   }
 
   for (let rides = 1; rides <= MOST_RIDES; rides++) {
-    const arrived = new Map<number, State[]>();
+    const arrived = noStates();
     for (const { calls } of trips) {
-      let metres = Infinity;
+      let aboard: { board: PlainCall; state: State } | undefined;
       for (const call of calls) {
-        if (call.canAlight && metres < Infinity && call.arrival <= deadline) {
-          const state = { time: call.arrival, metres };
+        if (aboard && call.canAlight && call.arrival <= deadline) {
+          const { metres, lastRide: before } = aboard.state;
+          const lastRide = { calls, board: aboard.board, alight: call, before };
+          const state = { time: call.arrival, metres, lastRide };
           if (keep(everArrived, call.kind, state)) keep(arrived, call.kind, state);
           const last = lastWalkFrom(problem, call, calls);
           if (last && call.arrival + last.seconds <= deadline) {
@@ -91,23 +109,26 @@ export function allEndings(problem: PlainProblem, startAt: number, deadline: num
               lastWalkSeconds: last.seconds,
               rides,
               metres: metres + last.metres,
+              lastRide,
             });
           }
         }
-        if (!call.canBoard) continue;
-        for (const state of waiting.get(call.kind) ?? []) {
-          if (state.time <= call.departure) metres = Math.min(metres, state.metres);
+        for (const state of (call.canBoard && waiting[call.kind]) || []) {
+          const isEasier = state.metres <= (aboard?.state.metres ?? Infinity);
+          if (state.time <= call.departure && isEasier) aboard = { board: call, state };
         }
       }
     }
 
-    waiting = new Map();
-    for (const [kind, states] of arrived) {
+    waiting = noStates();
+    for (const [kind, states] of arrived.entries()) {
+      if (!states) continue;
       for (const change of problem.changesFrom(kind)) {
-        for (const { time, metres } of states) {
+        for (const { time, metres, lastRide } of states) {
           keep(waiting, change.kind, {
             time: time + change.seconds,
             metres: metres + change.metres,
+            lastRide,
           });
         }
       }

@@ -1,4 +1,5 @@
-import type { Itinerary, PlanRequest } from '@transit/core/model';
+import { metresBetween } from '@transit/core/geo';
+import type { Itinerary, PlanRequest, Point } from '@transit/core/model';
 import { SECOND_MS } from '@transit/core/time';
 import { RequestFault } from '../../../faults.ts';
 import { walkSeconds } from '../../../streets/index.ts';
@@ -7,7 +8,7 @@ import * as limits from '../../limits.ts';
 import { endsOf, stopsNear } from '../../trips/ends.ts';
 import type { PlannerParts } from '../../types.ts';
 import { problemSetter, type ProblemSetter } from './reference-problem.ts';
-import { allEndings, type Ending } from './reference-search.ts';
+import { allEndings, type Ending, type PlainRide } from './reference-search.ts';
 
 export type PlannedCity = Pick<PlannerParts, 'timetable' | 'streets' | 'bounds'> & {
   planner: Planner;
@@ -19,6 +20,7 @@ interface Value {
   finish: number;
   transfers: number;
   walkM: number;
+  lastRide?: PlainRide;
 }
 
 const upToMinute = (time: number) => Math.ceil(time / 60) * 60;
@@ -28,7 +30,8 @@ const earliestOf = (endings: Ending[]) =>
   endings.reduce((least, { time }) => Math.min(least, time), Infinity);
 
 function bestValues(endings: Ending[], countFrom: number): Value[] {
-  const all = endings.map(({ time, lastWalkSeconds, rides, metres }) => ({
+  const all = endings.map(({ time, lastWalkSeconds, rides, metres, lastRide }) => ({
+    lastRide,
     finish: lastWalkSeconds ? upToMinute(time) : time,
     walkM: metres,
     rides,
@@ -43,11 +46,10 @@ function bestValues(endings: Ending[], countFrom: number): Value[] {
         walkM - route.walkM <= (route.rides - rides) * limits.RIDE_EFFORT_M,
     );
   const bestBy = (...keys: (keyof Value)[]): Value => {
-    const { finish, transfers, walkM } = inWindow
+    return inWindow
       .map((route) => ({ ...route, transfers: Math.max(0, route.rides - 1) }))
       .sort((a, b) => keys.reduce((order, key) => order || a[key] - b[key], 0))
       .find((route) => !hasNeedlessRide(route))!;
-    return { finish, transfers, walkM };
   };
   return [
     bestBy('finish', 'transfers', 'walkM'),
@@ -113,8 +115,45 @@ export function optionsOrNone(planner: Planner, request: TimedRequest): Itinerar
   }
 }
 
-/** Gives the function that says how a plan differs from the reference search's, if it does. */
-export function referenceJudge(city: PlannedCity): (request: TimedRequest) => string | undefined {
+function hasLoop(lastRide: PlainRide | undefined, stops: Point[]): boolean {
+  const visits: (Point & { ride: PlainRide })[] = [];
+  for (let ride = lastRide; ride; ride = ride.before) {
+    const ridden = ride.calls.slice(
+      ride.calls.indexOf(ride.board),
+      ride.calls.indexOf(ride.alight) + 1,
+    );
+    for (const { stop } of ridden.toReversed()) visits.push({ ...stops[stop], ride });
+  }
+  const { awayM, backWithinM } = limits.LOOP;
+  const comesBack = (a: (typeof visits)[number], b: typeof a, between: Point[]) =>
+    a.ride !== b.ride &&
+    metresBetween(a, b) <= backWithinM &&
+    between.some((point) => metresBetween(b, point) > awayM);
+  return visits.some((a, i) => visits.some((b, j) => comesBack(a, b, visits.slice(i, j))));
+}
+
+/**
+ * The reference does not cut loops out. Where its best route has one, a plan may walk as much more
+ * as a cut allows, and must be as good by the measures that the option ranks ahead of walking.
+ */
+function isLoopCut(planned: Value, best: Value, place: number, stops: Point[]): boolean {
+  const extraM = planned.walkM - best.walkM;
+  const isLessWalking = place === 2;
+  return (
+    hasLoop(best.lastRide, stops) &&
+    extraM >= 0 &&
+    extraM <= limits.LOOP.worthM &&
+    (isLessWalking || (planned.finish === best.finish && planned.transfers === best.transfers))
+  );
+}
+
+export interface Verdict {
+  outcome: 'same' | 'loopCut' | 'different';
+  details: string;
+}
+
+/** Gives the function that holds a plan against the reference search. */
+export function referenceJudge(city: PlannedCity): (request: TimedRequest) => Verdict {
   const setters = new Map<string, ProblemSetter>();
   return (request) => {
     const { avoidSteps = false, pace = 'normal' } = request;
@@ -131,7 +170,20 @@ export function referenceJudge(city: PlannedCity): (request: TimedRequest) => st
     const valuesWithin = (reaches: typeof limits.REACHES) =>
       referenceValues(city, setProblem, request, options?.[0].isAfterLongWait ?? false, reaches);
     const expected = valuesWithin(limits.REACHES) ?? valuesWithin(limits.WIDEST_REACH);
-    if (JSON.stringify(planned) === JSON.stringify(expected)) return undefined;
-    return JSON.stringify({ request, planned, expected });
+    const show = (value?: Value) => value && `${value.finish} ${value.transfers} ${value.walkM}`;
+    const details = JSON.stringify([request, planned?.map(show), expected?.map(show)]);
+    const differing = [0, 1, 2].filter(
+      (place) => show(planned?.[place]) !== show(expected?.[place]),
+    );
+    if (!differing.length) return { outcome: 'same', details };
+    const { stops } = city.timetable.data;
+    const areCuts =
+      planned &&
+      expected &&
+      differing.every((place) => isLoopCut(planned[place], expected[place], place, stops));
+    return { outcome: areCuts ? 'loopCut' : 'different', details };
   };
 }
+
+export const differencesAmong = (verdicts: Verdict[]): string[] =>
+  verdicts.filter(({ outcome }) => outcome === 'different').map(({ details }) => details);
