@@ -5,8 +5,14 @@ import { createInstance, type ResourceKey } from 'i18next';
 
 function bundle(file: string, format: Format): string {
   const entryPoints = [path.resolve(import.meta.dirname, file)];
-  return buildSync({ entryPoints, format, bundle: true, write: false, logLevel: 'error' })
-    .outputFiles[0].text;
+  return buildSync({
+    entryPoints,
+    format,
+    bundle: true,
+    minify: true,
+    write: false,
+    logLevel: 'error',
+  }).outputFiles[0].text;
 }
 
 /** The app's modules are written for a bundler, so Node cannot import them as they are. */

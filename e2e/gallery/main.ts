@@ -36,7 +36,11 @@ function readArguments() {
 
 const { out, tall, scenes, looks } = readArguments();
 fs.mkdirSync(out, { recursive: true });
-const { views, unreached } = await walkGallery(scenes, looks, { out, tall });
+const { views, unreached } = await walkGallery(scenes, looks, {
+  out,
+  tall,
+  onProgress: console.error,
+});
 fs.writeFileSync(path.join(out, 'index.html'), contactSheet(views));
 
 const uncovered = scenes.length === SCENES.length ? screensWithNoScene(SCENES) : [];

@@ -17,6 +17,7 @@ export interface WalkOptions {
   out?: string;
   /** Pictures show all that scrolls, not one window's worth. */
   tall?: boolean;
+  onProgress?(line: string): void;
 }
 
 export const pictureOf = (scene: string, look: Look): string => `${scene}/${nameOfLook(look)}.png`;
@@ -86,11 +87,16 @@ export async function walkGallery(scenes: Scene[], looks: Look[], options: WalkO
   async function work(): Promise<void> {
     for (let job = waiting.shift(); job; job = waiting.shift()) {
       const name = `${nameOfScene(job.scene)} (${job.group[0].language})`;
-      await viewScene(browser, backend, job.scene, job.group, options).then(
-        (seen) => views.push(...seen),
-        (error: Error) => unreached.push(`${name}: ${error.message}`),
-      );
-      if (process.stderr.isTTY) console.error(`${name}, ${waiting.length} to go`);
+      let outcome = 'not reached';
+      try {
+        const seen = await viewScene(browser, backend, job.scene, job.group, options);
+        views.push(...seen);
+        const [flawed] = seen.filter(({ flaws }) => flaws.length > 0);
+        outcome = flawed ? `${flawed.flaws[0].detail} (${nameOfLook(flawed.look)})` : 'no flaw';
+      } catch (error) {
+        unreached.push(`${name}: ${(error as Error).message}`);
+      }
+      options.onProgress?.(`${name}: ${outcome}; ${waiting.length} not started`);
     }
   }
   await Promise.all(Array.from({ length: availableParallelism() }, work));

@@ -31,6 +31,8 @@ interface Unpinned {
 }
 
 const PINNED_SHARE = 1 / 3;
+/** Edges thicken in High Contrast, and a browser reports no new layout for that alone. */
+const EDGE_ALLOWANCE = 4;
 
 /** The readable column: gutters, clear of notches, and no wider than the eye can follow. */
 export function Column({ children, className }: { children: ReactNode; className?: string }) {
@@ -67,7 +69,8 @@ export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => Re
   const [headerHeight, measureHeader] = useHeight(0);
   const [footerHeight, measureFooter] = useHeight(0);
   const homeBarHeight = tabBarHeight === undefined ? insets.bottom : 0;
-  const spare = height * PINNED_SHARE - insets.top - homeBarHeight - (tabBarHeight ?? 0);
+  const spare =
+    height * PINNED_SHARE - EDGE_ALLOWANCE - insets.top - homeBarHeight - (tabBarHeight ?? 0);
   const pinsFooter = !!footer && footerHeight <= spare;
   const pinsHeader =
     !isStacked && !isShort && headerHeight + (pinsFooter ? footerHeight : 0) <= spare;
