@@ -1,6 +1,7 @@
 import {
   bearingOf,
   gap,
+  headsRightOf,
   meetingShare,
   nearestOnSegment,
   partWay,
@@ -20,6 +21,7 @@ import { placeOf, type Tally, type Walked } from './walked.ts';
 interface Passage extends RawSegment {
   spot: Spot;
   atM: number;
+  isRightwards: boolean;
 }
 
 /** A warning is at the near kerb, so up to a wide road before the line that is crossed. */
@@ -59,9 +61,20 @@ function passagesOf(map: RawMap, { line }: Walked): Passage[] {
         ...[segment.from, segment.to].filter(isDeadEnd),
       ];
       if (tips.some((tip) => gap(tip, spot) < PAST_TIP_M)) continue;
-      const back = passages.findIndex((one) => one.way === segment.way && atM - one.atM < 8);
+      const back = passages.findIndex(
+        (one) =>
+          one.way === segment.way &&
+          atM - one.atM < 8 &&
+          one.isRightwards !== headsRightOf(one.from, one.to, a, b),
+      );
       if (back >= 0) passages.splice(back, 1);
-      else passages.push({ ...segment, atM, spot });
+      else
+        passages.push({
+          ...segment,
+          atM,
+          spot,
+          isRightwards: headsRightOf(segment.from, segment.to, a, b),
+        });
     }
   }
   return passages;

@@ -32,6 +32,7 @@ interface StepWords {
   noPavement: string;
   forDistance: string;
   entranceUnmapped: string;
+  exitUnmapped: string;
   changeInside: string;
 }
 
@@ -94,6 +95,8 @@ const WORDS: Record<Language, StepWords> = {
     noPavement: 'No pavement',
     forDistance: 'for',
     entranceUnmapped: 'The station is near here. Its entrance is not mapped.',
+    exitUnmapped:
+      'The exits of this station are not mapped, so check which street you come out on.',
     changeInside: 'Change platforms inside the station.',
   },
   bg: {
@@ -154,6 +157,8 @@ const WORDS: Record<Language, StepWords> = {
     noPavement: 'Няма тротоар',
     forDistance: 'в продължение на',
     entranceUnmapped: 'Станцията е наблизо. Входът ѝ не е отбелязан на картата.',
+    exitUnmapped:
+      'Изходите на станцията не са отбелязани на картата. Проверете на коя улица излизате.',
     changeInside: 'Сменете перона, без да излизате от станцията.',
   },
 };
@@ -222,5 +227,7 @@ export function doorwayText({ kind, name }: Doorway, way: 'in' | 'out', lang: La
   return sentence(name ? `${text}: ${name}` : text);
 }
 
-export const stationText = (note: 'entranceUnmapped' | 'changeInside', lang: Language): string =>
-  WORDS[lang][note];
+export const stationText = (
+  note: 'entranceUnmapped' | 'exitUnmapped' | 'changeInside',
+  lang: Language,
+): string => WORDS[lang][note];

@@ -2,7 +2,7 @@ import type { CrossingKind } from '@transit/core/model';
 import { weigh } from './weight.ts';
 
 /** By road rank: the detour that is worth making to avoid an unaided crossing, and its wait. */
-const UNAIDED_COST_M = [4, 14, 40, 90, 150, 450, 900];
+const UNAIDED_COST_M = [4, 20, 50, 100, 150, 450, 900];
 const UNAIDED_WAIT_SECONDS = [0, 4, 10, 20, 30, 45, 60];
 const SIGNAL_WAIT_SECONDS = 30;
 /** Added away from junctions, where no parallel traffic tells a blind rider when to go. */

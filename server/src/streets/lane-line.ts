@@ -7,6 +7,8 @@ const OFF_PAVEMENT_M = 2;
 const EASING_M = 10;
 /** Keeps the outside of a hairpin from reaching far from the road. */
 const LONGEST_MITRE = 1.5;
+/** Of the way from a road to the middle of a narrow fork. */
+const WEDGE_SHARE = 0.7;
 
 export const nodeSpot = (corners: CornerData, node: number): Spot => ({
   x: corners.nodeX[node],
@@ -23,11 +25,23 @@ function movedRight(before: Spot, at: Spot, after: Spot, rightM: number): Spot {
   return { x: at.x + dy * scale, y: at.y - dx * scale };
 }
 
-function easingSpot(end: Spot, next: Spot, corner: Spot, rightM: number): Spot[] {
+/** How a lane leaves the corner at `end`, where its road sets off towards `next`. */
+function departure(end: Spot, next: Spot, corner: Spot, rightM: number) {
+  const asideM = Math.abs(rightOf(end, next, corner));
+  const cornerM = gap(end, corner);
+  const shortfallM = Math.abs(rightM) - asideM;
+  // In a narrow fork the lanes of both roads share a wedge, and must not cross each other.
+  const isWedge = shortfallM > 0.1 && cornerM > 1.5 * asideM && gap(corner, next) < gap(end, next);
   const metres = gap(end, next);
-  const isOnPavement = Math.abs(rightOf(end, next, corner) - rightM) < OFF_PAVEMENT_M;
-  if (rightM === 0 || isOnPavement || metres < 2.5 * EASING_M) return [];
-  return [movedRight(end, partWay(end, next, EASING_M / metres), next, rightM)];
+  const needsEasing =
+    rightM !== 0 && !isWedge && Math.abs(shortfallM) > OFF_PAVEMENT_M && metres > 2.5 * EASING_M;
+  return {
+    easing: needsEasing
+      ? [movedRight(end, partWay(end, next, EASING_M / metres), next, rightM)]
+      : [],
+    widestAt: (spot: Spot) =>
+      isWedge ? (WEDGE_SHARE * asideM * gap(end, spot)) / cornerM : Infinity,
+  };
 }
 
 /**
@@ -55,10 +69,16 @@ export function laneLine(map: StreetMap, corners: CornerData, lane: number): Spo
   while (first < last && gap(middle[0], middle[first]) < gap(middle[0], start)) first++;
   while (final >= first && gap(middle[last], middle[final]) < gap(middle[last], end)) final--;
 
-  const line = [start, ...easingSpot(middle[0], middle[first], start, rightM)];
+  const leaving = departure(middle[0], middle[first], start, rightM);
+  const arriving = departure(middle[last], middle[final], end, -rightM);
+  const line = [start, ...leaving.easing];
   for (let i = first; i <= final; i++) {
-    line.push(rightM ? movedRight(middle[i - 1], middle[i], middle[i + 1], rightM) : middle[i]);
+    const at = middle[i];
+    const asideM = Math.min(Math.abs(rightM), leaving.widestAt(at), arriving.widestAt(at));
+    line.push(
+      rightM ? movedRight(middle[i - 1], at, middle[i + 1], Math.sign(rightM) * asideM) : at,
+    );
   }
-  line.push(...easingSpot(middle[last], middle[final], end, -rightM), end);
+  line.push(...arriving.easing, end);
   return line;
 }

@@ -65,14 +65,18 @@ export function openStreets(data: StreetData, links: StopLinkData): Streets {
 
   function describe(
     path: Path,
+    from: JoinedEnd,
     to: JoinedEnd,
     lang: Language,
   ): Omit<Walk, 'distanceM' | 'seconds'> {
     const track = layTrack(map, data, path);
     const { polyline, steps } = describeTrack(map, origin, track, lang);
     const [fromDoorway, toDoorway] = [doorwayIn(lang, path.from), doorwayIn(lang, path.to)];
-    if (fromDoorway) {
-      steps[0].instruction = `${doorwayText(fromDoorway, 'out', lang)} ${steps[0].instruction}`;
+    if (fromDoorway || from.platforms) {
+      const opening = fromDoorway
+        ? doorwayText(fromDoorway, 'out', lang)
+        : stationText('exitUnmapped', lang);
+      steps[0].instruction = `${opening} ${steps[0].instruction}`;
     }
     if (toDoorway || to.platforms) {
       const closing = toDoorway
@@ -132,7 +136,7 @@ export function openStreets(data: StreetData, links: StopLinkData): Streets {
       if (inside !== undefined) return { ...describeInside(from, to, lang), ...sizeOf(inside) };
       const path = findPath(from, to, { avoidSteps, limitM: LONGEST_WALK_M });
       if (!path) throw whyNoWalk(from, to, avoidSteps);
-      return { ...describe(path, to, lang), ...sizeOf(path.weight) };
+      return { ...describe(path, from, to, lang), ...sizeOf(path.weight) };
     },
 
     streetAt(point, lang) {

@@ -73,6 +73,10 @@ export function meetingShare(a: Spot, b: Spot, c: Spot, d: Spot): number | undef
   return fromA / (fromA - fromB);
 }
 
+/** Whether going from `a` to `b` takes one to the right of the line from `c` to `d`. */
+export const headsRightOf = (c: Spot, d: Spot, a: Spot, b: Spot): boolean =>
+  rightOf(c, d, b) > rightOf(c, d, a);
+
 export function lengthOf(line: readonly Spot[]): number {
   let metres = 0;
   for (let i = 1; i < line.length; i++) metres += gap(line[i - 1], line[i]);

@@ -17,6 +17,8 @@ import type { StreetMap } from './street-map.ts';
 type PieceKind =
   | { kind: 'lane'; lane: number; isBackwards: boolean }
   | { kind: 'crossing'; crossing: CrossingKind; bearing: number }
+  /** Along a road's edge, to where it can be crossed square. */
+  | { kind: 'kerb' }
   | { kind: 'unmapped' };
 
 /** A part of a track, from one of its vertices to a later one. */
@@ -97,10 +99,10 @@ export function layTrack(map: StreetMap, data: StreetData, path: Path): Track {
     const elbow =
       (backwards ? crossingElbow(far, near, forwards) : crossingElbow(near, far, forwards)) ?? far;
     const crossesFirst = elbow === far || slantBetween(bearingOf(near, elbow), bearing) < 45;
-    if (!crossesFirst) add({ kind: 'unmapped' }, edge, [elbow]);
+    if (!crossesFirst) add({ kind: 'kerb' }, edge, [elbow]);
     const kind = CROSSING_KINDS[data.crossingKind[crossing]];
     add({ kind: 'crossing', crossing: kind, bearing }, edge, [crossesFirst ? elbow : far]);
-    add({ kind: 'unmapped' }, edge, [far]);
+    add({ kind: 'kerb' }, edge, [far]);
   }
 
   function addArc(arc: number): void {

@@ -57,6 +57,9 @@ export function startExtract(bounds: Bounds) {
     } else if (element.type === 'way') {
       const nodes = element.refs.map(findNode);
       if (nodes.every((node) => node === NONE)) return;
+      // Most of a real file is buildings with no name, address or entrance.
+      const isBareBuilding = element.tags?.building && Object.keys(element.tags).length === 1;
+      if (isBareBuilding && !nodes.some((node) => nodeTags.has(node))) return;
       ways.set(element.id, { nodes, tags: element.tags ?? NO_TAGS });
     } else if (element.tags?.type === 'multipolygon') {
       const members = element.members

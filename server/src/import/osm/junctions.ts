@@ -136,17 +136,25 @@ export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
   function clearOfOtherRoads(centre: Spot, corner: Spot, arms: Arm[], level: number): Spot {
     const isOther = (way: WayProfile, edge: number) =>
       isRoad(way) && way.level === level && !arms.some(({ arm }) => edgeOfArm(arm) === edge);
-    const met = map.segmentsMet(centre, partWay(centre, corner, 2), isOther).at(0);
+    // A road drawn right through the junction leaves no side to keep to.
+    const met = map
+      .segmentsMet(centre, partWay(centre, corner, 2), isOther)
+      .find(({ share }) => share > 0.1);
     return met ? partWay(centre, corner, met.share) : corner;
   }
 
-  /** The edge of a square that is drawn along a road would join the road's two sides. */
+  /** A square's edge, or a second road, drawn along a road would join that road's two sides. */
   function isDrawnOnRoad({ arm, profile, bearing }: Arm, arms: Arm[]): boolean {
     const sharesLine = (road: Arm) =>
       isRoad(road.profile) &&
       road.bearing === bearing &&
-      cut.armNode[otherEnd(road.arm)] === cut.armNode[otherEnd(arm)];
-    return !isRoad(profile) && arms.some(sharesLine);
+      cut.armNode[otherEnd(road.arm)] === cut.armNode[otherEnd(arm)] &&
+      edgeOfArm(road.arm) !== edgeOfArm(arm) &&
+      (!isRoad(profile) || readArm(otherEnd(road.arm)).bearing === readArm(otherEnd(arm)).bearing);
+    const outranks = (road: Arm) =>
+      !isRoad(profile) ||
+      (road.profile.rank - profile.rank || edgeOfArm(arm) - edgeOfArm(road.arm)) > 0;
+    return arms.some((road) => sharesLine(road) && outranks(road));
   }
 
   /** A crossing mapped a little way up an arm, short of the next junction. */

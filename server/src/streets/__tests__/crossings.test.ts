@@ -64,6 +64,21 @@ describe('crossings where none are mapped', () => {
     ]);
   });
 
+  it('finds the two tracks of a turning loop, which are one way', () => {
+    const loop = mapped({ railway: 'tram' }, [-50, 0], [30, 0], [30, 4], [-50, 4]);
+    const { walk: along } = tinyMap([footway([0, -50], [0, 0], [0, 4], [0, 50]), loop]);
+    expect(eventsOf(along([0, -40], [0, 40]))).toEqual(['cross tram']);
+  });
+
+  it('takes a junction that is drawn twice, a metre apart, for one', () => {
+    const twice = tinyMap([
+      street('Main', [0, -100], [0, 0], [1, 0.5], [0, 100]),
+      street('Oak', [0, 0], [-90, 0]),
+      street('Elm', [1, 0.5], [90, 0]),
+    ]);
+    expect(eventsOf(twice.walk([-80, 6], [80, 6]))).toEqual(['cross Main', 'straight Elm']);
+  });
+
   it('does not take tracks that run along the road for a crossing', () => {
     const along = tinyMap([MAIN, mapped({ railway: 'tram' }, [1, -100], [-1, 100], [1, 300])]);
     expect(eventsOf(along.walk([6, -80], [6, 280]))).toEqual([]);
@@ -79,9 +94,14 @@ describe('crossings where none are mapped', () => {
     expect(eventsOf(tinyMap([MAIN, ring]).walk([-45, 50], [45, 50]))).toEqual(['cross Main']);
   });
 
-  it('does not let the edge of a square, drawn along the road, hide a crossing', () => {
-    const square = { highway: 'pedestrian', area: 'yes' };
-    const map = tinyMap([MAIN, mapped(square, [0, 0], [0, 100], [60, 100], [60, 0], [0, 0])]);
+  it.each([
+    [
+      'the edge of a square',
+      mapped({ highway: 'pedestrian', area: 'yes' }, [0, 0], [0, 100], [60, 100], [60, 0], [0, 0]),
+    ],
+    ['a second road', mapped({ highway: 'service' }, [0, 0], [0, 100])],
+  ])('does not let %s, drawn along the road, hide a crossing', (_, twin) => {
+    const map = tinyMap([MAIN, twin]);
     for (const north of [-80, 180]) {
       expect(eventsOf(map.walk([-6, north], [6, 100 - north]))).toContain('cross Main');
     }

@@ -154,5 +154,8 @@ describe('the metro', () => {
     const down = tinyMap([main], [station]).walk([4, 200], 0);
     expect(down.toDoorway).toBeUndefined();
     expect(down.steps.at(-1)?.instruction).toContain('Its entrance is not mapped.');
+    expect(tinyMap([main], [station]).walk(0, [4, 200]).steps[0].instruction).toContain(
+      'are not mapped',
+    );
   });
 });

@@ -34,6 +34,17 @@ describe('turns', () => {
     expect(eventsOf(walk([0, 0], [100, 100]))).toEqual(['right']);
   });
 
+  it.each([20, 30, 50])(
+    'turns the right way round the tip of a fork %i m wide at 100 m',
+    (wideM) => {
+      const { walk } = tinyMap([
+        street('Main', [0, -100], [0, -20], [0, 0], [0, 100]),
+        street('Slip', [0, 0], [wideM / 5, -20], [wideM, -100]),
+      ]);
+      expect(eventsOf(walk([2, -90], [wideM * 0.9 - 3, -90]))).toEqual(['sharpRight Slip']);
+    },
+  );
+
   it('names the hand correctly whichever way the streets face and are drawn', () => {
     const angles = fc.tuple(fc.integer({ min: 0, max: 359 }), fc.integer({ min: 60, max: 130 }));
     const property = fc.property(

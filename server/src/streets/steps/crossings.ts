@@ -1,12 +1,10 @@
 import { CROSSING_KINDS, CROSSING_MARK_SHIFT, edgeOfLane, type WayProfile } from '../data.ts';
-import { bearingOf, gap, partWay, rightOf, slantBetween, type Spot } from '../plane.ts';
-import { isRoad, isTrack, type StreetMap } from '../street-map.ts';
+import { bearingOf, gap, headsRightOf, partWay, slantBetween, type Spot } from '../plane.ts';
+import { isRoad, isTrack, type Segment, type StreetMap } from '../street-map.ts';
 import { pieceAt, type Piece, type Track } from '../track.ts';
 import type { Draft } from './draft.ts';
 
-interface Meeting {
-  edge: number;
-  profile: WayProfile;
+interface Meeting extends Segment {
   atM: number;
   isRightwards: boolean;
 }
@@ -45,15 +43,16 @@ function meetingsOf(map: StreetMap, track: Track): Meeting[] {
         if (slantBetween(bearingOf(a, b), bearingOf(from, to)) < SHALLOWEST_DEGREES) continue;
         if (isRoad(profile) && sharesJunction(map, piece, edge, partWay(a, b, share))) continue;
         const atM = track.metres[i] + share * gap(a, b);
-        const isRightwards = rightOf(from, to, b) > 0;
+        const isRightwards = headsRightOf(from, to, a, b);
+        // Judged by the earlier segment: the two tracks of a loop are one edge, drawn both ways.
         const undone = meetings.findIndex(
           (one) =>
             one.edge === edge &&
-            one.isRightwards !== isRightwards &&
+            one.isRightwards !== headsRightOf(one.from, one.to, a, b) &&
             atM - one.atM < THERE_AND_BACK_M,
         );
         if (undone >= 0) meetings.splice(undone, 1);
-        else meetings.push({ edge, profile, atM, isRightwards });
+        else meetings.push({ edge, profile, from, to, atM, isRightwards });
       }
     }
   }

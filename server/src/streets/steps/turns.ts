@@ -84,7 +84,7 @@ export function turnSteps(track: Track): { bearing: number; turns: Draft[] } {
     );
     const isChoice = isAtFork || before.isCrossing || after.isCrossing;
     if (Math.abs(degrees) < (isChoice ? FORK_DEGREES : BEND_DEGREES)) continue;
-    const atM = after.isCrossing ? toM : before.isCrossing ? fromM : (fromM + toM) / 2;
+    const atM = after.isCrossing || before.isCrossing ? toM : (fromM + toM) / 2;
     turns.push({ kind: 'turn', atM, turn: turnOf(degrees) });
   }
   return { bearing: runs[0]?.bearing ?? bearingOf(line[0], line[line.length - 1]), turns };

@@ -5,6 +5,7 @@ import type { Draft } from './draft.ts';
 
 /** A landing between flights, or a side street across a stretch, does not end it. */
 const SHORTEST_BREAK_M = 12;
+const CORNER_SIZE_M = 9;
 const SHORTEST_M: Partial<Record<WalkFeature | 'noPavement', number>> = {
   noPavement: 1,
   footbridge: 10,
@@ -22,8 +23,10 @@ const NODE_FEATURES = [
 
 function natureOf(piece: Piece): WalkFeature | 'noPavement' | undefined {
   if (piece.kind === 'unmapped') return 'noMappedPath';
-  if (piece.kind !== 'lane') return undefined;
   const { feature, pavements } = piece.profile;
+  const isAlongKerb = piece.kind === 'kerb' && piece.toM - piece.fromM > CORNER_SIZE_M;
+  if (isAlongKerb && pavements.every((side) => side === 'no')) return 'noPavement';
+  if (piece.kind !== 'lane') return undefined;
   if (pavements[sideOfLane(piece.lane)] === 'no') return 'noPavement';
   return (piece.isBackwards && feature && BACKWARDS[feature]) || feature;
 }
