@@ -25,30 +25,41 @@ import { Button, EmptyState, Screen } from '@/components/ui';
 import { openTab } from '@/navigation';
 import { dismissTrip } from '@/services/guidance';
 import { useIsPractice, useTrip, useTripView } from '@/stores/trip';
+import { useSizing } from '@/theme';
 
 function UnderWay({ phase }: { phase: 'walk' | 'wait' | 'ride' }) {
   const { t } = useTranslation();
   const isPractice = useIsPractice();
   const legIndex = useTripView((view) => view.legIndex) ?? 0;
   const steps = useTrip(({ trip }) => trip?.itinerary.legs.length);
+  const isAstray = useTripView(({ problem }) => !!problem && problem.kind !== 'signalLost');
+  // A count of stops would contradict "You left before your stop" or "You have passed your stop".
+  const isRiding = phase === 'ride' && !isAstray;
+  const { isStacked } = useSizing();
+  const practice = isPractice && (
+    <>
+      <PracticeSpeeds />
+      <LastWords />
+    </>
+  );
   const [sheet, openSheet] = useState<TripSheet | null>(null);
   const title = t('trip.step', { phase: t(`trip.phases.${phase}`), step: legIndex + 1, steps });
   return (
-    <Screen title={title} footer={<TripBar onOpen={openSheet} />}>
+    <Screen quietTitle title={title} footer={<TripBar onOpen={openSheet} />}>
       {isPractice && <PracticeNotice title={t('trip.practice.notice')} />}
-      {isPractice && <PracticeSpeeds />}
+      {!isStacked && practice}
       <TripBanners />
       {phase === 'walk' && <WalkPanel key={legIndex} />}
       {phase === 'wait' && <WaitPanel />}
-      {phase === 'ride' && <RidePanel />}
+      {isRiding && <RidePanel />}
+      {isStacked && practice}
       <TripControls />
-      {isPractice && <LastWords />}
       {phase === 'walk' && <MapCard />}
-      {phase === 'ride' && <UpcomingStops />}
+      {isRiding && <UpcomingStops />}
       {!isPractice && <RiderActions />}
       {!isPractice && <LastWords />}
       <Cautions areBlinding={false} />
-      {phase === 'ride' && <NextArrivals />}
+      {isRiding && <NextArrivals />}
       <TripSheets open={sheet} onClose={() => openSheet(null)} />
     </Screen>
   );
@@ -63,6 +74,7 @@ function Arrived() {
   };
   return (
     <Screen
+      quietTitle
       title={t('trip.arrival.title')}
       back={false}
       footer={

@@ -18,7 +18,7 @@ export const HINDRANCES = [
 ] as const;
 export type Hindrance = (typeof HINDRANCES)[number];
 
-export interface OpenTrip {
+interface OpenTrip {
   id: string;
   isPractice: boolean;
   itinerary: Itinerary;

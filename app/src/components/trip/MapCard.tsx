@@ -9,6 +9,8 @@ import { useTripView } from '@/stores/trip';
 import { useLeg } from './trip-parts';
 
 const MAX_ZOOM = 8;
+/** The credit must not take the map's room. Settings has it at full size. */
+const CREDIT_SIZE = 18;
 /** A compass trembles by a few degrees, which is not worth drawing. */
 const HEADING_STEP = 10;
 
@@ -46,7 +48,9 @@ function FullMap() {
           onPress={() => setZoom(zoom * 2)}
         />
       </ButtonRow>
-      <Text tone="muted">{t('trip.walk.mapCredit')}</Text>
+      <Text tone="muted" maxFontSize={CREDIT_SIZE}>
+        {t('trip.walk.mapCredit')}
+      </Text>
     </>
   );
 }

@@ -7,10 +7,8 @@ import { Button, Card, Group, LinkRow, Rows, Sheet, Text } from '@/components/ui
 import { useLanguage } from '@/i18n';
 import { send } from '@/services/guidance';
 import { useIsPractice } from '@/stores/trip';
-import { useSizing } from '@/theme';
-import { LineHeading } from './LineHeading';
+import { LineAndInstruction } from './LineAndInstruction';
 import { useCard } from './trip-parts';
-import { Rule } from './Vehicle';
 
 function StationCorrection() {
   const { t } = useTranslation();
@@ -48,7 +46,6 @@ export function RidePanel() {
   const { t } = useTranslation();
   const language = useLanguage();
   const words = useStopWords();
-  const { isStacked } = useSizing();
   const isPractice = useIsPractice();
   const card = useCard('ride', ({ line, lineName, headsign, exitName, isEstimated, upcoming }) => ({
     line,
@@ -63,20 +60,17 @@ export function RidePanel() {
   const lead = t(isEstimated ? 'trip.ride.getOffInAbout' : 'trip.ride.getOffIn');
   const stops = counted(stopsLeft, line?.mode === 'metro' ? 'station' : 'stop', language);
   const at = t('trip.ride.at', { name: exitName });
-  const heading = <LineHeading line={line} lineName={lineName} headsign={headsign} />;
   return (
     <Card>
-      {!isStacked && heading}
-      {!isStacked && <Rule />}
-      <Group spoken={`${lead} ${stops}, ${words.spoken(at)}`}>
-        <Text size="title">{lead}</Text>
-        <Text size="instruction">{stops}</Text>
-        <Text size="title" bold={false}>
-          {at}
-        </Text>
-      </Group>
-      {isStacked && <Rule />}
-      {isStacked && heading}
+      <LineAndInstruction line={line} lineName={lineName} headsign={headsign}>
+        <Group spoken={`${lead} ${stops}, ${words.spoken(at)}`}>
+          <Text size="title">{lead}</Text>
+          <Text size="instruction">{stops}</Text>
+          <Text size="title" bold={false}>
+            {at}
+          </Text>
+        </Group>
+      </LineAndInstruction>
       {isEstimated && <Text tone="muted">{t('trip.ride.estimated')}</Text>}
       {isEstimated && !isPractice && <StationCorrection />}
     </Card>

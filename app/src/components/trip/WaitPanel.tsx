@@ -7,7 +7,7 @@ import { Card, Group, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { statusOf } from '@/services/departures';
 import { useTrip } from '@/stores/trip';
-import { LineHeading } from './LineHeading';
+import { LineAndInstruction } from './LineAndInstruction';
 import { useCard, useCityClock } from './trip-parts';
 import { Rule, Vehicle } from './Vehicle';
 
@@ -49,13 +49,13 @@ export function WaitPanel() {
     comesFirst && t('trip.wait.comesFirst', { line: spokenLine(comesFirst, language) });
   return (
     <Card>
-      <LineHeading line={line} lineName={card.lineName} headsign={card.headsign} />
-      <Rule />
-      {departure ? (
-        <Countdown {...departure} />
-      ) : (
-        <Text size="title">{t('trip.wait.unknown')}</Text>
-      )}
+      <LineAndInstruction line={line} lineName={card.lineName} headsign={card.headsign}>
+        {departure ? (
+          <Countdown {...departure} />
+        ) : (
+          <Text size="title">{t('trip.wait.unknown')}</Text>
+        )}
+      </LineAndInstruction>
       <Rule />
       <Group spoken={`${t('trip.wait.at')} ${words.spoken(stopName)}`}>
         <Text tone="muted">{t('trip.wait.at')}</Text>

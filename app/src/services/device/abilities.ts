@@ -42,7 +42,7 @@ export interface Manner {
   rate: number;
 }
 
-export type SpeechOutcome = 'done' | 'cutOff' | 'failed';
+type SpeechOutcome = 'done' | 'cutOff' | 'failed';
 
 export interface SpeechAbility {
   voices(language: Language): Promise<Voice[]>;
@@ -119,7 +119,7 @@ export interface CompassAbility {
   watch(listener: (heading: number | null) => void): Unsubscribe;
 }
 
-export type PickedText = { text: string } | { failure: 'cancelled' | 'tooLarge' | 'unreadable' };
+type PickedText = { text: string } | { failure: 'cancelled' | 'tooLarge' | 'unreadable' };
 
 export interface FilesAbility {
   exportText(fileName: string, text: string): Promise<void>;

@@ -66,8 +66,8 @@ export function scheduleAlerts(alerts: ScheduledAlert[]): void {
   for (const notice of wanted) {
     const before = scheduled.get(notice.id);
     if (JSON.stringify(before) === JSON.stringify(notice) || notice.atMs <= Date.now()) continue;
-    // It rang and is wanted later after all, so what it said no longer holds.
-    if ((before?.atMs ?? Infinity) <= Date.now()) cancel(notice.id);
+    // It may have rung, here or before the process died. What it said then no longer holds.
+    if ((before?.atMs ?? 0) <= Date.now()) cancel(notice.id);
     scheduled.set(notice.id, notice);
     post(notice);
   }

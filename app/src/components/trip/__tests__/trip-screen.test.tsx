@@ -91,8 +91,9 @@ describe('the trip screen', () => {
   it('shows a problem with the button that recovers from it', async () => {
     await openAfter(() => toMidRide().then(() => rider.walkTo([300, LINE_NORTH_M + 60])));
     expect(screen.getAllByText(/You left before your stop/)).not.toEqual([]);
+    expect(screen.queryByText('Get off in')).toBeNull();
     await press(/still on board/);
-    expect(useTrip.getState().trip?.view.problem).toBeNull();
+    expect(screen.getByText('Get off in')).toBeTruthy();
   });
 
   it('says that alerts are off while paused, and asks before it ends', async () => {

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  audioFocus,
   files,
   location,
   MAX_PENDING_REMINDERS,
@@ -57,6 +58,21 @@ describe('speech', () => {
       { language: 'bg-BG', rate: 1.35 },
       { language: 'bg', rate: 2 },
     ]);
+  });
+});
+
+describe('audio focus on Android', () => {
+  it('is held for a sentence, and tells when a call that cut one off has ended', async () => {
+    onAndroid();
+    const onReturn = jest.fn();
+    audioFocus.onReturn(onReturn);
+    await audioFocus.take();
+    expect(phone.isAudioActive).toBe(true);
+    phone.setClipPlaying(false);
+    await audioFocus.release();
+    expect(onReturn).not.toHaveBeenCalled();
+    phone.setClipPlaying(true);
+    expect([onReturn.mock.calls.length, phone.isAudioActive]).toEqual([1, false]);
   });
 });
 

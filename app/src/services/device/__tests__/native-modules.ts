@@ -83,9 +83,9 @@ export const audio = {
     phone.isAudioActive = isActive;
   },
   createAudioPlayer: () => ({
-    addListener: () => undefined,
-    play: () => void (phone.isAudioActive = true),
-    pause: () => void (phone.isAudioActive = false),
+    addListener: (_event: string, listener: never) => listen(phone.process.clipListeners, listener),
+    play: () => phone.setClipPlaying(true),
+    pause: () => phone.setClipPlaying(false),
   }),
 };
 

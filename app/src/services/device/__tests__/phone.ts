@@ -75,6 +75,7 @@ const noProcess = () => ({
   accelerometer: new Set<SensorListener>(),
   magnetometer: new Set<SensorListener>(),
   actionListeners: new Set<(response: { actionIdentifier: string }) => void>(),
+  clipListeners: new Set<(status: { playing: boolean; isBuffering: boolean }) => void>(),
   appStateListeners: new Set<(state: string) => void>(),
 });
 
@@ -95,6 +96,11 @@ function createPhone() {
     setAppState(state: 'active' | 'background'): void {
       self.appState = state;
       self.process.appStateListeners.forEach((listener) => listener(state));
+    },
+    /** Android's clip that holds the audio focus. A phone call pauses it, and later restarts it. */
+    setClipPlaying(playing: boolean): void {
+      self.isAudioActive = playing;
+      self.process.clipListeners.forEach((listener) => listener({ playing, isBuffering: false }));
     },
     finishSentence(): void {
       const sentence = self.speaking;

@@ -2,7 +2,7 @@ import type { Mode } from '@transit/core/model';
 import { MINUTE_MS } from '@transit/core/time';
 import { Platform } from 'react-native';
 import { fixed, standIn } from '@/services/backend/__tests__/stand-in';
-import { rest, shake } from '@/services/device/__tests__/hand';
+import { move, rest, shake } from '@/services/device/__tests__/hand';
 import { phone } from '@/services/device/__tests__/phone';
 import { changeSettings } from '@/stores/settings';
 import { useTrip } from '@/stores/trip';
@@ -306,6 +306,18 @@ describe('a trip with the phone locked', () => {
       { body: { counts: { tripStarted: 1, tripEnded: 1 } } },
     ]);
   });
+});
+
+it('turns the direction with the compass, only while the app is open', async () => {
+  await startTrip(itineraryBy());
+  await rider.stand(2);
+  move(1000, () => ({ x: 0, y: 0, z: -1 }));
+  const facingEast = { x: -24, y: 0, z: -41, timestamp: 0 };
+  phone.process.magnetometer.forEach((listener) => listener(facingEast));
+  expect(view()?.card).toMatchObject({ direction: 'left' });
+  phone.setAppState('background');
+  expect(view()?.card).toMatchObject({ direction: null });
+  expect(phone.process.magnetometer.size).toBe(0);
 });
 
 describe('Start', () => {

@@ -57,15 +57,17 @@ it('says and sends the same, once each, however often the process dies on the wa
   expect(await travel(relaunch)).toEqual(unbroken);
 });
 
-it('says again a warning that died in mid-sentence', async () => {
+it('says again a warning that died in mid-sentence, and takes back "guidance has stopped"', async () => {
   await startAndLock();
   await rider.walkTo([0, 115]);
   phone.speechMode = 'held';
   await rider.walkTo([0, 125]);
   expect(phone.speaking?.text).toMatch(/^Crossing ahead/);
   Object.assign(phone, { spoken: [], speechMode: 'instant' });
+  phone.inTray.add('trip:signalLost');
   await relaunch();
   await rider.walkTo([0, 135]);
+  expect(phone.inTray).not.toContain('trip:signalLost');
   expect(heard(/^Crossing ahead/)).toHaveLength(1);
 });
 
