@@ -29,6 +29,8 @@ export const RECORDED_TRACKS: [name: string, kind: TrackKind][] = [
 
 const NEVER: CueKind[] = ['earlyExit', 'missedStop', 'wrongWay', 'crossing'];
 const TURN_DEGREES = 60;
+/** The made-up last stop is not where the train stopped, so the recording is cut just after it. */
+const LAST_STOP_MS = 10_000;
 
 function thinned(fixes: Fix[], spacingM: number): Fix[] {
   const kept = [fixes[0]];
@@ -84,7 +86,7 @@ export async function faultsOfTrack(name: string, kind: TrackKind): Promise<stri
   const heard: CueKind[] = [];
   let state = planned(itineraryOf(leg));
   let stopsLeft = Infinity;
-  for (const event of recordedEvents(all.filter(({ time }) => time <= exitAt + 3000))) {
+  for (const event of recordedEvents(all.filter(({ time }) => time <= exitAt + LAST_STOP_MS))) {
     const step = guide(state, event);
     state = step.state;
     heard.push(...step.cues.map((cue) => (cue.text.includes('wrong way') ? 'wrongWay' : cue.kind)));

@@ -19,13 +19,13 @@ function offRouteMessage(state: GuidanceState, problem: Problem, withWay: boolea
     return (words) => words.awayFromStop(boardingPlace(leg, words), words.distance(problem.metres));
   }
   if (problem.cause === 'backwards') return (words) => words.walkingAway;
-  const direction = (withWay && wayBack(state, leg)?.direction) || null;
+  const { metres, direction } = (withWay && wayBack(state, leg)) || { ...problem, direction: null };
   return (words) =>
     sentences(
       words.offRoute,
       ask && askFailedAt === null
         ? words.findingWalk
-        : words.routeIs(words.distance(problem.metres), direction),
+        : words.routeIs(words.distance(metres), direction),
     );
 }
 

@@ -15,8 +15,10 @@ import { OFF_LINE_M, rideRouteOf, trackedOnRide } from './ride-route.ts';
 
 export const EARLY_EXIT_M = 150;
 const AT_EXIT_M = 20;
+/** A rider who got off at a stop has been noticed before going this far from it. */
+const WALK_FROM_STOP_M = 100;
 /** How long a halt at the stop lasts before the next leg starts. At the trip's end there is no hurry. */
-const HALT_SECONDS = { atStop: 10, nearStop: 45, lastLeg: 45 };
+const HALT_SECONDS = { atStop: 6, nearStop: 45, lastLeg: 45 };
 
 const OUT_OF_SIGHT_SECONDS = 75;
 
@@ -64,8 +66,9 @@ function noteVehicle({ progress }: Draft, { leg, phase }: Riding, sample: Sample
     phase.isSurelyAboard = false;
   } else if (motion.fastSince === null) {
     const isAt = (call: number) =>
-      metresBetween(sample, leg.calls[call]!) <= AT_EXIT_M + 2 * sample.accuracy;
-    phase.haltedCall = [phase.leftCall + 1, phase.leftCall].find(isAt) ?? phase.haltedCall;
+      metresBetween(sample, leg.calls[call]!) <=
+      (call === phase.haltedCall ? WALK_FROM_STOP_M : AT_EXIT_M + 2 * sample.accuracy);
+    phase.haltedCall = [phase.leftCall + 1, phase.leftCall].find(isAt) ?? null;
   }
 }
 
@@ -80,6 +83,14 @@ function hasGotOff(draft: Draft, riding: Riding, sample: Sample): boolean {
   const isAtExit = isHalted && distanceM <= Math.min(ARRIVING_M, AT_EXIT_M + sample.accuracy);
   phase.atExitSince = isAtExit ? (phase.atExitSince ?? sample.time) : null;
   if (motion.fastSince !== null) return false;
+
+  // A crossing can lie a few steps from the stop, so the walk must not wait for more evidence.
+  const isSteppingAway =
+    phase.alert === 'arriving' &&
+    secondsSince(draft, phase.alertAt) >= HALT_SECONDS.atStop &&
+    phase.closestExitM <= AT_EXIT_M + sample.accuracy &&
+    distanceM > AT_EXIT_M + sample.accuracy;
+  if (isSteppingAway && isOnNextWalk(draft, sample)) return true;
 
   const isPastExit = phase.closestExitM <= ARRIVING_M && distanceM > ARRIVING_M + sample.accuracy;
   if (

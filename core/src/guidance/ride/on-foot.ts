@@ -42,12 +42,14 @@ function paceOf(trail: Sample[], last: Sample): 'walking' | 'standing' | 'unknow
 function strayingSpeed(trail: Sample[], last: Sample, roadBearings: number[]): number | null {
   const readings = readingsOf(trail, last).filter(({ course }) => course !== null);
   if (readings.length < 4) return null;
-  const speeds = roadBearings.map((road) => {
-    const part = (wave: (radians: number) => number) =>
-      mean(readings.map(({ speed, course }) => speed * wave(((course! - road) * Math.PI) / 180)));
-    return Math.hypot(part(Math.sin), Math.min(0, part(Math.cos)));
-  });
-  return Math.min(...speeds);
+  const angles = readings.map(({ course }) =>
+    roadBearings
+      .map((road) => turnBetween(road, course!))
+      .reduce((a, b) => (Math.abs(b) < Math.abs(a) ? b : a)),
+  );
+  const part = (wave: (radians: number) => number) =>
+    mean(readings.map(({ speed }, index) => speed * wave((angles[index]! * Math.PI) / 180)));
+  return Math.hypot(part(Math.sin), Math.min(0, part(Math.cos)));
 }
 
 /** Net movement, without whatever the last fix alone leapt. */
@@ -88,7 +90,9 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
     );
   }
 
-  const roads = [-movedM, -movedM / 2, 0, 10].map((metres) => bearingAlong(path, alongM + metres));
+  const roads = [-movedM, -movedM / 2, -5, 5, 15].map((metres) =>
+    bearingAlong(path, alongM + metres),
+  );
   const isBackwards = roads.some((road) => Math.abs(turnBetween(road, heading)) > 90);
   // A phone that overstates its accuracy gives itself away while the vehicle is moving.
   const noiseM = Math.max(accuracyM, 1.9 * phase.usualOffM);
@@ -99,9 +103,15 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
   if (isRoadUnknown && phase.haltedCall === null && slowSeconds(motion) > ROAD_MEMORY_SECONDS)
     return false;
   const straying = strayingSpeed(trail, last, roads);
-  if (straying === null) return awayM >= Math.max(NET_MOVEMENT_M, 3.3 * noiseM);
-  const isPlain = phase.haltedCall !== null && pace === 'walking' && straying >= STRAYING_SPEED;
-  return awayM >= (isPlain ? Math.max(10, noiseM) : Math.max(NET_MOVEMENT_M, 4 * noiseM));
+  // Doors open at stops, so less evidence is needed there.
+  const isFromStop = phase.haltedCall !== null;
+  if (straying === null)
+    return awayM >= Math.max(NET_MOVEMENT_M, (isFromStop ? 2.6 : 3.5) * noiseM);
+  const isPlain = isFromStop && pace === 'walking' && straying >= STRAYING_SPEED;
+  return (
+    awayM >=
+    (isPlain ? Math.max(10, noiseM) : Math.max(NET_MOVEMENT_M, (isFromStop ? 3 : 4) * noiseM))
+  );
 }
 
 /** Steady walking pace, in any direction. */

@@ -13,6 +13,7 @@ import { SECOND_MS } from '../../time/index.ts';
 import { boardingCall, exitCall, oncePerLeg } from '../legs.ts';
 import {
   candidatesOn,
+  likeliestM,
   misfitOf,
   reachM,
   tracked,
@@ -115,9 +116,10 @@ export function trackedOnRide(
   );
 
   const reach = reachM(track, sample, IN_VEHICLE);
-  const alongs = track.guesses.length > 0 ? track.guesses.map(({ alongM }) => alongM) : [0];
-  const lastHop = intervalAt(callM, Math.max(...alongs) + reach);
-  for (let hop = intervalAt(callM, Math.min(...alongs) - reach); hop <= lastHop; hop++) {
+  const alongM = likeliestM(track);
+  const furthestM = Math.max(alongM, ...track.guesses.map((guess) => guess.alongM));
+  const lastHop = intervalAt(callM, furthestM + reach);
+  for (let hop = intervalAt(callM, alongM - reach); hop <= lastHop; hop++) {
     const candidate = isChord[hop] && chordCandidate(ride, hop, sample);
     // A hop already done is a candidate only for a vehicle that is plainly back on it.
     if (candidate && (hop >= leftCall || candidate.offM <= OFF_LINE_M / 2))

@@ -52,7 +52,8 @@ function hasPassedExit(draft: Draft, riding: Riding, sample: Sample): boolean {
 }
 
 function backwardsM({ leg, phase }: Riding, sample: Sample): number {
-  if (!rideRouteOf(leg).isChord[phase.leftCall]) {
+  const { callM, isChord } = rideRouteOf(leg);
+  if (!isChord[phase.leftCall] || likeliestM(phase.track) > callM[phase.leftCall + 1]!) {
     return phase.track.offM === null ? 0 : phase.passedM - likeliestM(phase.track);
   }
   // An unknown road may wind away from the next stop, but hardly straight back along the chord.

@@ -68,7 +68,8 @@ export function tracked(
   const weight = matched ? Math.min(1, 0.02 + ((speed ?? 0) * seconds) / (3 * gait.mismatchM)) : 1;
 
   const costOfStep = (stepM: number) => {
-    if (Math.abs(stepM) > limitM) return Infinity;
+    // In a gap the rider can go far along a loop and come out nearby, but hardly back along one.
+    if (stepM > limitM || -stepM > 1.5 * movedM + gait.leapM / 2) return Infinity;
     const leapM = Math.max(0, Math.abs(stepM) - movedM);
     return (leapM + 0.3 * Math.max(0, movedM - stepM) + 0.5 * Math.max(0, -stepM)) / scaleM;
   };

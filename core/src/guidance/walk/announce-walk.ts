@@ -25,9 +25,12 @@ function warn(draft: Draft, { leg, phase }: Walking, alongM: number): void {
     const prompt = prompts[index];
     return prompt && prompt.untilM > alongM - FORGET_M && prompt.atM < alongM + FORGET_M;
   });
+  // A walk from a stop is picked up a little way along, and its first steps are not yet behind.
+  const passedM =
+    secondsSince(draft, phase.since) < BREATH_SECONDS ? 2.5 * JUST_PASSED_M : JUST_PASSED_M;
   for (const [index, prompt] of prompts.entries()) {
     if (prompt.atM - alongM > WARNING_M) break;
-    if (prompt.untilM + JUST_PASSED_M < alongM || phase.warned.includes(index)) continue;
+    if (prompt.untilM + passedM < alongM || phase.warned.includes(index)) continue;
     phase.warned = [...phase.warned, index];
     const nearer = prompts
       .slice(0, index)

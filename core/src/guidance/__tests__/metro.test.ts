@@ -1,0 +1,129 @@
+import { describe, expect, it } from 'vitest';
+import { SECOND_MS } from '../../time/index.ts';
+import { scheduledAlerts } from '../index.ts';
+import { at, eastboundRide, itineraryOf, NOON, walkLeg } from './support/itineraries.ts';
+import { Rider } from './support/rider.ts';
+
+const LEAVES_AT = NOON + 300 * SECOND_MS;
+const train = eastboundRide([0, 1000, 2000, 3000, 4000, 5000], {
+  mode: 'metro',
+  hopSeconds: 100,
+  leavesAt: LEAVES_AT,
+});
+const toStation = walkLeg([at(0, -200), at(0)], [], {
+  toName: 'Alder',
+  toDoorway: { kind: 'station', name: 'North' },
+});
+const fromStation = walkLeg([at(5000), at(5000, 200)]);
+const goneDown = () =>
+  new Rider(itineraryOf(toStation, train, fromStation), at(0, -200)).walk(at(0, -15));
+const tickTo = (rider: Rider, seconds: number) =>
+  rider.tick((LEAVES_AT - rider.now) / SECOND_MS + seconds);
+const aboard = () => tickTo(goneDown(), 0).send({ type: 'imOnBoard' }).forget();
+const stationsLeft = ({ view: { card } }: Rider) =>
+  card.phase === 'ride' ? card.upcoming.length : NaN;
+
+describe('the metro', () => {
+  it('gives the entrance, heading, count and the station before, ahead of going down', () => {
+    expect(goneDown().heard('metro')).toEqual([
+      'Enter the station by the entrance: North. Take metro M1 towards Airport. Ride 5 stations, to Fir. The station before yours is Elm.',
+    ]);
+  });
+
+  it('takes a signal lost by the entrance for going down', () => {
+    const rider = new Rider(itineraryOf(toStation, train), at(0, -200)).walk(at(0, -45)).tick(60);
+    expect(rider.view).toMatchObject({ problem: null, card: { phase: 'wait' } });
+  });
+
+  it('warns by running times with no fix and no tap, early enough for a fast train, and never orders', () => {
+    const rider = tickTo(goneDown(), 449);
+    expect(rider.heard('getReady', 'getOff', 'signalLost')).toEqual([
+      'Get ready. Your station, Fir, is in about 2 minutes. The station before yours is Elm. Listen for the station name.',
+      'Your station is about to come up: Fir. The station before yours is Elm. Listen for the station name.',
+    ]);
+    expect(rider.tick(600).cues.filter(({ text }) => /get off/i.test(text))).toEqual([]);
+  });
+
+  it('does not leave while the fixes still show the rider at the station', () => {
+    expect(goneDown().stand(900).heard('board', 'getReady', 'getOff')).toEqual([]);
+  });
+
+  it.each([0, 15])(
+    'ignores 30 s of confident fixes three stations ahead, moving at %d m/s',
+    (speed) => {
+      const rider = aboard().tick(150);
+      for (let second = 0; second < 30; second++)
+        rider.appear(at(4550 + speed * second), 1, { speed });
+      expect(rider.heard('getReady', 'getOff', 'arriving', 'walk')).toEqual([]);
+      expect(stationsLeft(rider)).toBe(4);
+    },
+  );
+
+  it('never counts back, or infers an exit, on noisy fixes', () => {
+    const rider = aboard();
+    const counts = [2000, 0, 3000, 1000, 0, 2000, 1000].map((eastM) =>
+      stationsLeft(rider.tick(25).appear(at(eastM)).walk(at(eastM, 45))),
+    );
+    expect(counts).toEqual([...counts].sort((a, b) => b - a));
+    expect(rider.heard('earlyExit', 'wrongWay', 'missedStop')).toEqual([]);
+  });
+
+  it('follows the fixes where the line runs in the open, even when it is late', () => {
+    const rider = aboard().go(12, at(2000)).stand(300).go(12, at(4650));
+    expect(rider.heard('getOff')).toEqual([]);
+    expect(rider.go(12, at(4750)).heard('getOff')[0]).toMatch(/^Get off at the next stop: Fir/);
+  });
+
+  it('takes one tap to correct the station, backwards too, and warns again', () => {
+    const rider = aboard().tick(430).send({ type: 'atStation', callIndex: 2 });
+    expect(rider.heard('answer')).toEqual(['Counting from Cedar. Ride 3 stations, to Fir.']);
+    expect(rider.forget().tick(100).heard('getReady', 'getOff')).toEqual([]);
+    expect(rider.tick(170).heard('getReady', 'getOff')).toHaveLength(2);
+  });
+
+  it('starts the walk when the rider comes up', () => {
+    expect(aboard().tick(540).appear(at(5000)).walk(at(5000, 200)).view.status).toBe('arrived');
+  });
+});
+
+describe('alerts left with the system', () => {
+  const times = (rider: Rider) =>
+    scheduledAlerts(rider.state).map(({ id, at }) => [id, (at - LEAVES_AT) / SECOND_MS]);
+
+  it('are there from the last fix above ground, and go as the engine gives each itself', () => {
+    const rider = goneDown();
+    expect(times(rider)).toEqual([
+      ['getReady:1', 360],
+      ['getOff:1', 420],
+    ]);
+    expect(times(tickTo(rider, 356))).toEqual([['getOff:1', 420]]);
+    expect(rider.cues.at(-1)?.notification?.id).toBe('getReady:1');
+  });
+
+  it('cover a second train, as no code may run between the two', () => {
+    const second = eastboundRide([5000, 6000, 7000], {
+      mode: 'metro',
+      hopSeconds: 100,
+      leavesAt: LEAVES_AT + 700 * SECOND_MS,
+    });
+    const rider = new Rider(
+      itineraryOf(train, walkLeg([at(5000), at(5000, 60)]), second),
+      at(0),
+    ).stand(5);
+    expect(times(rider).map(([id]) => id)).toEqual([
+      'getReady:0',
+      'getOff:0',
+      'getReady:2',
+      'getOff:2',
+    ]);
+    expect(tickTo(rider, 890).cues.at(-1)).toMatchObject({ kind: 'getOff', legIndex: 2 });
+  });
+
+  it('include one for guidance stopping, which keeps moving away, and none while paused', () => {
+    const rider = new Rider(itineraryOf(fromStation), at(5000)).stand(100);
+    expect(scheduledAlerts(rider.state)).toMatchObject([
+      { kind: 'signalLost', at: NOON + 210 * SECOND_MS },
+    ]);
+    expect(scheduledAlerts(rider.send({ type: 'pause' }).state)).toEqual([]);
+  });
+});

@@ -1,0 +1,285 @@
+import { describe, expect, it } from 'vitest';
+import type { Leg } from '../../model/index.ts';
+import type { GuidanceSettings } from '../index.ts';
+import {
+  at,
+  callAt,
+  eastboundRide,
+  itineraryOf,
+  NOON,
+  rideLeg,
+  walkLeg,
+} from './support/itineraries.ts';
+import { Rider } from './support/rider.ts';
+
+const bus = eastboundRide([0, 500, 1000, 1500, 2000], {
+  callBeyond: callAt(at(2500), 'Fir', NOON + 300_000),
+});
+const lastWalk = walkLeg([at(2000, -5), at(2000, -300)]);
+const aboard = (legs: Leg[] = [bus, lastWalk], settings: Partial<GuidanceSettings> = {}) =>
+  new Rider(itineraryOf(...legs), at(0), settings).stand(3).forget();
+
+describe('stops and alerts', () => {
+  it('names each stop once, then gets the rider ready, off and walking', () => {
+    const rider = aboard().ride(at(2000)).stand(12);
+    expect(rider.cues.map(({ kind, text }) => `${kind}: ${text}`)).toEqual([
+      'board: You are on bus 94. Your stop, Elm, is in 4 stops.',
+      'nextStop: Next stop: Birch.',
+      'nextStop: Next stop: Cedar.',
+      'nextStop: Next stop: Dogwood.',
+      'getReady: Get ready. Stay on at this stop. Yours is the one after: Elm.',
+      'getOff: Get off at the next stop: Elm. A walk of 300 metres follows.',
+      'nextStop: Coming up to your stop, Elm.',
+      'arriving: Arriving at Elm. Get off when the doors open.',
+      'walk: Once you are off: walk 300 metres to Library. Walk south.',
+    ]);
+  });
+
+  it('names a stop for a single fix within 150 m of it', () => {
+    const rider = aboard().send({ type: 'imOnBoard' }).appear(at(340), 30);
+    expect(rider.heard('nextStop')).toEqual([]);
+    expect(rider.appear(at(360), 2).appear(at(400), 4).heard('nextStop')).toEqual([
+      'Next stop: Birch.',
+    ]);
+  });
+
+  it('keeps both alerts, with vibration and notification, when stop names are off', () => {
+    expect(aboard([bus], { announceStops: false }).ride(at(1900)).cues.slice(1)).toMatchObject([
+      {
+        text: 'Get ready. Stay on at Dogwood. Yours is the one after: Elm.',
+        vibration: 'getReady',
+        notification: { channel: 'alert' },
+      },
+      {
+        kind: 'getOff',
+        stopId: 'test:Elm',
+        priority: 'critical',
+        vibration: 'getOff',
+        notification: { channel: 'alert' },
+      },
+    ]);
+  });
+
+  it('holds the 300 m alert until the stop before is left, even if the fix drifts past it', () => {
+    const rider = aboard([eastboundRide([0, 600, 780])])
+      .ride(at(600))
+      .stand(5)
+      .go(0.4, at(625), at(600));
+    expect(rider.heard('getOff')).toEqual([]);
+    expect(rider.ride(at(660)).heard('getOff')).toHaveLength(1);
+  });
+
+  it('catches up once after a gap', () => {
+    const rider = aboard()
+      .ride(at(600))
+      .forget()
+      .tick(100)
+      .appear(at(1750), 1, { speed: 10 })
+      .ride(at(1800));
+    expect(rider.kinds).toEqual(['signalLost', 'signalBack', 'getOff']);
+  });
+
+  it('warns of a crossing a few steps from the stop, with no speeds to go by', () => {
+    const walk = walkLeg([at(2000, -5), at(2300, -5)], [{ kind: 'crossing', atM: 25 }]);
+    const rider = Object.assign(aboard([bus, walk]), { quirks: { speed: null, course: null } });
+    expect(rider.ride(at(2000)).walk(at(2024, -5)).heard('crossing')).toHaveLength(1);
+  });
+
+  it('does not say "arriving" to a bus that is near but fast', () => {
+    expect(aboard().ride(at(1990)).heard('arriving')).toEqual([]);
+  });
+
+  it.each([null, -1, 0])('works with every speed and course given as %s', (unknown) => {
+    const rider = Object.assign(aboard(), {
+      quirks: { speed: unknown, course: unknown, accuracy: unknown },
+    });
+    expect(
+      rider.ride(at(2000)).stand(10).heard('board', 'getReady', 'getOff', 'arriving'),
+    ).toHaveLength(4);
+  });
+
+  it('ignores a jump to the end of the line', () => {
+    const rider = aboard().ride(at(700));
+    for (let second = 0; second < 30; second++) rider.appear(at(1750 + second), 1, { speed: 10 });
+    expect(rider.heard('getReady', 'getOff')).toEqual([]);
+    expect(
+      rider.appear(at(1010)).ride(at(1800)).heard('getReady', 'getOff', 'wrongWay'),
+    ).toHaveLength(2);
+  });
+
+  it('warns by the timetable, promising nothing, when the fixes stop for good', () => {
+    expect(aboard().ride(at(600)).forget().tick(400).kinds).toEqual(['signalLost', 'estimate']);
+  });
+
+  it('lists the coming stops with times moved by the delay', () => {
+    const { card, headline } = aboard().stand(117).ride(at(1100)).view;
+    expect(headline).toBe('Get off in 2 stops');
+    expect(card).toMatchObject({ upcoming: [{ name: 'Dogwood' }, { name: 'Elm' }] });
+    expect(card.phase === 'ride' && Math.round((card.upcoming[0]!.expectedAt - NOON) / 1000)).toBe(
+      230 + 48,
+    );
+  });
+});
+
+describe('roads that are not straight', () => {
+  it.each(['a shape', 'no shape'])(
+    'gets off at the second call at B of A, B, C, B, D, with %s',
+    (kind) => {
+      const stops = [at(0, -5), at(500, -5), at(900, -5), at(500, -5)];
+      const shape = kind === 'a shape' ? [at(0), at(950), at(500)] : stops;
+      const ride = rideLeg(stops, { shape, names: ['Alder', 'Birch', 'Cedar', 'Birch'] });
+      const change = rideLeg([at(500, -5), at(500, 900)], {
+        mode: 'tram',
+        names: ['Birch', 'Dogwood'],
+      });
+      const rider = aboard([ride, change]).ride(at(500)).stand(30).ride(at(900)).stand(20);
+      expect(rider.heard('getOff', 'arriving')).toEqual([]);
+      rider.ride(at(950), at(500)).stand(30).ride(at(500, 700));
+      expect(rider.heard('getOff', 'wrongWay', 'missedStop')).toEqual([
+        'Get off at the next stop: Birch. There you change to tram 94.',
+        'Get off at the next stop: Dogwood.',
+      ]);
+    },
+  );
+
+  it('is not fooled, with no shape, by passing the last stop on the way to the one before', () => {
+    const rider = aboard([rideLeg([at(0), at(1000, 600), at(1000, 100)])]).ride(
+      at(1200),
+      at(1200, 600),
+    );
+    expect(rider.heard('getOff', 'wrongWay', 'missedStop')).toEqual([]);
+    expect(rider.ride(at(1000, 600), at(1000, 200)).heard('getReady', 'getOff')).toHaveLength(2);
+  });
+});
+
+describe('leaving early', () => {
+  const offEarly = () => aboard().ride(at(1600)).stand(5).walk(at(1600, -45));
+
+  it('gives the distance to the stop, and three ways on', () => {
+    const rider = offEarly();
+    expect(rider.heard('earlyExit')).toEqual([
+      "You left before your stop; it is 400 metres away. Tap Walk to my stop, Take the next vehicle, or I'm still on board.",
+    ]);
+    expect(rider.view.problem?.actions.map(({ type }) => type)).toEqual([
+      'walkToStop',
+      'takeNextVehicle',
+      'stillOnBoard',
+    ]);
+  });
+
+  it('is noticed from a few sparse fixes', () => {
+    const rider = aboard().appear(at(700), 70, { speed: 10 }).appear(at(1600), 90, { speed: 1 });
+    [15, 30, 45].forEach((metres) => rider.appear(at(1600, metres), 12, { speed: 1.2 }));
+    expect(rider.heard('earlyExit')).toHaveLength(1);
+  });
+
+  it('walks the rider to the stop and on from there', () => {
+    const rider = offEarly().send({ type: 'walkToStop' });
+    expect(rider.routeRequest).toMatchObject({
+      type: 'walk',
+      request: { to: { stopId: 'test:Elm' } },
+    });
+    const leg = walkLeg([at(1600, -45), at(2000, -5)], [], { toName: 'Elm' });
+    rider.send({ type: 'newWalk', requestId: rider.routeRequest!.id, leg }).forget();
+    expect(
+      rider.walk(at(2000, -5), at(2000, -300)).heard('getOff', 'walk', 'arrived'),
+    ).toMatchObject(
+      [/^You have reached Elm\. Walk/, /Library/].map((text) => expect.stringMatching(text)),
+    );
+  });
+
+  it('points at the stop when there is no connection', () => {
+    const rider = offEarly().send({ type: 'walkToStop' });
+    rider.send({ type: 'requestFailed', requestId: rider.routeRequest!.id, cause: 'noConnection' });
+    expect(rider.heard('noConnection')).toEqual([
+      'No connection. Your stop is 400 metres to your left, in a straight line.',
+    ]);
+  });
+
+  it('takes it back at vehicle speed, with the alerts still armed', () => {
+    expect(offEarly().forget().ride(at(1600), at(1800)).kinds).toEqual(['onRoute', 'getOff']);
+  });
+
+  it('believes "I\'m still on board"', () => {
+    expect(
+      offEarly().send({ type: 'stillOnBoard' }).walk(at(1600, -90)).heard('earlyExit'),
+    ).toHaveLength(1);
+  });
+
+  it('is neither a red light nor a long creep along the line', () => {
+    const rider = aboard().ride(at(650)).stand(120).go(1.2, at(900));
+    expect(rider.heard('earlyExit', 'slowRide')).toEqual([]);
+  });
+
+  it('asks, once, when walking pace starts at a stop and follows the road', () => {
+    const rider = aboard().ride(at(1000)).stand(10).walk(at(1150));
+    expect(rider.heard('earlyExit', 'slowRide')).toMatchObject([
+      expect.stringMatching(/walking pace.*tap I got off/),
+    ]);
+    expect(rider.send({ type: 'imOff' }).heard('earlyExit')[0]).toMatch(/850 metres away/);
+  });
+});
+
+describe('being carried off', () => {
+  it.each([0, 25])(
+    'says so 100 m past the stop, after a halt of %d s there, and plans from the next',
+    (haltSeconds) => {
+      const rider = aboard().ride(at(2000)).stand(haltSeconds).ride(at(2090));
+      expect(rider.heard('missedStop')).toEqual([]);
+      expect(rider.ride(at(2150)).heard('missedStop')).toEqual([
+        'You have passed your stop, Elm. Get off at the next stop: Fir.',
+      ]);
+      expect(rider.routeRequest).toMatchObject({
+        type: 'plan',
+        request: { from: { stopId: 'test:Fir' } },
+      });
+
+      const itinerary = itineraryOf(walkLeg([at(2500), at(2000, -300)]));
+      rider
+        .send({ type: 'newPlan', requestId: rider.routeRequest!.id, itinerary })
+        .restore()
+        .forget();
+      expect(
+        rider
+          .ride(at(2500))
+          .stand(15)
+          .walk(at(2000, -300))
+          .heard('getOff', 'arriving', 'walk', 'arrived'),
+      ).toHaveLength(4);
+    },
+  );
+
+  it('does not say "get off" when a gap has hidden the stop', () => {
+    const rider = aboard()
+      .ride(at(1600))
+      .forget()
+      .tick(60)
+      .appear(at(2200), 1, { speed: 10 })
+      .ride(at(2300));
+    expect(rider.heard('getOff', 'missedStop')).toEqual([
+      expect.stringMatching(/^You have passed/),
+    ]);
+  });
+
+  it('leads back on foot from the next stop with no connection', () => {
+    const rider = aboard().ride(at(2200));
+    rider.send({ type: 'requestFailed', requestId: rider.routeRequest!.id, cause: 'noConnection' });
+    expect(rider.ride(at(2500)).walk(at(2000, -5), at(2000, -300)).view.status).toBe('arrived');
+  });
+
+  it('warns once after 300 m backwards, and clears on recovery', () => {
+    const rider = aboard().ride(at(1200), at(920));
+    expect(rider.heard('wrongWay')).toEqual([]);
+    expect(rider.ride(at(600)).heard('wrongWay')).toHaveLength(1);
+    expect(rider.view.card).toMatchObject({ upcoming: { length: 2 } });
+    expect(rider.ride(at(1800)).heard('wrongWay', 'onRoute', 'getOff')).toHaveLength(3);
+  });
+
+  it('warns after 30 s off the line, and plans again only once the rider is off', () => {
+    const rider = aboard().ride(at(700), at(700, 350));
+    expect(rider.heard('wrongWay')).toEqual([]);
+    expect(rider.ride(at(700, 600)).heard('wrongWay')).toHaveLength(1);
+    expect(rider.send({ type: 'findNewPlan' }).routeRequest).toBeUndefined();
+    expect(rider.stand(12).routeRequest).toMatchObject({ type: 'plan' });
+  });
+});
