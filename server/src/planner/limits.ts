@@ -14,7 +14,7 @@ export const HORIZON_SECONDS = DAY_MS / SECOND_MS;
 
 /** Time in hand at the stop, on top of the walk to it. */
 export const BOARDING_MARGIN_SECONDS = 30;
-export const CHANGE_MARGIN_SECONDS = 60;
+export const CHANGE_MARGIN_SECONDS = 90;
 /** A later vehicle is preferred only if its change still has this much more in hand. */
 export const SPARE_CHANGE_SECONDS = 120;
 
@@ -27,8 +27,11 @@ export const RIDE_EFFORT_M = 100;
 /** A change turns back if one from the stop before to the stop after takes at most this much more. */
 export const TURN_BACK_SECONDS = 150;
 
-/** A route loops when it goes away from a stop and comes back. A loop may spare this much walking. */
-export const LOOP = { awayM: 300, backWithinM: 120, worthM: LONGEST_CHANGE_M };
+/**
+ * A route loops when a later vehicle comes back within `backWithinM` of a stop, after being `awayM`
+ * from it and `awayTimes` as far as it now is. Cutting a loop out may add `worthM` of walking.
+ */
+export const LOOP = { backWithinM: 300, awayM: 300, awayTimes: 3, worthM: LONGEST_CHANGE_M };
 
 /** The other options may take this much longer than the fastest, or half again if that is more. */
 export const WINDOW_SECONDS = 20 * 60;

@@ -163,7 +163,7 @@ describe('what a rider would choose', () => {
       stop B 6000 0
       stop C 7000 0
       stop Home 6000 170
-      bus 1: A 08:00, B 08:10, C 08:11
+      bus 1: A 08:00, B 08:10, C 08:10:30
       bus 2: C 08:12, Home 08:13
     `);
     const route = '1 A 08:00 B 08:10, walk 170 m';

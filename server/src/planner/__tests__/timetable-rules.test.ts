@@ -95,9 +95,9 @@ describe('changes', () => {
   const CHANGE = `${STOPS}
     stop Far 6000 240
     bus 1: A 08:00, B 08:10
-    bus 2: Far 08:13:50, D 08:24
-    bus 2: Far 08:14:30, D 08:25
-    bus 2: Far 08:16, D 08:26
+    bus 2: Far 08:14:20, D 08:24
+    bus 2: Far 08:15, D 08:25
+    bus 2: Far 08:16:30, D 08:26
     bus 2: Far 08:20, D 08:30
     bus 3: Far 08:22, D 08:35
   `;
@@ -110,7 +110,7 @@ describe('changes', () => {
     ['brisk', '08:24'],
     ['normal', '08:25'],
     ['slow', '08:26'],
-  ])('leaves time for a %s walk and a minute more', async (pace, expected) => {
+  ])('leaves time for a %s walk and a margin', async (pace, expected) => {
     expect(await arrival({}, { pace })).toBe(expected);
   });
 

@@ -14,7 +14,7 @@ export interface Sweep {
   searchedTo: number;
 }
 
-/** Rides on from the segments marked in `isFresh`, and leaves marked those that it reached sooner. */
+/** Boards at the segments marked in `isFresh`, and marks in `reached` those now reached sooner. */
 function rideRound(course: Course, found: Sweep, isFresh: Uint8Array, reached: Uint8Array) {
   const { network, exits, callExit } = course;
   const { laneCallStart, laneRunStart, boardSegment, alightSegment } = network;
@@ -65,7 +65,7 @@ function changeRound({ changes }: Course, found: Sweep, isFresh: Uint8Array, rea
 }
 
 /** RAPTOR by time alone: round k finds the earliest times with k rides. */
-function run(course: Course, startAt: number, found: Sweep, stopsAtFinish: boolean): Sweep {
+function sweep(course: Course, startAt: number, found: Sweep, stopsAtFinish: boolean): Sweep {
   const isFresh = new Uint8Array(found.readyAt.length);
   const reached = new Uint8Array(found.readyAt.length);
   for (const { segment, seconds } of course.entries) {
@@ -89,7 +89,7 @@ function blankSweep({ network, changes }: Course, searchedTo: number): Sweep {
 
 /** Finds the earliest finish, if there is one by `limit`. */
 export const sweepToFinish = (course: Course, startAt: number, limit: number): Sweep =>
-  run(course, startAt, blankSweep(course, limit), true);
+  sweep(course, startAt, blankSweep(course, limit), true);
 
 /**
  * Sweeps a whole span from its other end, keeping to where `onward` could be in time. What is left
@@ -102,9 +102,10 @@ export function sweepBack(
   onward: Sweep,
 ): Sweep {
   const found = blankSweep(opposite, -startAt);
+  // Starting each time just past the worst that is of use prunes at no cost to the rounds.
   for (let segment = 0; segment < found.readyAt.length; segment++) {
     found.readyAt[segment] = 1 - Math.min(onward.arrivedAt[segment], onward.searchedTo);
     found.arrivedAt[segment] = 1 - Math.min(onward.readyAt[segment], onward.searchedTo);
   }
-  return run(opposite, -deadline, found, false);
+  return sweep(opposite, -deadline, found, false);
 }

@@ -33,7 +33,8 @@ function* loopsIn(visits: Visit[], { course, stops }: Trail): Generator<[number,
     let farthestM = 0;
     for (let back = away + 1; back < visits.length; back++) {
       const metres = metresBetween(points[away], points[back]);
-      const isBack = metres <= LOOP.backWithinM && farthestM > LOOP.awayM;
+      const isBack =
+        metres <= LOOP.backWithinM && farthestM > Math.max(LOOP.awayM, LOOP.awayTimes * metres);
       if (isBack && visits[back].ride !== visits[away].ride) yield [away, back];
       farthestM = Math.max(farthestM, metres);
     }

@@ -68,7 +68,7 @@ function randomTransfers(trips: ReturnType<typeof randomLines>['trips'], chance:
     const [from, to] = several(2, () => whole(chance, 0, trips.length - 1));
     const stop = chance.pick(trips[from].path);
     const otherStop = chance.pick(['a', 'b']) + stop.slice(1);
-    const limit = chance.next() < 0.4 ? '3,' : `2,${whole(chance, 90, 900)}`;
+    const limit = chance.next() < 0.4 ? '3,' : `2,${whole(chance, 120, 900)}`;
     const vehicles = chance.pick([
       ',,,',
       `bus${trips[from].line},,,`,

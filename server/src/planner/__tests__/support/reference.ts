@@ -124,11 +124,13 @@ function hasLoop(lastRide: PlainRide | undefined, stops: Point[]): boolean {
     );
     for (const { stop } of ridden.toReversed()) visits.push({ ...stops[stop], ride });
   }
-  const { awayM, backWithinM } = limits.LOOP;
+  const { awayM, awayTimes, backWithinM } = limits.LOOP;
   const comesBack = (a: (typeof visits)[number], b: typeof a, between: Point[]) =>
     a.ride !== b.ride &&
     metresBetween(a, b) <= backWithinM &&
-    between.some((point) => metresBetween(b, point) > awayM);
+    between.some(
+      (point) => metresBetween(b, point) > Math.max(awayM, awayTimes * metresBetween(a, b)),
+    );
   return visits.some((a, i) => visits.some((b, j) => comesBack(a, b, visits.slice(i, j))));
 }
 
