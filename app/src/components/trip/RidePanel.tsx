@@ -7,6 +7,7 @@ import { Button, Card, Group, LinkRow, Rows, Sheet, Text } from '@/components/ui
 import { useLanguage } from '@/i18n';
 import { send } from '@/services/guidance';
 import { useIsPractice } from '@/stores/trip';
+import { useSizing } from '@/theme';
 import { LineAndInstruction } from './LineAndInstruction';
 import { useCard } from './trip-parts';
 
@@ -46,6 +47,7 @@ export function RidePanel() {
   const { t } = useTranslation();
   const language = useLanguage();
   const words = useStopWords();
+  const { isCramped } = useSizing();
   const isPractice = useIsPractice();
   const card = useCard('ride', ({ line, lineName, headsign, exitName, isEstimated, upcoming }) => ({
     line,
@@ -65,7 +67,7 @@ export function RidePanel() {
       <LineAndInstruction line={line} lineName={lineName} headsign={headsign}>
         <Group spoken={`${lead} ${stops}, ${words.spoken(at)}`}>
           <Text size="title">{lead}</Text>
-          <Text size="instruction">{stops}</Text>
+          <Text size={isCramped ? 'fact' : 'instruction'}>{stops}</Text>
           <Text size="title" bold={false}>
             {at}
           </Text>
