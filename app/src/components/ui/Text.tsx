@@ -49,6 +49,7 @@ export interface TextProps {
 const NARROWEST_COLUMN = 0.25;
 /** On short lines, "4 min" would often be parted. */
 const NUMBER_AND_UNIT = /(\b\d{1,3}) (?=(?:m|min|h|м|мин|ч)(?:[ ,.]|$))/g;
+const CARD_EDGE = 2;
 const IS_WEB = Platform.OS === 'web';
 
 function plainText(children: ReactNode): string | null {
@@ -70,16 +71,29 @@ export const Text = memo(function Text({
   ref,
 }: TextProps) {
   const { scale, width, gutter, padding, isBoldText, isStacked } = useSizing();
-  const fontSize = Math.min(fontSizeAt(size, scale), maxFontSize);
   const isBold = bold || isBoldText;
+  const plain = plainText(children);
+  const text = plain && isStacked ? plain.replace(NUMBER_AND_UNIT, '$1\u00A0') : plain;
+  const widestEms = unbrokenRuns(text ?? '').reduce(
+    (most, run) => Math.max(most, textWidth(run, 1, isBold)),
+    0,
+  );
+  const roomInCard = width - 2 * (gutter + padding + CARD_EDGE);
+
+  // A heading gives up some of its extra size sooner than break a word.
+  const wholeWordSize = Math.floor(roomInCard / widestEms);
+  const canShrink = wholeWordSize >= fontSizeAt('body', scale);
+  const fontSize = Math.min(
+    fontSizeAt(size, scale),
+    maxFontSize,
+    canShrink ? wholeWordSize : Infinity,
+  );
 
   // Only a word wider than its line is hyphenated; any other moves down whole.
   const [measuredRoom, setMeasuredRoom] = useState(Infinity);
-  const room = Math.min(measuredRoom, width - 2 * (gutter + padding));
-  const plain = plainText(children);
-  const text = plain && isStacked ? plain.replace(NUMBER_AND_UNIT, '$1\u00A0') : plain;
+  const room = Math.min(measuredRoom, roomInCard);
   const widthOf = (word: string) => textWidth(word, fontSize, isBold);
-  const widest = unbrokenRuns(text ?? '').reduce((most, run) => Math.max(most, widthOf(run)), 0);
+  const widest = widestEms * fontSize;
   const mayBreak = widest > width * NARROWEST_COLUMN;
   const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
     setMeasuredRoom(layout.width > 0 && layout.width < widest ? layout.width : Infinity);

@@ -7,8 +7,8 @@ const STARTS_SYLLABLE = /^(йо|tion|sion|y[aou])$/;
 const ONSET = /^([бвгдкптфх]р|[бгкпф]л|с[кт]|[bcdfgkpt]r|[bcfgkp]l|s[kt])$/;
 /** Keeps English from "ti-metable" and "schedu-led". */
 const SILENT_E = /^e([sd]?$|[^aeiou][aeiou])/i;
-const MIN_HEAD = 2;
-const MIN_TAIL = 3;
+const MIN_PART = 2;
+const TIDY_TAIL = 3;
 /** A word, or one part of a name such as OpenStreetMap. */
 const LETTERS = /[A-ZА-Я]*[a-zа-я]+|[A-ZА-Я]+/g;
 /** A run that a line keeps whole: up to a space, or to just after a hyphen. */
@@ -34,7 +34,10 @@ function breakOffsets(word: string): number[] {
     }
     offset += sound.length;
   }
-  return offsets.filter((at) => at >= MIN_HEAD && at <= word.length - MIN_TAIL);
+  const leaving = (tail: number) =>
+    offsets.filter((at) => at >= MIN_PART && at <= word.length - tail);
+  const tidy = leaving(TIDY_TAIL);
+  return tidy.length > 0 ? tidy : leaving(MIN_PART);
 }
 
 function carriedOver(consonants: string[], vowel: string): string {
