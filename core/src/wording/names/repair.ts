@@ -1,3 +1,4 @@
+import { NUMBERED_ACRONYMS, SAID_ACRONYMS } from './abbreviations.ts';
 import { hasCyrillic, LETTER, romanValue } from './letters.ts';
 import { mapWords, type Word } from './words.ts';
 
@@ -21,11 +22,15 @@ export function inOneScript(word: string): string {
 
 const atWordStart = (pattern: string) => new RegExp(`(^|[^${LETTER}.])${pattern}`, 'gi');
 
+const ACRONYMS = [...SAID_ACRONYMS.keys(), ...NUMBERED_ACRONYMS.keys()].join('|');
+
 const SPELLING_REPAIRS: [RegExp, string][] = [
   // "ЖК", "Ж.К" and "Ж. К." are all "Ж.К.", and likewise "В.З.".
   [atWordStart('(ж)(?:\\. ?)?(к)(?:\\.|(?= ))'), '$1$2.$3.'],
   [atWordStart('(в)\\.?(з)(?:\\.|(?= ))'), '$1$2.$3.'],
   [atWordStart('(ж)\\.?(п)\\.'), '$1$2$3 '],
+  // With its stray dot, "СУ." would pass for a shortened word and lose its capitals.
+  [atWordStart(`(${ACRONYMS})\\.`), '$1$2 '],
   [atWordStart('(ул|бул|пл|бл|кв|ген|проф|акад|св|вмчк)(?= |\\d)'), '$1$2.'],
   [/(\d) ?- ?([вртм][иао])(?![а-я])/gi, '$1-$2'],
   // A space follows a dot, except inside "ж.к." and its like.
