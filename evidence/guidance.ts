@@ -4,7 +4,7 @@ import { playEvents, simulateTrip, type SimulationOptions } from '@transit/core/
 import type { Itinerary } from '@transit/core/model';
 import { planned } from '../core/src/guidance/__tests__/support/itineraries.ts';
 import { cuesAcrossDeaths } from '../core/src/guidance/__tests__/support/restoring.ts';
-import { realCity } from '../server/src/__tests__/support/cities.ts';
+import { plannedCity } from '../server/src/planner/__tests__/support/random-journeys.ts';
 import type { Finding } from './finding.ts';
 import { everyday, harsh } from './guidance/conditions.ts';
 import { faultsOfRide, recordedRides } from './guidance/recorded-rides.ts';
@@ -162,7 +162,7 @@ function workPerFix(): Finding[] {
 }
 
 export async function measure(): Promise<Finding[]> {
-  const city = await realCity('sofia');
+  const city = await plannedCity('sofia');
   const surface = plannedTrips(city, SEED, TRIPS.surface, 'surface');
   const metro = plannedTrips(city, SEED, TRIPS.metro, 'metro');
   const mixed = [surface, metro].flatMap((trips) => trips.slice(0, TRIPS.restored / 2));

@@ -1,6 +1,7 @@
 import { seededChance } from '@transit/core/chance';
 import { describe, expect, it } from 'vitest';
-import { hasTestData, realCity } from '../../server/src/__tests__/support/cities.ts';
+import { hasTestData } from '../../server/src/__tests__/support/cities.ts';
+import { plannedCity } from '../../server/src/planner/__tests__/support/random-journeys.ts';
 import { everyday } from '../guidance/conditions.ts';
 import { faultsOfRide, recordedRides } from '../guidance/recorded-rides.ts';
 import { faultsOfTrack, RECORDED_TRACKS } from '../guidance/recorded-tracks.ts';
@@ -21,13 +22,13 @@ describe.skipIf(!hasTestData)('guidance on recordings', () => {
 describe.skipIf(!hasTestData)('guidance on simulated Sofia trips', () => {
   it('gives each get-off once and in time, raises no false alarm, and arrives', async () => {
     const chance = seededChance(1);
-    const trips = plannedTrips(await realCity('sofia'), 1, 12, 'surface');
+    const trips = plannedTrips(await plannedCity('sofia'), 1, 12, 'surface');
     expect(trips.flatMap((trip) => rideThrough(trip, everyday(chance)).faults)).toEqual([]);
   });
 
   it('notices early exits within 45 s', async () => {
     const chance = seededChance(2);
-    const trips = plannedTrips(await realCity('sofia'), 2, 10, 'surface');
+    const trips = plannedTrips(await plannedCity('sofia'), 2, 10, 'surface');
     const heard = trips.flatMap((trip) => exitEarly(trip, everyday(chance), chance)?.heard ?? []);
     expect(heard).toContain('told');
     expect(heard).not.toContain('nothing');
@@ -35,7 +36,7 @@ describe.skipIf(!hasTestData)('guidance on simulated Sofia trips', () => {
 
   it('warns before the right metro station', async () => {
     const chance = seededChance(3);
-    const trips = plannedTrips(await realCity('sofia'), 3, 6, 'metro');
+    const trips = plannedTrips(await plannedCity('sofia'), 3, 6, 'metro');
     const notices = trips.flatMap((trip) => metroNotices(trip, everyday(chance), true));
     expect(notices.length).toBeGreaterThanOrEqual(6);
     expect(notices).not.toContain(null);

@@ -21,6 +21,9 @@ export type Sample = z.infer<typeof sampleSchema>;
 
 const motionSchema = z.object({
   last: sampleSchema.nullable(),
+  beforeLast: sampleSchema.nullable(),
+  /** The scatter from fix to fix, which sets a floor under the accuracy that they claim. */
+  jitterM: metres,
   /** The believed fixes of the last minute or so, thinned, oldest first. */
   trail: z.array(sampleSchema),
   /** Since when the believed fixes have agreed with each other. */

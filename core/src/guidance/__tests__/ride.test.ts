@@ -85,6 +85,13 @@ describe('stops and alerts', () => {
     expect(rider.ride(at(2000)).walk(at(2024, -5)).heard('crossing')).toHaveLength(1);
   });
 
+  it('tells of a crossing at the stop itself before the doors open', () => {
+    const walk = walkLeg([at(2000, -5), at(2000, 200)], [{ kind: 'crossing', atM: 0 }]);
+    expect(aboard([bus, walk]).ride(at(2000)).stand(2).heard('arriving')).toEqual([
+      'Arriving at Elm. Get off when the doors open. There is a crossing right by the stop.',
+    ]);
+  });
+
   it('does not say "arriving" to a bus that is near but fast', () => {
     expect(aboard().ride(at(1990)).heard('arriving')).toEqual([]);
   });

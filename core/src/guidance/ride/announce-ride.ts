@@ -11,7 +11,14 @@ import {
 import { exitCall, isMetro } from '../legs.ts';
 import { surestM } from '../sensing/track.ts';
 import type { RidePhase, Sample } from '../state.ts';
-import { countedStops, exitName, getOffMessage, stopsLeft, type Riding } from './ride-messages.ts';
+import {
+  arrivingMessage,
+  countedStops,
+  exitName,
+  getOffMessage,
+  stopsLeft,
+  type Riding,
+} from './ride-messages.ts';
 import { metresToCall, rideRouteOf } from './ride-route.ts';
 import { callLeftBy, exitExpectedAt, isStillToCome, timedAlerts } from './running-times.ts';
 
@@ -95,7 +102,7 @@ export function announceRide(draft: Draft, riding: Riding, sample: Sample): void
   if (straightM <= ARRIVING_M && toNextM <= 2 * ARRIVING_M && isSlow) {
     phase.namedCall = next;
     if (phase.alert !== 'arriving') {
-      alert(draft, riding, 'arriving', (words) => words.arriving(exitName(leg, words)));
+      alert(draft, riding, 'arriving', arrivingMessage(draft, leg));
     }
   } else if (toNextM <= STOP_NAME_M) {
     nameStop(draft, riding, (words) => words.yourStopNear(exitName(leg, words)));

@@ -4,7 +4,7 @@ import { hasProblem, secondsSince, type Draft } from '../draft.ts';
 import { exitCall, isLastLeg, isNearStation, legAt } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
 import { recentOutageSeconds, slowSeconds } from '../sensing/motion.ts';
-import { surestM } from '../sensing/track.ts';
+import { offSinceAfter, surestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
 import { isOnWalk } from '../walk/walk-place.ts';
 import { ARRIVING_M } from './announce-ride.ts';
@@ -52,13 +52,10 @@ export function advance({ progress }: Draft, riding: Riding, sample: Sample): vo
 function noteVehicle({ progress }: Draft, { leg, phase }: Riding, sample: Sample): void {
   const { motion } = progress;
   const { offM } = phase.track;
-  const isUnbroken = motion.outage?.endedAt !== sample.time;
-  phase.offSince = offM === null ? (isUnbroken && phase.offSince) || sample.time : null;
+  phase.offSince = offSinceAfter(phase, motion, sample);
   if (motion.isRiding) {
     // The line stops being the road in seconds; noise takes minutes to measure.
-    const isNoise =
-      !rideRouteOf(leg).isChord[phase.leftCall] &&
-      Math.max(offM ?? OFF_LINE_M, phase.usualOffM) < 40;
+    const isNoise = rideRouteOf(leg).hasShape && Math.max(offM ?? OFF_LINE_M, phase.usualOffM) < 40;
     const share = isNoise ? 0.015 : 0.15;
     phase.usualOffM += share * ((offM ?? OFF_LINE_M) - phase.usualOffM);
     phase.vehicleCourse = motion.course ?? phase.vehicleCourse;

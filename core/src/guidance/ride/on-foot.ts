@@ -71,12 +71,12 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
   const pace = paceOf(trail, last);
   if (Math.max(accuracyM, last.accuracy) > GOOD_FIX_M || pace === 'standing') return false;
 
-  const { path, isChord } = rideRouteOf(leg);
+  const { path, hasShape } = rideRouteOf(leg);
   const alongM = likeliestM(phase.track);
   const heading = bearingBetween(trail[0]!, last);
   const hasTurnedOff =
     phase.vehicleCourse === null || Math.abs(turnBetween(phase.vehicleCourse, heading)) > 45;
-  const isRoadUnknown = isChord[phase.leftCall];
+  const isRoadUnknown = !hasShape;
   if (isRoadUnknown && !hasTurnedOff) return false;
   if (phase.usualOffM > LINE_IS_ROAD_M[isRoadUnknown ? 'chord' : 'shaped']) {
     // The road may bend anywhere, so only a clear turn soon after a halt at a stop counts.

@@ -3,6 +3,7 @@ import { counted, sentences, type CueWords } from '../../wording/index.ts';
 import type { Message } from '../draft.ts';
 import { callBeforeExit, exitCall, isMetro, legAt, rideAt } from '../legs.ts';
 import type { GuidanceState, RidePhase } from '../state.ts';
+import { walkRouteOf } from '../walk/walk-route.ts';
 
 /** A ride in progress. */
 export interface Riding {
@@ -37,7 +38,6 @@ export const metroBriefing =
       stationBefore(ride, words),
     );
 
-/** The stop's name is left for last, and out of a one-stop ride, where the alert is about to say it. */
 export function rideLengthMessage(riding: Riding, isEstimated: boolean): Message {
   const { leg } = riding;
   return (words) => {
@@ -67,6 +67,17 @@ export const getOffMessage =
       whatFollows(state, words),
     );
 
+/** The walk's own warning would come after the first steps, which is too late for a kerb this near. */
+export function arrivingMessage(state: GuidanceState, ride: RideLeg): Message {
+  const next = legAt(state, state.progress.legIndex + 1);
+  const isByCrossing =
+    next?.type === 'walk' &&
+    !isMetro(ride) &&
+    walkRouteOf(next).prompts.some(({ kind, atM }) => kind === 'crossing' && atM <= SAME_KERB_M);
+  return (words) =>
+    sentences(words.arriving(exitName(ride, words)), isByCrossing && words.crossingAtStop);
+}
+
 export const stationNearMessage =
   (ride: RideLeg): Message =>
   (words) =>
@@ -85,7 +96,7 @@ export function rideInstruction(
   const { leg, phase } = riding;
   const isAlerted = phase.alert === 'getOff' || phase.alert === 'arriving';
   if (isAlerted && isEstimated) return stationNearMessage(leg);
-  if (phase.alert === 'arriving') return (words) => words.arriving(exitName(leg, words));
+  if (phase.alert === 'arriving') return arrivingMessage(state, leg);
   if (isAlerted) return getOffMessage(state, leg);
   return (words) =>
     sentences(

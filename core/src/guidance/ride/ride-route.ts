@@ -37,6 +37,8 @@ export interface RideRoute {
   runMs: number[];
   /** For each hop: it is drawn straight from stop to stop, so the real road is unknown. */
   isChord: boolean[];
+  /** Some hop is not, so the others are more likely straight roads than unknown ones. */
+  hasShape: boolean;
   exitM: number;
   /** The way that the vehicle goes on after the rider's stop. */
   onwardBearing: number;
@@ -78,7 +80,7 @@ export const rideRouteOf = oncePerLeg((ride: RideLeg): RideRoute => {
   const onwardBearing = ride.callBeyond
     ? bearingBetween(exitCall(ride), ride.callBeyond)
     : bearingAlong(path, exitM - 10);
-  return { path, callM, runMs, isChord, exitM, onwardBearing };
+  return { path, callM, runMs, isChord, hasShape: isChord.includes(false), exitM, onwardBearing };
 });
 
 /** How far a point is from the straight line through two others, at any place along it. */
@@ -89,16 +91,17 @@ export function sidewaysM(from: Point, to: Point, point: Point): number {
 
 /** With no road to measure along, progress is how much nearer the next stop is than the last. */
 function chordCandidate(ride: RideLeg, hop: number, sample: Sample): Candidate | null {
-  const { callM } = rideRouteOf(ride);
+  const { callM, hasShape } = rideRouteOf(ride);
   const [from, to] = [ride.calls[hop]!, ride.calls[hop + 1]!];
   const lengthM = callM[hop + 1]! - callM[hop]!;
   const [fromM, toM] = [metresBetween(from, sample), metresBetween(sample, to)];
   const detourM = Math.max(0, (fromM + toM - lengthM) / 2);
   if (detourM > Math.max(2 * OFF_LINE_M, 1.5 * lengthM)) return null;
+  const offM = Math.max(fromM, toM) > lengthM ? Math.min(fromM, toM) : sidewaysM(from, to, sample);
   return {
     alongM: callM[hop]! + (lengthM * fromM) / (fromM + toM || 1),
-    offM: Math.max(fromM, toM) > lengthM ? Math.min(fromM, toM) : sidewaysM(from, to, sample),
-    misfit: misfitOf(detourM, 20 + 0.3 * lengthM),
+    offM,
+    misfit: hasShape ? misfitOf(offM, 10 + sample.accuracy) : misfitOf(detourM, 20 + 0.3 * lengthM),
   };
 }
 

@@ -13,8 +13,13 @@ const TRAIL_SECONDS = 48;
 /** Speed from positions needs this long a base, or it is mostly noise. */
 const BASE_SECONDS = 6;
 
+/** By the kind of jump. A false place tends to stand still, and a far one can strand a rider. */
+const DOUBT_SECONDS = { small: 3, moving: 15, still: 30, far: 45 };
+
 export const NO_MOTION: Motion = {
   last: null,
+  beforeLast: null,
+  jitterM: 0,
   trail: [],
   agreedSince: 0,
   jumpedAt: null,
@@ -53,14 +58,17 @@ function canFollow(from: Sample, to: Sample, knownSpeed: number | null): boolean
 /** How long fixes must insist on a new place: never longer than the old one was believed. */
 function secondsToConvince(motion: Motion, last: Sample, first: Sample, sample: Sample): number {
   if (canFollow(last, first, motion.speed) || sample.accuracy * 2.5 <= last.accuracy) return 0;
-  const isFar = metresBetween(last, first) > 400;
+  const jumpM = metresBetween(last, first);
   const isMoving = metresBetween(first, sample) > 40;
-  return Math.min((last.time - motion.agreedSince) / SECOND_MS, isFar ? 45 : isMoving ? 15 : 30);
+  const { small, moving, still, far } = DOUBT_SECONDS;
+  const seconds = jumpM > 400 ? far : jumpM < 80 ? small : isMoving ? moving : still;
+  return Math.min((last.time - motion.agreedSince) / SECOND_MS, seconds);
 }
 
 /** The motion after a fix. If the fix is not believed, `last` stays as it was. */
-export function withSample(motion: Motion, sample: Sample): Motion {
-  const { last, doubted } = motion;
+export function withSample(motion: Motion, claimed: Sample): Motion {
+  const { last, doubted, jitterM } = motion;
+  const sample = { ...claimed, accuracy: Math.max(claimed.accuracy, Math.round(jitterM / 2)) };
   if (!last) return believed({ ...motion, agreedSince: sample.time }, sample);
   if (sample.time <= (doubted?.last ?? last).time) return motion;
 
@@ -89,7 +97,10 @@ export function withSample(motion: Motion, sample: Sample): Motion {
   }
   const jumpedAt = canFollow(last, first, motion.speed) ? motion.jumpedAt : sample.time;
   const trail = first === sample ? [] : [first];
-  return believed({ ...NO_MOTION, trail, agreedSince: first.time, jumpedAt, outage }, sample);
+  return believed(
+    { ...NO_MOTION, jitterM, trail, agreedSince: first.time, jumpedAt, outage },
+    sample,
+  );
 }
 
 /** The newest fix of the trail that is at least some seconds older than a moment. */
@@ -126,6 +137,21 @@ function courseOf(trail: Sample[], sample: Sample): number | null {
   return null;
 }
 
+/** Phones overstate their accuracy. How far each fix lands from where the last two pointed does not. */
+function jitterAfter({ last, beforeLast, jitterM, fastSince }: Motion, sample: Sample): number {
+  if (!last || !beforeLast) return jitterM;
+  const seconds = secondsBetween(last, sample);
+  const share = seconds / secondsBetween(beforeLast, last);
+  // Over a longer step, a vehicle's own turns and braking would count as error.
+  if (seconds > (fastSince === null ? BASE_SECONDS : 2) || Math.abs(share - 1) > 0.5)
+    return jitterM;
+  const missM = metresBetween(sample, {
+    lat: last.lat + share * (last.lat - beforeLast.lat),
+    lon: last.lon + share * (last.lon - beforeLast.lon),
+  });
+  return jitterM + 0.05 * (Math.min(missM, 60) - jitterM);
+}
+
 function believed(motion: Motion, raw: Sample): Motion {
   const base = trailBefore(motion.trail, raw, BASE_SECONDS) ?? motion.trail[0];
   const sample = { ...raw, speed: speedReading(motion, raw, base) };
@@ -155,6 +181,8 @@ function believed(motion: Motion, raw: Sample): Motion {
   return {
     ...motion,
     last: sample,
+    beforeLast: motion.last,
+    jitterM: jitterAfter(motion, sample),
     trail: isDue ? [...kept, sample] : kept,
     doubted: null,
     speed: reading ?? derived,

@@ -27,6 +27,7 @@ const MAX_MISFIT = 4;
 /** A guess this close in cost to the best is not ruled out. */
 const DOUBT = 3;
 const SAME_PLACE_M = 5;
+const LONG_GAP_SECONDS = 20;
 
 export const misfitOf = (offM: number, spreadM: number): number =>
   Math.min(MAX_MISFIT, 0.5 * (offM / spreadM) ** 2);
@@ -108,3 +109,14 @@ export const surestM = (track: Track): number =>
     (least, { alongM, cost }) => (cost <= DOUBT ? Math.min(least, alongM) : least),
     likeliestM(track),
   );
+
+/** When the fixes left the path. One stray fix on each side of a long gap is not a long absence. */
+export function offSinceAfter(
+  { track, offSince }: { track: Track; offSince: number | null },
+  { outage }: Motion,
+  sample: Sample,
+): number | null {
+  if (track.offM !== null) return null;
+  const isAfterLongGap = outage?.endedAt === sample.time && outage.seconds > LONG_GAP_SECONDS;
+  return isAfterLongGap ? sample.time : (offSince ?? sample.time);
+}

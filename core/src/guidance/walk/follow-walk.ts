@@ -1,11 +1,12 @@
 import { metresBetween } from '../../geo/index.ts';
+import { SECOND_MS } from '../../time/index.ts';
 import { roundedMetres } from '../../wording/index.ts';
 import { clearProblem, hasProblem, say, secondsSince, type Draft } from '../draft.ts';
 import { isLastLeg, isMetro, isMetroChange, isNearStation, legAt, plannedMs } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
 import { askBackend, raise } from '../problems.ts';
 import { hasStoodFor } from '../sensing/motion.ts';
-import { likeliestM } from '../sensing/track.ts';
+import { likeliestM, offSinceAfter } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
 import { remainingWalkM, trackedOnWalk, wayBack, wayOn, type Walking } from './walk-place.ts';
 import { walkRouteOf } from './walk-route.ts';
@@ -29,7 +30,7 @@ function steadyDistance(shownM: number, metres: number): number {
 export function placeOnWalk({ progress }: Draft, walking: Walking, sample: Sample): void {
   const { leg, phase } = walking;
   phase.track = trackedOnWalk(leg, phase.track, sample, progress.motion);
-  phase.offSince = phase.track.offM === null ? (phase.offSince ?? sample.time) : null;
+  phase.offSince = offSinceAfter(phase, progress.motion, sample);
   phase.furthestM = Math.max(phase.furthestM, likeliestM(phase.track));
   phase.shownM = steadyDistance(phase.shownM, remainingWalkM(walking));
 }
@@ -87,7 +88,7 @@ export function watchWalk(draft: Draft, walking: Walking, sample: Sample): void 
   const { problem } = progress;
 
   if (phase.offSince !== null) {
-    if (sample.time - phase.offSince < OFF_ROUTE_SECONDS * 1000) return;
+    if (sample.time - phase.offSince < OFF_ROUTE_SECONDS * SECOND_MS) return;
     const metres = wayBack(draft, leg)?.metres ?? 0;
     const isNew = problem?.kind !== 'offRoute' || problem.cause === 'backwards';
     const isRetryDue = secondsSince(draft, progress.askFailedAt) >= RETRY_SECONDS;

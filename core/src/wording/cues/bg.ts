@@ -101,6 +101,7 @@ export const bulgarian: Phrasebook = {
   thenChange: (line) => `Там се прекачвате на ${line}.`,
   arriving: (name) => `Пристигате на ${name}. Слезте, когато вратите се отворят.`,
   arrivingTitle: 'Слезте, когато вратите се отворят',
+  crossingAtStop: 'Точно до спирката има пресичане.',
   stillRiding: (stops) => `Не слизайте. Имате още ${stops}.`,
   yoursIsNext: (distance) => `Още не слизайте. Вашата спирка е след ${distance}.`,
   slowRide: (distance) =>

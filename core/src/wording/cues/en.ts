@@ -101,6 +101,7 @@ export const english: Phrasebook = {
   thenChange: (line) => `There you change to ${line}.`,
   arriving: (name) => `Arriving at ${name}. Get off when the doors open.`,
   arrivingTitle: 'Get off when the doors open',
+  crossingAtStop: 'There is a crossing right by the stop.',
   stillRiding: (stops) => `Stay on board. ${stops} to go.`,
   yoursIsNext: (distance) => `Stay on board. Your stop is ${distance} ahead.`,
   slowRide: (distance) =>

@@ -97,6 +97,7 @@ export interface Phrasebook {
   thenChange(line: string): string;
   arriving(name: string): string;
   arrivingTitle: string;
+  crossingAtStop: string;
   stillRiding(stops: string): string;
   yoursIsNext(distance: string): string;
   slowRide(distance: string): string;
