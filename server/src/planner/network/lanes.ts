@@ -1,4 +1,4 @@
-import { CAN_ALIGHT, CAN_BOARD, type TimetableData } from '../../timetable/index.ts';
+import { callCount, CAN_ALIGHT, CAN_BOARD, type TimetableData } from '../../timetable/index.ts';
 import type { ChangeData } from '../changes/change-data.ts';
 import type { Run, RunTimes } from './runs.ts';
 
@@ -10,11 +10,11 @@ export interface Lane {
   runs: Run[];
 }
 
-function staysBehind(run: Run, ahead: Run, callCount: number, times: RunTimes): boolean {
+function staysBehind(run: Run, ahead: Run, calls: number, times: RunTimes): boolean {
   // The timetable keeps one day's trips of a pattern in order.
   if (run.day === ahead.day && !run.isLive && !ahead.isLive) return true;
   const lead = run.shift - ahead.shift;
-  for (let position = 0; position < callCount; position++) {
+  for (let position = 0; position < calls; position++) {
     const [own, other] = [run.row + position, ahead.row + position];
     if (times.arrivals[own] + lead < times.arrivals[other]) return false;
     if (times.departures[own] + lead < times.departures[other]) return false;
@@ -22,7 +22,7 @@ function staysBehind(run: Run, ahead: Run, callCount: number, times: RunTimes): 
   return true;
 }
 
-/** Gives the function that sorts one pattern's runs into as few lanes as it readily can. */
+/** Gives the function that sorts a pattern's runs, given in order of departure, into lanes. */
 export function laneSorter(data: TimetableData, changes: ChangeData, times: RunTimes) {
   const ownSegments = new Map(changes.tripSegments.map(({ trip, segments }) => [trip, segments]));
 
@@ -45,13 +45,16 @@ export function laneSorter(data: TimetableData, changes: ChangeData, times: RunT
     (!ownSegments.size || ownSegments.get(a.trip) === ownSegments.get(b.trip));
 
   return (pattern: number, runs: Run[]): Lane[] => {
+    const calls = callCount(data, pattern);
+    const canFollow = (run: Run, { runs: ahead }: Lane) => {
+      const last = ahead[ahead.length - 1];
+      return callsAlike(run, last) && staysBehind(run, last, calls, times);
+    };
     const lanes: Lane[] = [];
-    for (const run of runs.toSorted((a, b) => a.leavesAt - b.leavesAt)) {
-      const lane = lanes.find(({ boardSegments, runs: ahead }) => {
-        const last = ahead[ahead.length - 1];
-        return callsAlike(run, last) && staysBehind(run, last, boardSegments.length, times);
-      });
-      if (lane) lane.runs.push(run);
+    for (const run of runs) {
+      let lane = 0;
+      while (lane < lanes.length && !canFollow(run, lanes[lane])) lane++;
+      if (lane < lanes.length) lanes[lane].runs.push(run);
       else lanes.push(laneFor(pattern, run));
     }
     return lanes;

@@ -1,12 +1,12 @@
 import { DAY_MS, SECOND_MS } from '@transit/core/time';
-import type { LiveChanges, ServiceDay, Timetable } from '../../timetable/index.ts';
+import type { Timetable } from '../../timetable/index.ts';
 import type { ChangeData } from '../changes/change-data.ts';
 
 import { laneSorter, type Lane } from './lanes.ts';
 import { mirrorOf, networkOf, type Network } from './network.ts';
-import { LAYOUT_SPAN, runsOn, runTimesOf, type RunTimes } from './runs.ts';
+import { LAYOUT_SPAN, runTimesOf, scheduledRuns, withLiveChanges, type RunTimes } from './runs.ts';
 
-const LAYOUTS_KEPT = 3;
+const DAYS_KEPT = 3;
 
 /** All that runs within the horizon of any instant of one UTC day. */
 export interface Layout {
@@ -15,9 +15,8 @@ export interface Layout {
   revision: number;
   forward: Network;
   mirrored: Network;
-  /** By the forward network's runs. */
-  runTrip: Int32Array;
-  runDay: ServiceDay[];
+  /** In the forward network's order. */
+  lanes: Lane[];
 }
 
 function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
@@ -30,19 +29,16 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
   const byCall = () => new Int32Array(laneCallStart[lanes.length]);
   const byRun = () => new Int32Array(laneRunStart[lanes.length]);
   const [callStop, boardSegment, alightSegment] = Array.from({ length: 3 }, byCall);
-  const [runRow, runShift, runTrip] = Array.from({ length: 3 }, byRun);
-  const runDay: ServiceDay[] = [];
+  const [runRow, runShift] = [byRun(), byRun()];
   lanes.forEach(({ stops, boardSegments, alightSegments, runs }, lane) => {
     const firstCall = laneCallStart[lane];
 
     callStop.set(stops, firstCall);
     boardSegment.set(boardSegments, firstCall);
     alightSegment.set(alightSegments, firstCall);
-    for (const { day, trip, row, shift } of runs) {
-      const run = runDay.push(day) - 1;
-      runRow[run] = row - firstCall;
-      runShift[run] = shift;
-      runTrip[run] = trip;
+    for (let place = 0; place < runs.length; place++) {
+      runRow[laneRunStart[lane] + place] = runs[place].row - firstCall;
+      runShift[laneRunStart[lane] + place] = runs[place].shift;
     }
   });
   const forward = networkOf(
@@ -61,41 +57,47 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
     },
     segmentCount,
   );
-  return { forward, mirrored: mirrorOf(forward), runTrip, runDay };
+  return { forward, mirrored: mirrorOf(forward), lanes };
 }
 
-function layOut(timetable: Timetable, changes: ChangeData, originMs: number, live: LiveChanges) {
+/** Gives the function that lays out one day. Only the live part is done again for a new revision. */
+function dayLayouts(timetable: Timetable, changes: ChangeData, originMs: number): () => Layout {
   const { data } = timetable;
   const days = timetable.serviceDaysBetween(
     originMs + LAYOUT_SPAN.from * SECOND_MS,
     originMs + LAYOUT_SPAN.to * SECOND_MS,
   );
-  const times = runTimesOf(data, days, live);
-  const source = { data, live, times, originMs };
-  const lanesOf = laneSorter(data, changes, times);
-  const lanes = [...data.patternLine.keys()].flatMap((pattern) =>
-    lanesOf(
-      pattern,
-      days.flatMap((day) => runsOn(day, pattern, source)),
-    ),
+  const scheduled = Array.from(data.patternLine, (_, pattern) =>
+    scheduledRuns(data, pattern, days, originMs),
   );
-  return {
-    originMs,
-    revision: live.revision,
-    ...flatten(lanes, times, changes.segmentFrom.length),
+  let layout: Layout | undefined;
+  return () => {
+    const live = timetable.live();
+    if (layout?.revision === live.revision) return layout;
+    const times = runTimesOf(data, days, live);
+    const lanesOf = laneSorter(data, changes, times);
+    const lanes = scheduled.flatMap((runs, pattern) =>
+      lanesOf(pattern, withLiveChanges(runs, live, times)),
+    );
+    layout = {
+      originMs,
+      revision: live.revision,
+      ...flatten(lanes, times, changes.segmentFrom.length),
+    };
+    return layout;
   };
 }
 
 /** Gives the layout for an instant, with the live changes as they stand. */
 export function layoutKeeper(timetable: Timetable, changes: ChangeData): (atMs: number) => Layout {
-  let kept: Layout[] = [];
+  let kept: { originMs: number; current: () => Layout }[] = [];
   return (atMs) => {
     const originMs = Math.floor(atMs / DAY_MS) * DAY_MS;
-    const live = timetable.live();
-    kept = kept.filter(({ revision }) => revision === live.revision);
-    const layout =
-      kept.find((each) => each.originMs === originMs) ?? layOut(timetable, changes, originMs, live);
-    kept = [layout, ...kept.filter((each) => each !== layout)].slice(0, LAYOUTS_KEPT);
-    return layout;
+    const day = kept.find((each) => each.originMs === originMs) ?? {
+      originMs,
+      current: dayLayouts(timetable, changes, originMs),
+    };
+    kept = [day, ...kept.filter((each) => each !== day)].slice(0, DAYS_KEPT);
+    return day.current();
   };
 }

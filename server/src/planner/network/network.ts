@@ -95,6 +95,12 @@ export function networkOf(
 
 export function mirrorOf(network: Network): Network {
   const lastCall = network.callLane.length - 1;
+  const runRow = network.runRow.toReversed();
+  const runShift = network.runShift.toReversed();
+  for (let run = 0; run < runRow.length; run++) {
+    runRow[run] += lastCall;
+    runShift[run] = 0 - runShift[run];
+  }
   return networkOf(
     {
       sign: -1,
@@ -105,8 +111,8 @@ export function mirrorOf(network: Network): Network {
       alightSegment: network.boardSegment.toReversed(),
       boardTimes: network.alightTimes,
       alightTimes: network.boardTimes,
-      runRow: network.runRow.toReversed().map((row) => row + lastCall),
-      runShift: network.runShift.toReversed().map((shift) => -shift),
+      runRow,
+      runShift,
     },
     network.boardings.start.length - 1,
   );

@@ -63,31 +63,53 @@ export function runTimesOf(data: TimetableData, days: ServiceDay[], live: LiveCh
   return { arrivals, departures, liveRows };
 }
 
-function skippedBy(trip: LiveTrip | undefined): readonly number[] {
-  if (!trip?.callStates.includes(CALL_SKIPPED)) return NONE_SKIPPED;
+function skippedBy(trip: LiveTrip): readonly number[] {
+  if (!trip.callStates.includes(CALL_SKIPPED)) return NONE_SKIPPED;
   return [...trip.callStates.keys()].filter((at) => trip.callStates[at] === CALL_SKIPPED);
 }
 
-/** A pattern's runs on one day that are not cancelled, and are under way within the layout's span. */
-export function runsOn(
-  day: ServiceDay,
+/** A pattern's scheduled runs that are under way within a layout's span, in order of departure. */
+export function scheduledRuns(
+  data: TimetableData,
   pattern: number,
-  source: { data: TimetableData; live: LiveChanges; times: RunTimes; originMs: number },
+  days: ServiceDay[],
+  originMs: number,
 ): Run[] {
-  const { data, times } = source;
-  const liveTrips = source.live.days.get(day.date);
-  const shift = (day.originMs - source.originMs) / SECOND_MS;
   const lastPosition = callCount(data, pattern) - 1;
   const runs: Run[] = [];
-  for (let place = day.patternStart[pattern]; place < day.patternStart[pattern + 1]; place++) {
-    const trip = day.trips[place];
-    const live = liveTrips?.get(trip);
-    const row = live ? times.liveRows.get(live) : data.tripTimeStart[trip];
-    if (row === undefined) continue;
-    const leavesAt = times.departures[row] + shift;
-    if (leavesAt > LAYOUT_SPAN.to || times.arrivals[row + lastPosition] + shift < LAYOUT_SPAN.from)
-      continue;
-    runs.push({ day, trip, row, shift, leavesAt, isLive: !!live, skipped: skippedBy(live) });
+  for (const day of days) {
+    const shift = Math.round((day.originMs - originMs) / SECOND_MS);
+    for (let place = day.patternStart[pattern]; place < day.patternStart[pattern + 1]; place++) {
+      const trip = day.trips[place];
+      const row = data.tripTimeStart[trip];
+      const leavesAt = data.departures[row] + shift;
+      const endsAt = data.arrivals[row + lastPosition] + shift;
+      if (leavesAt > LAYOUT_SPAN.to || endsAt < LAYOUT_SPAN.from) continue;
+      runs.push({ day, trip, row, shift, leavesAt, isLive: false, skipped: NONE_SKIPPED });
+    }
+  }
+  return runs.sort((a, b) => a.leavesAt - b.leavesAt);
+}
+
+/** The same runs as they now stand: on their live times, and without those that are cancelled. */
+export function withLiveChanges(scheduled: Run[], live: LiveChanges, times: RunTimes): Run[] {
+  if (!live.days.size) return scheduled;
+  const runs: Run[] = [];
+  for (const run of scheduled) {
+    const { day, trip, shift } = run;
+    const change = live.days.get(day.date)?.get(trip);
+    const row = change && times.liveRows.get(change);
+    if (!change) runs.push(run);
+    else if (row !== undefined) {
+      const leavesAt = times.departures[row] + shift;
+      runs.push({ day, trip, row, shift, leavesAt, isLive: true, skipped: skippedBy(change) });
+    }
+  }
+  // Few runs have moved, and none far, so an insertion sort has next to nothing to do.
+  for (let next = 1; next < runs.length; next++) {
+    for (let at = next; at > 0 && runs[at].leavesAt < runs[at - 1].leavesAt; at--) {
+      [runs[at - 1], runs[at]] = [runs[at], runs[at - 1]];
+    }
   }
   return runs;
 }

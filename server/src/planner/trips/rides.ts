@@ -30,12 +30,17 @@ const unmirrored = ({ mirrored }: Layout, rides: RouteRide[]): RunRide[] =>
 
 /** A route's rides in the timetable's terms and the rider's order. */
 export function ridesOf(layout: Layout, rides: RouteRide[], isMirrored: boolean): Ride[] {
-  const { laneCallStart, callLane } = layout.forward;
+  const { laneCallStart, laneRunStart, callLane } = layout.forward;
   const inOrder = isMirrored ? unmirrored(layout, rides) : startedLate(layout, rides);
-  return inOrder.map(({ run, boardCall, alightCall }) => ({
-    day: layout.runDay[run],
-    trip: layout.runTrip[run],
-    boardPosition: boardCall - laneCallStart[callLane[boardCall]],
-    alightPosition: alightCall - laneCallStart[callLane[boardCall]],
-  }));
+  return inOrder.map(({ run, boardCall, alightCall }) => {
+    const lane = callLane[boardCall];
+    const { day, trip } = layout.lanes[lane].runs[run - laneRunStart[lane]];
+    const firstCall = laneCallStart[lane];
+    return {
+      day,
+      trip,
+      boardPosition: boardCall - firstCall,
+      alightPosition: alightCall - firstCall,
+    };
+  });
 }

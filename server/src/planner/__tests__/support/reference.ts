@@ -45,7 +45,7 @@ function bestValues(endings: Ending[], countFrom: number): Value[] {
         finish <= route.finish &&
         walkM - route.walkM <= (route.rides - rides) * limits.RIDE_EFFORT_M,
     );
-  const bestBy = (...keys: (keyof Value)[]): Value => {
+  const bestBy = (...keys: Exclude<keyof Value, 'lastRide'>[]): Value => {
     return inWindow
       .map((route) => ({ ...route, transfers: Math.max(0, route.rides - 1) }))
       .sort((a, b) => keys.reduce((order, key) => order || a[key] - b[key], 0))
