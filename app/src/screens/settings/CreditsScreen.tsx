@@ -22,8 +22,9 @@ export function CreditsScreen() {
   return (
     <Screen title={t('settings.credits')}>
       {cities.length === 0 && <Awaiting query={query} />}
-      {cities.map(({ id, name, credits, lastDate }) => (
+      {cities.map(({ id, name, credits, lastDate, isSample }) => (
         <Section key={id} title={name}>
+          {isSample && <Text>{t('settings.sampleCity')}</Text>}
           <Text tone="muted">
             {t('settings.timetableUntil', {
               date: `${formatDay(lastDate, language)} ${lastDate.slice(0, 4)}`,
