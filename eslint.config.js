@@ -31,6 +31,8 @@ export default defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // It loads the bundle, which exists only in a package.
+  { files: ['bin/*'], rules: { 'import/no-unresolved': 'off' } },
   { files: ['core/**'], ignores: TESTS, rules: refuse(SERVER, APP, NODE, REACT) },
   { files: ['server/**'], rules: refuse(APP, REACT) },
   { files: ['app/src/**'], ignores: TESTS, rules: refuse(SERVER, NODE) },
