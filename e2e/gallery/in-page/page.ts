@@ -56,7 +56,10 @@ export function inkOf(text: string, style: CSSStyleDeclaration): TextMetrics {
 }
 
 const QUIET_MS = 40;
-const PATIENCE_MS = 2000;
+const PATIENCE_MS = 4000;
+
+/** On a busy machine a sheet can pause for longer than a frame on its way up. */
+const isSheetRising = () => (scroller()?.getBoundingClientRect().bottom ?? 0) > innerHeight + 1;
 
 /** Resolves once layout has stopped answering itself: measuring takes a frame and then a timer. */
 export async function settle(): Promise<void> {
@@ -65,7 +68,7 @@ export async function settle(): Promise<void> {
   const observer = new MutationObserver(() => changes++);
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   const deadline = performance.now() + PATIENCE_MS;
-  while (changes > 0 && performance.now() < deadline) {
+  while ((changes > 0 || isSheetRising()) && performance.now() < deadline) {
     changes = 0;
     for (let pass = 0; pass < 2; pass++) {
       await new Promise(requestAnimationFrame);

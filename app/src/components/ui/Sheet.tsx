@@ -75,6 +75,8 @@ export function Sheet({ open, title, onClose, full, children }: SheetProps) {
               onAccessibilityEscape={onClose}
             >
               <BottomSheet
+                // Turning the phone can leave a sheet that fits its content stuck half off the screen.
+                key={full ? 0 : width}
                 accessible={false}
                 accessibilityRole="none"
                 accessibilityLabel={null}
