@@ -8,7 +8,7 @@ import { originAt, spotOf, type Origin, type Spot } from '../../server/src/stree
 
 // The street file as it is, with none of the importer's rules, to judge walks against.
 
-export type RawTags = Partial<Record<string, string>>;
+type RawTags = Partial<Record<string, string>>;
 
 export interface RawNode extends Point, Spot {
   tags: RawTags;

@@ -24,6 +24,8 @@ interface StepWords {
   waysIn: Record<Doorway['kind'], string>;
   walk: string;
   carryOn: string;
+  onward: string;
+  unnamedRoad: string;
   onto: string;
   along: string;
   crossing: string;
@@ -87,6 +89,8 @@ const WORDS: Record<Language, StepWords> = {
     },
     walk: 'Walk',
     carryOn: 'Continue',
+    onward: 'Go on for',
+    unnamedRoad: 'an unnamed road',
     onto: 'onto',
     along: 'along',
     crossing: 'Crossing',
@@ -149,6 +153,8 @@ const WORDS: Record<Language, StepWords> = {
     },
     walk: 'Тръгнете на',
     carryOn: 'Продължете',
+    onward: 'Вървете',
+    unnamedRoad: 'път без име',
     onto: 'по',
     along: 'по',
     crossing: 'Пресичане',
@@ -166,7 +172,8 @@ const WORDS: Record<Language, StepWords> = {
 type Part = string | number | undefined;
 const phrase = (...parts: Part[]) => parts.filter(Boolean).join(' ');
 const clauses = (...parts: Part[]) => parts.filter(Boolean).join(', ');
-const sentence = (text: string) => `${text[0].toUpperCase()}${text.slice(1).replace(/\.$/, '')}.`;
+const sentence = (text: string) =>
+  `${text.charAt(0).toUpperCase()}${text.slice(1).replace(/\.$/, '')}.`;
 
 function goingAlong(action: string, preposition: string, step: StepFacts, lang: Language): string {
   return clauses(
@@ -198,9 +205,8 @@ export function walkStepText(step: StepFacts, lang: Language): string {
   const words = WORDS[lang];
   const length = step.lengthM && `${words.forDistance} ${spokenDistance(step.lengthM, lang)}`;
   if (step.kind === 'crossing') {
-    const detail = crossingDetail(step, lang);
-    const isNamed = step.street !== undefined || step.tracks !== undefined;
-    return sentence(phrase(`${words.crossing}${isNamed ? ':' : ''}`, detail));
+    const street = step.street ?? (step.tracks ? undefined : words.unnamedRoad);
+    return sentence(`${words.crossing}: ${crossingDetail({ ...step, street }, lang)}`);
   }
   if (step.kind === 'noPavement') {
     return sentence(
@@ -218,9 +224,9 @@ export function settingOffText(step: StepFacts, bearing: number, lang: Language)
   return sentence(goingAlong(`${words.walk} ${point}`, words.along, step, lang));
 }
 
-/** "Continue 150 metres." */
+/** "Go on for 150 metres." */
 export const onwardText = (metres: number, lang: Language): string =>
-  sentence(`${WORDS[lang].carryOn} ${spokenDistance(metres, lang)}`);
+  sentence(`${WORDS[lang].onward} ${spokenDistance(metres, lang)}`);
 
 export function doorwayText({ kind, name }: Doorway, way: 'in' | 'out', lang: Language): string {
   const text = WORDS[lang][way === 'in' ? 'waysIn' : 'waysOut'][kind];

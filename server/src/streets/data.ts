@@ -37,6 +37,7 @@ export interface WayProfile {
   level: number;
   rank: number;
   isOneWay: boolean;
+  isRoundabout?: boolean;
   /** From a road's middle to its pavements; 0 for every other kind. */
   halfWidthM: number;
   /** On the left and the right of the mapped direction. */

@@ -9,7 +9,7 @@ export interface Seed {
   weight: number;
 }
 
-export interface Quest extends SearchLimits {
+interface Quest extends SearchLimits {
   seeds: Seed[];
   /** The weight past which nothing matters, where a walk is known already. */
   bound: number;

@@ -18,7 +18,7 @@ export interface NearEdge extends Segment {
   rightM: number;
 }
 
-export interface MetSegment extends Segment {
+interface MetSegment extends Segment {
   /** How far along the asked line it is met, 0 to 1. */
   share: number;
 }

@@ -1,8 +1,6 @@
 import Flatbush from 'flatbush';
 import { NONE, type EdgeData, type WayProfile } from '../../streets/data.ts';
-import { gap } from '../../streets/plane.ts';
 import { isTrack } from '../../streets/street-map.ts';
-import { disjointSets } from './disjoint-sets.ts';
 import type { Extract } from './extract.ts';
 import { mattersOnFoot } from './node-rules.ts';
 import { highwayProfile, trackProfile } from './way-rules.ts';
@@ -19,36 +17,6 @@ export interface CutWays {
   junctions: Map<number, number[]>;
 }
 
-/** Junctions nearer than this are one, drawn twice: the stub between has no direction. */
-const TWIN_JUNCTION_M = 1.5;
-
-const withoutRepeats = (nodes: number[]) => nodes.filter((node, i) => node !== nodes[i - 1]);
-
-function mergeTwinJunctions(
-  extract: Extract,
-  ways: { nodes: number[] }[],
-  visits: Uint8Array,
-): void {
-  const isPlainJunction = (node: number) => visits[node] > 1 && !extract.nodeTags.has(node);
-  const twins = disjointSets(extract.nodeCount);
-  const merged = new Set<number>();
-  for (const { nodes } of ways) {
-    for (let i = 1; i < nodes.length; i++) {
-      const [one, other] = [nodes[i - 1], nodes[i]];
-      if (!isPlainJunction(one) || !isPlainJunction(other)) continue;
-      if (gap(extract.spot(one), extract.spot(other)) >= TWIN_JUNCTION_M) continue;
-      twins.join(one, other);
-      merged.add(one).add(other);
-    }
-  }
-  for (const way of ways) {
-    if (!way.nodes.some((node) => merged.has(node))) continue;
-    way.nodes = withoutRepeats(
-      way.nodes.map((node) => (merged.has(node) ? twins.groupOf(node) : node)),
-    );
-  }
-}
-
 function profiledWays(extract: Extract) {
   const numbers = new Map<string, number>();
   const profiles: WayProfile[] = [];
@@ -59,7 +27,7 @@ function profiledWays(extract: Extract) {
       const key = JSON.stringify(profile);
       const number = numbers.get(key) ?? profiles.push(profile) - 1;
       numbers.set(key, number);
-      ways.push({ nodes: withoutRepeats(nodes), profile: number });
+      ways.push({ nodes: nodes.filter((node, i) => node !== nodes[i - 1]), profile: number });
     }
   }
   return { profiles, ways };
@@ -88,11 +56,6 @@ export function cutWays(extract: Extract): CutWays | undefined {
     if (isTrack(profiles[profile])) continue;
     for (const node of nodes) if (node !== NONE && visits[node] < 2) visits[node]++;
   }
-  mergeTwinJunctions(
-    extract,
-    ways.filter(({ profile }) => !isTrack(profiles[profile])),
-    visits,
-  );
   for (const [node, tags] of extract.nodeTags) if (mattersOnFoot(tags)) visits[node] = 2;
 
   const edgeProfile: number[] = [];

@@ -6,7 +6,7 @@ import { originAt, spotOf, type Origin, type Spot } from '../../streets/plane.ts
 import type { OsmElement } from './pbf-elements.ts';
 import type { Tags } from './tags.ts';
 
-export interface OsmWay {
+interface OsmWay {
   /** NONE stands for a node that is outside the bounds or missing from the file. */
   nodes: number[];
   tags: Tags;
@@ -34,16 +34,21 @@ export function startExtract(bounds: Bounds) {
   const ways = new Map<number, OsmWay>();
   const multipolygons: Extract['multipolygons'] = [];
   let byId: Int32Array | undefined;
+  let lastFound = 0;
 
   function findNode(id: number): number {
     byId ??= Int32Array.from(ids.keys()).sort((a, b) => ids[a] - ids[b]);
-    let [low, high] = [0, byId.length];
+    // A way's nodes were mostly drawn one after another.
+    if (ids[lastFound + 1] === id) return ++lastFound;
+    let low = 0;
+    let high = byId.length;
     while (low < high) {
       const middle = (low + high) >> 1;
       if (ids[byId[middle]] < id) low = middle + 1;
       else high = middle;
     }
-    return low < byId.length && ids[byId[low]] === id ? byId[low] : NONE;
+    if (low === byId.length || ids[byId[low]] !== id) return NONE;
+    return (lastFound = byId[low]);
   }
 
   function add(element: OsmElement): void {

@@ -134,6 +134,7 @@ export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
 
   /** Keeps a corner on its own side of the gap to a road that passes close by. */
   function clearOfOtherRoads(centre: Spot, corner: Spot, arms: Arm[], level: number): Spot {
+    if (corner === centre) return corner;
     const isOther = (way: WayProfile, edge: number) =>
       isRoad(way) && way.level === level && !arms.some(({ arm }) => edgeOfArm(arm) === edge);
     // A road drawn right through the junction leaves no side to keep to.
@@ -148,9 +149,7 @@ export function buildCorners(extract: Extract, cut: CutWays, map: StreetMap) {
     const sharesLine = (road: Arm) =>
       isRoad(road.profile) &&
       road.bearing === bearing &&
-      cut.armNode[otherEnd(road.arm)] === cut.armNode[otherEnd(arm)] &&
-      edgeOfArm(road.arm) !== edgeOfArm(arm) &&
-      (!isRoad(profile) || readArm(otherEnd(road.arm)).bearing === readArm(otherEnd(arm)).bearing);
+      cut.armNode[otherEnd(road.arm)] === cut.armNode[otherEnd(arm)];
     const outranks = (road: Arm) =>
       !isRoad(profile) ||
       (road.profile.rank - profile.rank || edgeOfArm(arm) - edgeOfArm(road.arm)) > 0;

@@ -46,6 +46,8 @@ function effortFromNeighbour(map: StreetMap, lane: number): number {
   const edge = edgeOfLane(lane);
   const road = map.profile(edge);
 
+  // Where traffic keeps right, a roundabout's island is on its left.
+  if (road.isRoundabout && sideOfLane(lane) !== RIGHT) return MEDIAN_EFFORT;
   const line = map.line(edge);
   const halfwayM = lengthOf(line) / 2;
   const middle = spotAlong(line, halfwayM);

@@ -14,7 +14,7 @@ import { buildCorners } from './junctions.ts';
 import { readElements } from './pbf-elements.ts';
 import { buildSites } from './sites.ts';
 
-export interface CityStreets {
+interface CityStreets {
   streets: StreetData;
   gazetteer: Gazetteer;
 }

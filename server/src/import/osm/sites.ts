@@ -1,4 +1,12 @@
-import { laneOf, LEFT, NONE, type Door, type DoorData, type Site } from '../../streets/data.ts';
+import {
+  laneOf,
+  LEFT,
+  NONE,
+  ROAD_RANK,
+  type Door,
+  type DoorData,
+  type Site,
+} from '../../streets/data.ts';
 import type { StreetMap } from '../../streets/street-map.ts';
 import { labelSpot, outlineOf, toDecimetre, type Area } from './areas.ts';
 import { edgeOfArm, otherEnd, type CutWays } from './edges.ts';
@@ -47,7 +55,8 @@ export function buildSites(
   for (const [node, gate] of reached) {
     for (const arm of junctions.get(node) ?? []) {
       const edge = edgeOfArm(arm);
-      if (isOpen(edge) || edgeGate[edge] !== NONE || map.profile(edge).rank > 1) continue;
+      if (isOpen(edge) || edgeGate[edge] !== NONE || map.profile(edge).rank > ROAD_RANK.minor)
+        continue;
       edgeGate[edge] = gate;
       reached.push([armNode[otherEnd(arm)], gate]);
     }

@@ -127,7 +127,8 @@ export function highwayProfile(tags: Tags): WayProfile | undefined {
   profile.rank = ROAD_RANKS.get(highway) ?? 0;
   profile.isPublic = isPublic(tags, profile.rank);
   if (kind === 'road') {
-    profile.isOneWay = isSet(tags.oneway) || tags.junction === 'roundabout';
+    if (tags.junction === 'roundabout') profile.isRoundabout = true;
+    profile.isOneWay = profile.isRoundabout ?? isSet(tags.oneway);
     profile.halfWidthM = halfWidthOf(tags, profile);
     if (isTunnel(tags)) profile.effort = ROAD_TUNNEL_EFFORT;
   } else {

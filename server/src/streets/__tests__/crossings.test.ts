@@ -15,7 +15,7 @@ describe('crossings where none are mapped', () => {
 
   it('says which hand the road is on, so that a rider on the wrong side can tell', () => {
     expect(walk([6, -80], [6, 280]).steps[0].instruction).toBe(
-      'Walk north along Main, with the road on your left. Continue 80 metres.',
+      'Walk north along Main, with the road on your left. Go on for 80 metres.',
     );
     expect(walk([6, 280], [6, -80]).steps[0].roadSide).toBe('right');
   });
@@ -70,13 +70,22 @@ describe('crossings where none are mapped', () => {
     expect(eventsOf(along([0, -40], [0, 40]))).toEqual(['cross tram']);
   });
 
-  it('takes a junction that is drawn twice, a metre apart, for one', () => {
+  it('crosses once at a junction that is drawn twice, a metre apart', () => {
     const twice = tinyMap([
       street('Main', [0, -100], [0, 0], [1, 0.5], [0, 100]),
       street('Oak', [0, 0], [-90, 0]),
       street('Elm', [1, 0.5], [90, 0]),
     ]);
     expect(eventsOf(twice.walk([-80, 6], [80, 6]))).toEqual(['cross Main', 'straight Elm']);
+  });
+
+  it('warns again of tracks that come after a turn', () => {
+    const map = tinyMap([
+      street('Oak', [-50, 0], [0, 0], [50, 0]),
+      footway([0, -60], [0, 0], [0, 5], [-40, 5]),
+      mapped({ railway: 'tram' }, [-4, 3], [-4, 90]),
+    ]);
+    expect(eventsOf(map.walk([0, -50], [-30, 5]))).toEqual(['cross Oak', 'left', 'cross tram']);
   });
 
   it('does not take tracks that run along the road for a crossing', () => {
@@ -138,7 +147,7 @@ describe('mapped crossings', () => {
     [{ crossing: 'unmarked' }, ', with no markings or lights'],
     [{}, ''],
   ])('words %o', (tags, words) => {
-    expect(across(tags).steps[1].instruction).toBe(`Crossing: Main${words}. Continue 45 metres.`);
+    expect(across(tags).steps[1].instruction).toBe(`Crossing: Main${words}. Go on for 45 metres.`);
   });
 
   it('goes elsewhere when crossing is forbidden', () => {

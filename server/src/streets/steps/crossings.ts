@@ -60,7 +60,7 @@ function meetingsOf(map: StreetMap, track: Track): Meeting[] {
 }
 
 /** Every road and track that is crossed, each placed at its near edge. */
-export function crossingSteps(map: StreetMap, track: Track): Draft[] {
+export function crossingSteps(map: StreetMap, track: Track, turns: Draft[]): Draft[] {
   const found: { step: Draft; toM: number; isRoad: boolean }[] = [];
   const at = (atM: number) => {
     const awayM = ({ step, toM }: (typeof found)[0]) =>
@@ -102,7 +102,11 @@ export function crossingSteps(map: StreetMap, track: Track): Draft[] {
   });
 
   for (const { profile, atM } of meetingsOf(map, track)) {
-    const same = at(atM);
+    // After a turn it is another crossing, however near the last.
+    const near = at(atM);
+    const isAfterTurn =
+      near && turns.some((turn) => turn.atM > near.step.atM + 1 && turn.atM <= atM - 1);
+    const same = isAfterTurn ? undefined : near;
     const crossing = pieceAt(track, atM)?.profile.crossing ?? 'unknown';
     if (isRoad(profile)) {
       const { halfWidthM, name } = profile;

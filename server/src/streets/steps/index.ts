@@ -76,7 +76,7 @@ export function describeTrack(
   lang: Language,
 ): { polyline: string; steps: WalkStep[] } {
   const { bearing, turns } = turnSteps(track);
-  const events = inOrder(turns, [...crossingSteps(map, track), ...underfootSteps(track)]);
+  const events = inOrder(turns, [...crossingSteps(map, track, turns), ...underfootSteps(track)]);
   const drafts = withStreets(map, track, [{ kind: 'straight', atM: 0 }, ...events]);
 
   // Encoding moves each vertex a little, and `atM` has to hold on the line as it is decoded.
