@@ -43,7 +43,7 @@ export function recordedRides(): RecordedRide[] {
   });
 }
 
-export function cuesOfRide({ previous, exit, fixes }: RecordedRide): Cue[] {
+function cuesOfRide({ previous, exit, fixes }: RecordedRide): Cue[] {
   const start = { lat: fixes[0].lat, lon: fixes[0].lon };
   return playRecording(planned(itineraryOf(rideLeg([start, previous, exit]))), fixes).cues;
 }

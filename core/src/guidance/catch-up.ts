@@ -5,7 +5,7 @@ import { boardingCall, exitCall, rideAt, rideIndexFrom } from './legs.ts';
 import { beginLeg, board, moveToLeg, type Stage } from './phases.ts';
 import { rideRouteOf, trackedOnRide } from './ride/ride-route.ts';
 import { recentOutageSeconds, slowSeconds } from './sensing/motion.ts';
-import { NO_TRACK } from './sensing/track.ts';
+import { likeliestM, NO_TRACK } from './sensing/track.ts';
 import type { Sample } from './state.ts';
 import { showsBoarding } from './wait/follow-wait.ts';
 import { isOnWalk } from './walk/walk-place.ts';
@@ -14,19 +14,27 @@ import { isOnWalk } from './walk/walk-place.ts';
 
 const LONG_OUTAGE_SECONDS = 90;
 const AT_STOP_M = 40;
+/** Two lines often share a stop or two. This far along the next one, the stop was not missed. */
+const SURELY_CHANGED_M = 800;
 
 function isOffLeg(stage: Stage, sample: Sample): boolean {
   const { offM } = stage.phase.track;
   if (stage.type !== 'ride') return offM === null;
-  const isPastEnd = stage.phase.passedM >= rideRouteOf(stage.leg).exitM - 20;
-  return (offM === null || isPastEnd) && metresBetween(sample, exitCall(stage.leg)) >= 100;
+  const { passedM, track } = stage.phase;
+  const isPastEnd = passedM >= rideRouteOf(stage.leg).exitM - 20;
+  const isGoingBack = likeliestM(track) < passedM - 50;
+  return (
+    (offM === null || isPastEnd || isGoingBack) && metresBetween(sample, exitCall(stage.leg)) >= 100
+  );
 }
 
 function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
   const { motion, legIndex, clock, justLeft } = draft.progress;
-  const couldHaveChanged = recentOutageSeconds(motion, 60) > 0 && isOffLeg(stage, sample);
-  if (stage.type !== 'walk' && !couldHaveChanged) return;
-  const rideIndex = rideIndexFrom(draft, legIndex + 1);
+  const isThoughtCarried = hasProblem(draft, 'missedStop');
+  const couldHaveChanged = recentOutageSeconds(motion, 180) > 0 && isOffLeg(stage, sample);
+  if (stage.type !== 'walk' && !couldHaveChanged && !isThoughtCarried) return;
+  const isAwaitingIt = isThoughtCarried && stage.type === 'wait';
+  const rideIndex = isAwaitingIt ? legIndex : rideIndexFrom(draft, legIndex + 1);
   const ride = rideAt(draft, rideIndex);
   if (!ride) return;
   // A vehicle that is not due for minutes is not the one that the rider is on.
@@ -36,6 +44,7 @@ function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
 
   const track = trackedOnRide(ride, NO_TRACK, sample, motion);
   if (!showsBoarding(ride, track, motion) || (track.offM ?? 0) > 20 + 2 * sample.accuracy) return;
+  if (isThoughtCarried && likeliestM(track) < SURELY_CHANGED_M) return;
   moveToLeg(draft, rideIndex, sample.time);
   board(draft, ride, { track });
 }
@@ -55,7 +64,6 @@ function catchUpOnFoot(draft: Draft, stage: Stage, sample: Sample): void {
 }
 
 export function catchUp(draft: Draft, stage: Stage, sample: Sample): void {
-  if (hasProblem(draft, 'missedStop')) return;
   if (draft.progress.motion.isRiding) catchUpWithRide(draft, stage, sample);
   else catchUpOnFoot(draft, stage, sample);
 }

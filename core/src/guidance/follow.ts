@@ -36,17 +36,17 @@ const REACHED_CARD_SECONDS = 12;
 /** After a missed stop, the trip goes on from wherever the rider next walks. */
 function followCarriedRider(draft: Draft, stage: Stage): void {
   const { progress } = draft;
-  if (!keepsWalkingPace(progress.motion, 30) || progress.ask) return;
+  if (!keepsWalkingPace(progress.motion, 30)) return;
   if (stage.type !== 'ride') beginLeg(draft, progress.legIndex);
   else if (!isLastLeg(draft)) finishLeg(draft, { isSurelyOff: true });
-  else if (secondsSince(draft, progress.askFailedAt) > 30)
+  else if (!progress.ask && secondsSince(draft, progress.askFailedAt) > 30)
     askBackend(draft, 'plan', { isByRider: false });
 }
 
 function follow(draft: Draft, sample: Sample): void {
   const stage = stageOf(draft);
-  if (hasProblem(draft, 'missedStop')) return followCarriedRider(draft, stage);
-  if (stage.type === 'walk') followWalk(draft, stage, sample);
+  if (hasProblem(draft, 'missedStop')) followCarriedRider(draft, stage);
+  else if (stage.type === 'walk') followWalk(draft, stage, sample);
   else if (stage.type === 'wait') followWait(draft, stage, sample);
   else if (isMetro(stage.leg)) followMetro(draft, stage, sample);
   else followRide(draft, stage, sample);

@@ -70,7 +70,7 @@ export function raise(
   const { progress } = draft;
   const problem: Problem = {
     kind,
-    since: progress.clock.now,
+
     cause: facts.cause ?? null,
     metres: facts.metres ?? 0,
     legIndex: facts.legIndex ?? progress.legIndex,

@@ -128,10 +128,12 @@ export type RidePhase = z.infer<typeof ridePhaseSchema>;
 const problemSchema = z.object({
   kind: z.enum(['offRoute', 'missedVehicle', 'earlyExit', 'missedStop', 'wrongWay']),
   cause: z.enum(['backwards', 'cancelled']).nullable(),
-  since: time,
   /** The leg that it is about, which for a missed stop can be an earlier one. */
   legIndex: index,
-  /** The distance in its message, fixed so that the message does not change with every fix. */
+  /**
+   * The distance in its message, fixed so that the message does not change with every fix. For
+   * going the wrong way, the earliest place reached along the path.
+   */
   metres,
 });
 export type Problem = z.infer<typeof problemSchema>;

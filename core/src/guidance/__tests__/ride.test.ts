@@ -268,6 +268,21 @@ describe('being carried off', () => {
     ]);
   });
 
+  it('finds the rider on the next vehicle when a gap has hidden the change', () => {
+    const change = rideLeg([at(2000, -5), at(2000, 1500)], {
+      mode: 'tram',
+      names: ['Elm', 'Gorse'],
+    });
+    const rider = aboard([bus, change])
+      .ride(at(1900))
+      .forget()
+      .tick(40)
+      .appear(at(2000, 60), 1, { speed: 10 });
+    expect(rider.ride(at(2000, 1300)).heard('missedStop', 'wrongWay', 'getOff')).toEqual([
+      'Get off at the next stop: Gorse.',
+    ]);
+  });
+
   it('leads back on foot from the next stop with no connection', () => {
     const rider = aboard().ride(at(2200));
     rider.send({ type: 'requestFailed', requestId: rider.routeRequest!.id, cause: 'noConnection' });

@@ -55,9 +55,10 @@ function nameStop(draft: Draft, riding: Riding, message: Message, options?: CueO
 /** The alerts go by where the vehicle is now, so after a gap only the latest one is given. */
 export function announceRide(draft: Draft, riding: Riding, sample: Sample): void {
   const { leg, phase } = riding;
-  const { callM, isChord, exitM } = rideRouteOf(leg);
+  const { callM, isChord, hasShape, exitM } = rideRouteOf(leg);
   const next = phase.leftCall + 1;
-  const alongM = surestM(phase.track);
+  const isOnUnknownRoad = !hasShape && !hasProblem(draft, 'wrongWay');
+  const alongM = Math.max(surestM(phase.track), isOnUnknownRoad ? callM[phase.leftCall]! : 0);
   const isPlaced = phase.track.offM !== null && alongM >= callM[phase.leftCall]!;
   if (!isPlaced || hasProblem(draft, 'missedStop')) return;
 
@@ -87,7 +88,8 @@ export function announceRide(draft: Draft, riding: Riding, sample: Sample): void
   }
 
   // With no shape, a vehicle going the wrong way also seems to advance, but gets no nearer.
-  const isClosingIn = !isChord[next - 1] || straightM < exitM - callM[next - 1]!;
+  const isClosingIn =
+    !isChord[next - 1] || straightM < Math.max(ARRIVING_M, exitM - callM[next - 1]!);
   const isPast = toNextM === 0 && straightM > ARRIVING_M;
   if (isPast || !isClosingIn) return;
   if (toNextM > GET_OFF_M) {

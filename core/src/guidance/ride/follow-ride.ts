@@ -32,14 +32,21 @@ function leftMarginM(ride: RideLeg, call: number, sample: Sample, isMoving: bool
 /** Takes the track as the vehicle's place, and counts the stops that it has surely left. */
 export function advance({ progress }: Draft, riding: Riding, sample: Sample): void {
   const { leg, phase } = riding;
-  const { callM, runMs } = rideRouteOf(leg);
+  const { callM, runMs, hasShape } = rideRouteOf(leg);
   const alongM = surestM(phase.track);
   const isMoving = progress.motion.fastSince !== null;
   phase.passedM = Math.max(phase.passedM, alongM);
   const leftBefore = phase.leftCall;
   while (stopsLeft(riding) > 1) {
     const next = phase.leftCall + 1;
-    if (alongM < callM[next]! + leftMarginM(leg, next, sample, isMoving)) break;
+    // With no shape, the road may leave a stop in any direction.
+    const hasDrivenOff =
+      !hasShape &&
+      isMoving &&
+      next === leftBefore + 1 &&
+      phase.nearestNextM <= AT_EXIT_M &&
+      metresBetween(sample, leg.calls[next]!) > ARRIVING_M + 3 * sample.accuracy;
+    if (!hasDrivenOff && alongM < callM[next]! + leftMarginM(leg, next, sample, isMoving)) break;
     phase.leftCall = next;
   }
   const toNextM = metresBetween(sample, leg.calls[phase.leftCall + 1]!);

@@ -11,6 +11,7 @@ import { EARLY_EXIT_M } from './follow-ride.ts';
 import { hasWalkedAway, keepsWalkingPace } from './on-foot.ts';
 import type { Riding } from './ride-messages.ts';
 import { rideRouteOf, sidewaysM } from './ride-route.ts';
+import { isStillToCome } from './running-times.ts';
 
 const MISSED_STOP_M = 100;
 const PASSED_BY_M = 60;
@@ -22,6 +23,7 @@ const TOP_VEHICLE_SPEED = 25;
 
 export const isCarriedPast = ({ progress }: Draft, ride: RideLeg, sample: Sample): boolean =>
   progress.motion.isRiding &&
+  progress.motion.jumpedAt !== sample.time &&
   sample.accuracy <= GOOD_FIX_M &&
   metresBetween(sample, exitCall(ride)) > MISSED_STOP_M;
 
@@ -35,11 +37,12 @@ export function reportMissedStop(draft: Draft, legIndex: number, ride: RideLeg):
 function hasPassedExit(draft: Draft, riding: Riding, sample: Sample): boolean {
   const { leg, phase } = riding;
   if (!isCarriedPast(draft, leg, sample)) return false;
-  const { exitM, isChord, onwardBearing } = rideRouteOf(leg);
+  const { exitM, isChord, hasShape, onwardBearing } = rideRouteOf(leg);
   // A road can pass close by the stop and come round to it, so being near is not enough.
   const shortM = isChord[isChord.length - 1] ? 2 * PASSED_BY_M : 20;
   const wasAtExit = phase.closestExitM <= PASSED_BY_M && phase.passedM >= exitM - shortM;
-  if (wasAtExit) return true;
+  // With no shape, the stop before can be the one across the road, with a loop still to drive.
+  if (wasAtExit && (hasShape || !isStillToCome(phase, 'getOff'))) return true;
 
   // No fix came near the stop. The vehicle is past it if it is now on the road beyond.
   const exit = exitCall(leg);
@@ -73,7 +76,7 @@ function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
     }
     return;
   }
-  // `metres` is the earliest place reached, which the vehicle must get well past again.
+
   if (alongM < problem.metres) draft.progress.problem = { ...problem, metres: alongM };
   const isOnLine = (phase.track.offM ?? Infinity) <= PASSED_BY_M;
   const isAdvancing = alongM >= problem.metres + MISSED_STOP_M;

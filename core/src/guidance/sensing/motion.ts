@@ -84,10 +84,11 @@ export function withSample(motion: Motion, claimed: Sample): Motion {
   if (!joinsDoubted && canFollow(last, sample, motion.speed)) {
     // A receiver's first fix after an outage is its worst, and the next is a second away.
     const wasSteady = motion.trail.length > TRAIL_SECONDS / (2 * TRAIL_STEP_SECONDS);
-    if (isAfterGap && wasSteady && !doubted && metresBetween(last, sample) > 100) {
+    const isNewPlace = isAfterGap && metresBetween(last, sample) > 100;
+    if (isNewPlace && wasSteady && !doubted) {
       return { ...motion, doubted: { first: sample, last: sample } };
     }
-    const agreedSince = isAfterGap ? sample.time - BASE_SECONDS * SECOND_MS : motion.agreedSince;
+    const agreedSince = isNewPlace ? sample.time - BASE_SECONDS * SECOND_MS : motion.agreedSince;
     return believed({ ...motion, agreedSince, outage }, sample);
   }
 
@@ -112,7 +113,7 @@ export function trailBefore(trail: Sample[], now: Sample, seconds: number): Samp
 }
 
 /** The speed between two fixes that their errors cannot explain away. */
-export const leastSpeed = (from: Sample, to: Sample, errors = 1.5): number =>
+const leastSpeed = (from: Sample, to: Sample, errors = 1.5): number =>
   (metresBetween(from, to) - errors * Math.max(from.accuracy, to.accuracy)) /
   Math.max(1, secondsBetween(from, to));
 

@@ -78,7 +78,7 @@ export function announceWalk(draft: Draft, walking: Walking, sample: Sample): vo
   const quietSeconds = () => secondsSince(draft, draft.progress.spokeAt);
 
   warn(draft, walking, alongM);
-  if (quietSeconds() >= BREATH_SECONDS && sample.accuracy <= REMINDER_ACCURACY_M) {
+  if (quietSeconds() >= BREATH_SECONDS / 2 && sample.accuracy <= REMINDER_ACCURACY_M) {
     remind(draft, walking, alongM);
   }
   if (quietSeconds() >= BREATH_SECONDS && remainingWalkM(walking) <= BRIEFING_M) {

@@ -101,7 +101,6 @@ export function watchWalk(draft: Draft, walking: Walking, sample: Sample): void 
 
   const backM = phase.furthestM - alongM;
   if (problem?.kind === 'offRoute' && problem.cause === 'backwards') {
-    // While walking back, `metres` is the earliest place reached.
     if (alongM < problem.metres) progress.problem = { ...problem, metres: alongM };
     if (alongM < problem.metres + Math.max(10, sample.accuracy)) return;
   } else if (hasProblem(draft, 'offRoute')) {

@@ -117,11 +117,16 @@ export const promptMessage =
     const later = rest.map((step, index) =>
       laterStep(step, prompt.steps.slice(0, index + 1), words),
     );
-    if (prompt.kind === 'noPavement') {
-      const length = first.lengthM && words.forDistance(words.distance(first.lengthM));
-      return sentences(`${opening}.`, length || null, words.takeCare);
+    if (prompt.kind === 'noPavement' || prompt.kind === 'feature') {
+      const length = first.lengthM ? words.forDistance(words.distance(first.lengthM)) : null;
+      return sentences(
+        `${opening}.`,
+        length,
+        prompt.kind === 'noPavement' && words.takeCare,
+        ...later,
+      );
     }
-    const detail = prompt.kind === 'feature' ? '' : detailOf(first, words);
+    const detail = detailOf(first, words);
     return first.kind === prompt.kind || !detail
       ? sentences(`${opening}${detail && `: ${detail}`}.`, ...later)
       : sentences(`${opening}.`, `${words.first(withoutCapital(detail))}.`, ...later);

@@ -43,7 +43,7 @@ export const bulgarian: Phrasebook = {
   next: (action) => `После ${action}`,
   theCrossing: 'е пресичането',
   anotherCrossing: 'има още едно пресичане',
-  forDistance: (distance) => `Дълъг е ${distance}.`,
+  forDistance: (distance) => `Участъкът е ${distance}.`,
   takeCare: 'Ослушвайте се за коли.',
   turnHere: (action) => `Някъде тук ${action}.`,
   turnAfterCrossing: (action) => `След пресичането ${action}.`,

@@ -118,7 +118,7 @@ export const english: Phrasebook = {
   metroCount: (stations, name) => `Ride ${stations}, to ${name}.`,
   metroAfter: (previous) => `The station before yours is ${previous}.`,
   metroTap: `Underground, alerts go by running times. Tap ${buttons.imOnBoard} when the train leaves.`,
-  metroAssumed: `Your train should be leaving about now. If you take a later one, tap ${buttons.imOnBoard} then.`,
+  metroAssumed: `Your train should be leaving about now. If you take a later one, then as it leaves tap ${buttons.imOnBoard}.`,
   nextStationAbout: (name) => `The next station should be ${name}.`,
   listenTitle: 'Listen for your station',
   stationAbout: (name, duration) => `Get ready. Your station, ${name}, is in about ${duration}.`,

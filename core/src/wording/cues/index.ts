@@ -17,7 +17,7 @@ export interface CueWords extends Phrasebook {
   distance(metres: number): string;
 }
 
-export const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+const withCapital = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 export const withoutCapital = (text: string): string =>
   text.charAt(0).toLowerCase() + text.slice(1);
 
