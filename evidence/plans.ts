@@ -2,7 +2,10 @@ import { seededChance } from '@transit/core/chance';
 
 import { flawsIn } from '../server/src/planner/__tests__/support/plan-rules.ts';
 import { verdictsInRandomCity } from '../server/src/planner/__tests__/support/random-city.ts';
-import { plannedCity, randomJourneys } from '../server/src/planner/__tests__/support/random-journeys.ts';
+import {
+  plannedCity,
+  randomJourneys,
+} from '../server/src/planner/__tests__/support/random-journeys.ts';
 import {
   differencesAmong,
   optionsOrNone,
@@ -24,7 +27,7 @@ function agreement(check: string, verdicts: Verdict[]): Finding {
   return {
     check: `${check}, half of them arrive-by, against the reference search`,
     target: 'the same best value for each option, unless that route has a loop',
-    measured: `${count('same')} the same, ${count('loopCut')} with a loop cut out, ${count('different')} different`,
+    measured: `${count('same')} the same, ${count('loopCut')} where the reference’s best has a loop, ${count('different')} different`,
     isMet: count('different') === 0,
   };
 }

@@ -201,6 +201,16 @@ describe('what a rider would choose', () => {
     expect(city.routes('A', 'Z', '08:40', { arriveBy: true })).toEqual([route, route, route]);
   });
 
+  it('does not ride round to the other side of the street to spare the walk across', async () => {
+    const text = `${FAR_APART}
+      stop Across 8000 70
+      bus 1: A 08:00, C 08:20
+      bus 2: C 08:25, Across 08:27
+    `;
+    const city = await tinyCity(text, { terrain: () => ({ detourM: 200 }) });
+    expect(city.routes('A', 'Across', '08:00')[2]).toBe('1 A 08:00 C 08:20, walk 270 m');
+  });
+
   it('rides on and comes back where the vehicle sets nobody down on the way out', async () => {
     const city = await tinyCity(`
       stop A 0 0

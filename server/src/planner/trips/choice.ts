@@ -6,7 +6,6 @@ import type { Course } from '../search/course.ts';
 import type { Route } from '../search/route.ts';
 import { sweepBack, sweepToFinish, type Sweep } from '../search/sweep.ts';
 import { findTradeOffs } from '../search/trade-offs.ts';
-import { withoutLoops } from './loops.ts';
 import { rankRoutes, windowEnd, type Winner } from './ranking.ts';
 
 /** A trip on the clock of its own course, so that arrive-by reads just like depart-at. */
@@ -49,9 +48,7 @@ export function chooseRoutes(question: Question): Choice | undefined {
     };
     const routes = findTradeOffs(course, { startAt, earliestFinish, deadline, latest }, onFoot);
     if (!routes.length) return undefined;
-    return rankRoutes(routes, countFrom, (route) =>
-      withoutLoops(route, { course, startAt, stops }),
-    );
+    return rankRoutes(routes, countFrom, { course, startAt, stops });
   }
 
   const fromNow = () => winnersFrom(askedAt, askedAt)!;

@@ -1,6 +1,6 @@
 import { metresBetween } from '@transit/core/geo';
 import type { Point } from '@transit/core/model';
-import { LOOP } from '../limits.ts';
+import { LOOP, RIDE_EFFORT_M } from '../limits.ts';
 import { alightTime, boardTime } from '../network/network.ts';
 import { finishTime } from '../search/clock.ts';
 import { NO_EXIT, type Course } from '../search/course.ts';
@@ -111,4 +111,13 @@ export function withoutLoops(route: Route, trail: Trail): Route {
     if (easiest) return withoutLoops(easiest, trail);
   }
   return route;
+}
+
+/** Whether a route has a loop, or a ride that only goes round to the other side of the street. */
+export function isRoundabout(route: Route, trail: Trail): boolean {
+  const stopAt = (call: number) => trail.stops[trail.course.network.callStop[call]];
+  const goesNowhere = ({ boardCall, alightCall }: RouteRide) =>
+    metresBetween(stopAt(boardCall), stopAt(alightCall)) <= RIDE_EFFORT_M;
+  if (route.rides.some(goesNowhere)) return true;
+  return route.rides.length > 1 && !loopsIn(visitsOf(route), trail).next().done;
 }

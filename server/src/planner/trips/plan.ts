@@ -83,7 +83,7 @@ function whyNoOptions(parts: PlannerParts, router: Router, asked: TripAsked): Er
   const withSteps = questionOf(parts, router, { ...asked, avoidSteps: false }, WIDEST_REACH);
   const { opposite, askedAt, course } = withSteps.question;
   if (asked.avoidSteps && chooseRoutes(withSteps.question)) return 'noStepFreeRoute';
-  // The timetable's edge is to blame only if the trip can be made on the other side of the time asked.
+  // The timetable's edge is to blame only if the trip works on the other side of the time asked.
   const horizonMs = asked.askedMs + course.network.sign * HORIZON_SECONDS * SECOND_MS;
   const edge = outsideTimetable(parts.timetable, horizonMs);
   return edge && sweepFrom(opposite, -askedAt).finishAt !== NEVER ? edge : 'noRoute';

@@ -1,6 +1,7 @@
 import { planOptionSchema, type PlanOption } from '@transit/core/model';
 import { WINDOW_SECONDS } from '../limits.ts';
 import { effortOf, transfersOf, walkMetresOf, type Route } from '../search/route.ts';
+import { isRoundabout, withoutLoops, type Trail } from './loops.ts';
 
 const finishOf = ({ finishAt }: Route) => finishAt;
 
@@ -33,14 +34,10 @@ export interface Winner {
 }
 
 /**
- * Each option's route, in order. One route can win more than once. `mend` is costly, so only winners
- * get it; when it changes one, the ranking is done again.
+ * Each option's route, in order. One route can win more than once. Looking for loops is costly, so
+ * only winners are looked at; when one is changed or dropped, the ranking is done again.
  */
-export function rankRoutes(
-  routes: Route[],
-  countFrom: number,
-  mend: (route: Route) => Route,
-): Winner[] {
+export function rankRoutes(routes: Route[], countFrom: number, trail: Trail): Winner[] {
   const deadline = windowEnd(countFrom, bestFor('fastest', routes).finishAt);
   const eligible = routes.filter(
     (route) => route.finishAt <= deadline && !routes.some((other) => makesNeedless(other, route)),
@@ -49,10 +46,15 @@ export function rankRoutes(
     option,
     route: bestFor(option, eligible),
   }));
+  const [fastest, simplest] = winners.map(({ route }) => route);
   for (const route of new Set(winners.map((winner) => winner.route))) {
-    const mended = mend(route);
-    if (mended !== route)
-      return rankRoutes(routes.with(routes.indexOf(route), mended), countFrom, mend);
+    if (!isRoundabout(route, trail)) continue;
+    const place = routes.indexOf(route);
+    const cut = withoutLoops(route, trail);
+    if (cut !== route) return rankRoutes(routes.with(place, cut), countFrom, trail);
+    // Going round may be the only way to arrive soon, but is not offered just to spare a walk.
+    if (route !== fastest && route !== simplest)
+      return rankRoutes(routes.toSpliced(place, 1), countFrom, trail);
   }
   return winners;
 }

@@ -5,6 +5,9 @@ import Papa from 'papaparse';
 
 type Row = Record<string, string>;
 
+/** The feed's A1911 and TB1911 are our sofia:1911. */
+const numberIn = (stopId: string) => Number(/\d+$/.exec(stopId)?.[0]);
+
 const secondsOf = (time: string) =>
   time.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
 
@@ -32,7 +35,7 @@ export function rawRideChecker(
     tripIds.has(line.slice(0, line.indexOf(','))),
   );
   const callsOfTrip = Map.groupBy(stopTimes, (row) => row.trip_id);
-  const stops = byKey(rowsOf('stops.txt'), 'stop_id');
+
   const trips = byKey(rowsOf('trips.txt'), 'trip_id');
   const compactDate = day.date.replaceAll('-', '');
   const services = byKey(
@@ -47,10 +50,9 @@ export function rawRideChecker(
     const matches = (row: Row | undefined, place: number) => {
       if (!row) return false;
       const time = secondsOf(place ? row.arrival_time : row.departure_time);
-      const code = /\d+$/.exec(calls[place].stopId)?.[0];
       return (
         day.originMs + time * 1000 === Date.parse(calls[place].scheduledAt) &&
-        Number(stops.get(row.stop_id)?.stop_code) === Number(code)
+        numberIn(row.stop_id) === numberIn(calls[place].stopId)
       );
     };
     const runs = services.get(trips.get(tripId)?.service_id ?? '')?.exception_type === '1';

@@ -122,6 +122,8 @@ function hasLoop(lastRide: PlainRide | undefined, stops: Point[]): boolean {
       ride.calls.indexOf(ride.board),
       ride.calls.indexOf(ride.alight) + 1,
     );
+    if (metresBetween(stops[ride.board.stop], stops[ride.alight.stop]) <= limits.RIDE_EFFORT_M)
+      return true;
     for (const { stop } of ridden.toReversed()) visits.push({ ...stops[stop], ride });
   }
   const { awayM, awayTimes, backWithinM } = limits.LOOP;
@@ -135,16 +137,14 @@ function hasLoop(lastRide: PlainRide | undefined, stops: Point[]): boolean {
 }
 
 /**
- * The reference does not cut loops out. Where its best route has one, a plan may walk as much more
- * as a cut allows, and must be as good by the measures that the option ranks ahead of walking.
+ * The reference knows nothing of loops. Where its best route has one, a plan may walk more, but must
+ * be as good by the measures that the option ranks ahead of walking.
  */
 function isLoopCut(planned: Value, best: Value, place: number, stops: Point[]): boolean {
-  const extraM = planned.walkM - best.walkM;
   const isLessWalking = place === 2;
   return (
     hasLoop(best.lastRide, stops) &&
-    extraM >= 0 &&
-    extraM <= limits.LOOP.worthM &&
+    planned.walkM >= best.walkM &&
     (isLessWalking || (planned.finish === best.finish && planned.transfers === best.transfers))
   );
 }
