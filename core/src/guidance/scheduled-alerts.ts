@@ -6,7 +6,7 @@ import { expectsFixes } from './follow.ts';
 import { isMetro, isMetroChange, legAt, plannedMs, rideAt } from './legs.ts';
 import type { ScheduledAlert } from './outputs.ts';
 import { stageOf } from './phases.ts';
-import { exitExpectedAt, isStillToCome, RUNNING_ERROR, timedAlerts } from './ride/running-times.ts';
+import { exitWindow, isStillToCome, timedAlerts } from './ride/running-times.ts';
 import type { GuidanceState, RidePhase } from './state.ts';
 import { departureFrom } from './wait/departures.ts';
 import { assumedBoardingAt } from './wait/follow-wait.ts';
@@ -22,13 +22,18 @@ const GOING_DOWN_M = 100;
 
 type Anchor = RidePhase['anchor'];
 
+interface Train {
+  legIndex: number;
+  anchor: Anchor;
+}
+
 function anchorOfTrain(state: GuidanceState, legIndex: number, readyAt: number): Anchor {
   const at = departureFrom(state, legIndex, readyAt)?.at ?? readyAt;
   return { at, runMs: 0, isAssumed: true };
 }
 
 /** The train that the rider is on, or will be on with no further fix. */
-function firstTrain(state: GuidanceState): { legIndex: number; anchor: Anchor } | null {
+function firstTrain(state: GuidanceState): Train | null {
   const { legIndex, clock, settings } = state.progress;
   const stage = stageOf(state);
   if (stage.type === 'ride') return { legIndex, anchor: stage.phase.anchor };
@@ -48,8 +53,9 @@ function metroAlerts(state: GuidanceState): ScheduledAlert[] {
   const { progress } = state;
   const words = SHOWN_WORDS[progress.settings.language];
   const alerts: ScheduledAlert[] = [];
-  for (let train = firstTrain(state); train;) {
-    const { legIndex, anchor }: NonNullable<ReturnType<typeof firstTrain>> = train;
+  let train = firstTrain(state);
+  while (train) {
+    const { legIndex, anchor }: Train = train;
     const ride = rideAt(state, legIndex);
     if (!ride || !isMetro(ride)) break;
     const riding =
@@ -66,11 +72,10 @@ function metroAlerts(state: GuidanceState): ScheduledAlert[] {
         text: message(words),
       });
     }
-    const exitAt = exitExpectedAt(ride, anchor);
+
     const change = isMetroChange(state, legIndex + 1) ? legAt(state, legIndex + 1) : undefined;
     const next = legIndex + (change ? 2 : 1);
-    const readyAt =
-      exitAt - RUNNING_ERROR * (exitAt - anchor.at) + (change ? plannedMs(change) / 2 : 0);
+    const readyAt = exitWindow(ride, anchor).earliestAt + (change ? plannedMs(change) / 2 : 0);
     train = isMetro(legAt(state, next))
       ? { legIndex: next, anchor: anchorOfTrain(state, next, readyAt) }
       : null;

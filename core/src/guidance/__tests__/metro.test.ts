@@ -81,6 +81,16 @@ describe('the metro', () => {
     expect(rider.tick(170).heard('getReady', 'getOff')).toHaveLength(2);
   });
 
+  it.each([-15, -45])(
+    'says nothing stale when no code ran from %d m before the entrance to the far exit',
+    (northM) => {
+      const rider = new Rider(itineraryOf(toStation, train, fromStation), at(0, -200))
+        .walk(at(0, northM))
+        .forget();
+      expect(rider.appear(at(5000), 760).walk(at(5000, 10)).kinds).toEqual(['walk']);
+    },
+  );
+
   it('starts the walk when the rider comes up', () => {
     expect(aboard().tick(540).appear(at(5000)).walk(at(5000, 200)).view.status).toBe('arrived');
   });

@@ -20,7 +20,13 @@ import {
   type Riding,
 } from './ride-messages.ts';
 import { metresToCall, rideRouteOf } from './ride-route.ts';
-import { callLeftBy, exitExpectedAt, isStillToCome, timedAlerts } from './running-times.ts';
+import {
+  callLeftBy,
+  exitExpectedAt,
+  exitWindow,
+  isStillToCome,
+  timedAlerts,
+} from './running-times.ts';
 
 const STOP_NAME_M = 150;
 const GET_OFF_M = 300;
@@ -135,7 +141,11 @@ export function announceByRunningTimes(draft: Draft, riding: Riding): void {
   }
 
   phase.leftCall = Math.max(phase.leftCall, callLeftBy(leg, phase.anchor, now));
-  if (latest && isStillToCome(phase, latest.kind)) {
+  if (now > exitWindow(leg, phase.anchor).latestAt && isStillToCome(phase, 'getOff')) {
+    // The phone slept through the ride, and the scheduled notifications gave the alerts.
+    phase.alert = 'getOff';
+    phase.alertAt = now;
+  } else if (latest && isStillToCome(phase, latest.kind)) {
     alert(draft, riding, latest.kind, latest.message, (words) => words.listenTitle);
   } else if (phase.alert === null && secondsSince(draft, draft.progress.spokeAt) >= 10) {
     const { name } = leg.calls[phase.leftCall + 1]!;

@@ -12,7 +12,7 @@ import { advance, followRide, isOnNextWalk } from './follow-ride.ts';
 import { keepsWalkingPace } from './on-foot.ts';
 import { rideLengthMessage, stopsLeft, type Riding } from './ride-messages.ts';
 import { rideRouteOf, trackedOnRide } from './ride-route.ts';
-import { exitExpectedAt, isEstimated, RUNNING_ERROR, SIGHTING_SECONDS } from './running-times.ts';
+import { exitWindow, isEstimated, RUNNING_ERROR, SIGHTING_SECONDS } from './running-times.ts';
 
 /** Fixes that have moved this far along the line come from the sky, not from a station's Wi-Fi. */
 const TRACKED_M = 120;
@@ -33,17 +33,16 @@ function isReachable({ leg, phase }: Riding, alongM: number, time: number): bool
 
 function hasSurfaced(draft: Draft, { leg, phase }: Riding, sample: Sample): boolean {
   const { motion } = draft.progress;
-  const exitAt = exitExpectedAt(leg, phase.anchor);
-  const errorMs = RUNNING_ERROR * (exitAt - phase.anchor.at);
+  const { earliestAt, latestAt } = exitWindow(leg, phase.anchor);
 
   const isByExit = metresBetween(sample, exitCall(leg)) <= STATION_M || isOnNextWalk(draft, sample);
   // A confident fix can stand still anywhere underground, but it does not walk.
   const isWalking = keepsWalkingPace(motion, 20);
-  if (!isByExit) return isWalking && sample.time > exitAt + errorMs && slowSeconds(motion) >= 45;
-  const hasHadTime = sample.time >= exitAt - errorMs && phase.alert !== null;
+  if (!isByExit) return isWalking && sample.time > latestAt && slowSeconds(motion) >= 45;
+  const hasHadTime = sample.time >= earliestAt && phase.alert !== null;
   return (
     motion.fastSince === null &&
-    (isWalking || (hasHadTime && slowSeconds(motion) >= 5) || sample.time > exitAt + errorMs)
+    (isWalking || (hasHadTime && slowSeconds(motion) >= 5) || sample.time > latestAt)
   );
 }
 
@@ -85,12 +84,12 @@ export function followMetro(draft: Draft, riding: Riding, sample: Sample): void 
 export function followMetroByTime(draft: Draft, riding: Riding): void {
   const { leg, phase } = riding;
   const next = draft.progress.legIndex + 1;
-  if (!isEstimated(draft, riding) || phase.alert === null) return;
+  if (!isEstimated(draft, riding)) return;
   if (!isMetro(legAt(draft, next)) && !isMetroChange(draft, next)) return;
-  const exitAt = exitExpectedAt(leg, phase.anchor);
-  const errorMs = RUNNING_ERROR * (exitAt - phase.anchor.at);
-  if (draft.progress.clock.now >= exitAt + errorMs && secondsSince(draft, phase.alertAt) >= 30) {
-    finishLeg(draft, { at: exitAt - errorMs, isEstimated: true });
+  const { earliestAt, latestAt } = exitWindow(leg, phase.anchor);
+  const isJustAlerted = phase.alert !== null && secondsSince(draft, phase.alertAt) < 30;
+  if (draft.progress.clock.now >= latestAt && !isJustAlerted) {
+    finishLeg(draft, { at: earliestAt, isEstimated: true });
   }
 }
 

@@ -28,6 +28,16 @@ export const expectedAt = (ride: RideLeg, anchor: Anchor, call: number): number 
 export const exitExpectedAt = (ride: RideLeg, anchor: Anchor): number =>
   expectedAt(ride, anchor, ride.calls.length - 1);
 
+/** The soonest and the latest that the train can reach the rider's station. */
+export function exitWindow(
+  ride: RideLeg,
+  anchor: Anchor,
+): { earliestAt: number; latestAt: number } {
+  const exitAt = exitExpectedAt(ride, anchor);
+  const errorMs = RUNNING_ERROR * Math.max(0, exitAt - anchor.at);
+  return { earliestAt: exitAt - errorMs, latestAt: exitAt + errorMs };
+}
+
 export const callLeftBy = (ride: RideLeg, anchor: Anchor, now: number): number =>
   intervalAt(rideRouteOf(ride).runMs, anchor.runMs + now - anchor.at - DWELL_MS);
 
@@ -41,8 +51,7 @@ export interface TimedAlert {
 export function timedAlerts(ride: RideLeg, anchor: Anchor): TimedAlert[] {
   const exitAt = exitExpectedAt(ride, anchor);
   const previousAt = expectedAt(ride, anchor, ride.calls.length - 2);
-  const earliestExitAt = exitAt - RUNNING_ERROR * Math.max(0, exitAt - anchor.at);
-  const getOffAt = earliestExitAt - NOTICE_MS;
+  const getOffAt = exitWindow(ride, anchor).earliestAt - NOTICE_MS;
   const getReadyAt = Math.min(previousAt - NOTICE_MS, getOffAt - MINUTE_MS);
   const getReady: Message = (words) =>
     sentences(

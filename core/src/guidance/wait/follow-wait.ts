@@ -77,7 +77,8 @@ export function followWaitByTime(draft: Draft, waiting: Waiting): void {
   const { leg, phase } = waiting;
   if (!isMetro(leg) || secondsSince(draft, phase.seenWaitingAt) < UNSEEN_SECONDS) return;
   const assumedAt = assumedBoardingAt(waiting);
-  if (draft.progress.clock.now >= assumedAt) board(draft, leg, { assumedAt });
+  const lateMs = draft.progress.clock.now - assumedAt;
+  if (lateMs >= 0) board(draft, leg, { assumedAt, isSilent: lateMs > MINUTE_MS });
 }
 
 /** Says when the rider is carried, or walks, away from the stop and not along the line. */
