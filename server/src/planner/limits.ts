@@ -24,7 +24,9 @@ export const NEARER_STOP_CALLS = 5;
 /** A ride that gains no time has to save more walking than this. */
 export const RIDE_EFFORT_M = 100;
 
-/** A change turns back if one from the stop before to the stop after takes at most this much more. */
+/**
+ * A change turns back if one from the stop before to the stop after takes at most this much more.
+ */
 export const TURN_BACK_SECONDS = 150;
 
 /**

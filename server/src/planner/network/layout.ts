@@ -60,7 +60,9 @@ function flatten(lanes: Lane[], times: RunTimes, segmentCount: number) {
   return { forward, mirrored: mirrorOf(forward), lanes };
 }
 
-/** Gives the function that lays out one day. Only the live part is done again for a new revision. */
+/**
+ * Gives the function that lays out one day. Only the live part is done again for a new revision.
+ */
 function dayLayouts(timetable: Timetable, changes: ChangeData, originMs: number): () => Layout {
   const { data } = timetable;
   const days = timetable.serviceDaysBetween(

@@ -18,7 +18,9 @@ export interface Network {
   callStop: Int32Array;
   /** The end of the runs of each call's lane. */
   callRunEnd: Int32Array;
-  /** The segment that a rider leaves on, or comes in on, at a call; -1 where that is not allowed. */
+  /**
+   * The segment that a rider leaves on, or comes in on, at a call; -1 where that is not allowed.
+   */
   boardSegment: Int32Array;
   alightSegment: Int32Array;
   /** The calls at which each segment can be boarded. */

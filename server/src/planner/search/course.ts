@@ -34,8 +34,8 @@ export function exitsByCall(opposite: Network, exits: Approach[]): Int32Array {
 }
 
 /**
- * For arrive-by. Boarding farther down the line lets a rider leave later, but the nearest stop wins,
- * so a call is closed where the vehicle has just been at a nearer one.
+ * For arrive-by. Boarding farther down the line lets a rider leave later, but the nearest stop
+ * wins, so a call is closed where the vehicle has just been at a nearer one.
  */
 export function boardingAtNearest(mirrored: Course): Course {
   const { network, exits, callExit } = mirrored;

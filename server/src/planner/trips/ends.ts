@@ -55,7 +55,9 @@ export function endsOf(parts: City, request: WalkRequest, lang: Language): Ends 
   return { from, to };
 }
 
-/** The stops to use at one end: those of the first reach with enough service, or else the widest. */
+/**
+ * The stops to use at one end: those of the first reach with enough service, or else the widest.
+ */
 export function stopsNear(
   { streets, timetable }: City,
   spot: Spot,

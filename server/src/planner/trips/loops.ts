@@ -79,7 +79,9 @@ function endedAfter(head: RouteRide[], { course }: Trail): Route[] {
   return [{ rides: head, finishAt, lastWalkM: metres }];
 }
 
-/** Every way to leave the route at one of `early` and rejoin it at one of `late`, or at either end. */
+/**
+ * Every way to leave the route at one of `early` and rejoin it at one of `late`, or at either end.
+ */
 function shortcuts(route: Route, early: Visit[], late: Visit[], trail: Trail): Route[] {
   const heads = early
     .filter(

@@ -98,7 +98,9 @@ export function pointlessRides(option: Itinerary): string[] {
   });
 }
 
-/** Cards that another card matches on every measure shown and beats on one, or that are misranked. */
+/**
+ * Cards that another card matches on every measure shown and beats on one, or that are misranked.
+ */
 export function beatenOptions(options: Itinerary[]): string[] {
   const measures = ['durationMin', 'transfers', 'walkM'] as const;
   const fastestMin = options[0]?.durationMin ?? 0;

@@ -12,8 +12,8 @@ const secondsOf = (time: string) =>
   time.split(':').reduce((sum, part) => sum * 60 + Number(part), 0);
 
 /**
- * Reads Sofia's zip with none of the importer's code, and gives the function that says whether a ride
- * is a stretch of a trip that runs on the day, at the feed's own stops and times.
+ * Reads Sofia's zip with none of the importer's code, and gives the function that says whether a
+ * ride is a stretch of a trip that runs on the day, at the feed's own stops and times.
  */
 export function rawRideChecker(
   zipPath: string,

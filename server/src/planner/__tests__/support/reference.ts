@@ -137,8 +137,8 @@ function hasLoop(lastRide: PlainRide | undefined, stops: Point[]): boolean {
 }
 
 /**
- * The reference knows nothing of loops. Where its best route has one, a plan may walk more, but must
- * be as good by the measures that the option ranks ahead of walking.
+ * The reference knows nothing of loops. Where its best route has one, a plan may walk more, but
+ * must be as good by the measures that the option ranks ahead of walking.
  */
 function isLoopCut(planned: Value, best: Value, place: number, stops: Point[]): boolean {
   const isLessWalking = place === 2;
