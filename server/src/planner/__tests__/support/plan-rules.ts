@@ -71,7 +71,7 @@ export function inconsistencies(option: Itinerary, request: TimedRequest): strin
 }
 
 /** A later vehicle brings the rider back to where an earlier one had been. */
-export function doublingBack(option: Itinerary): string[] {
+function doublingBack(option: Itinerary): string[] {
   const calls = ridesIn(option).flatMap((ride) => ride.calls.map((call) => ({ ...call, ride })));
   return calls.flatMap((call, index) => {
     const later = calls.slice(index + 1);
@@ -87,7 +87,7 @@ export function doublingBack(option: Itinerary): string[] {
 }
 
 /** A ride that ends about where it began, or that only carries on what the one before was doing. */
-export function pointlessRides(option: Itinerary): string[] {
+function pointlessRides(option: Itinerary): string[] {
   return ridesIn(option).flatMap((ride, index, rides) => {
     const isNowhere = metresBetween(ride.calls[0], ride.calls.at(-1)!) <= SAME_SPOT_M;
     const before = rides[index - 1];
@@ -101,7 +101,7 @@ export function pointlessRides(option: Itinerary): string[] {
 /**
  * Cards that another card matches on every measure shown and beats on one, or that are misranked.
  */
-export function beatenOptions(options: Itinerary[]): string[] {
+function beatenOptions(options: Itinerary[]): string[] {
   const measures = ['durationMin', 'transfers', 'walkM'] as const;
   const fastestMin = options[0]?.durationMin ?? 0;
   const allowedMin = fastestMin + Math.max(20, Math.ceil(fastestMin / 2));
