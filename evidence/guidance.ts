@@ -153,10 +153,10 @@ function workPerFix(): Finding[] {
       isMet: long.p99Ms < WORK_LIMIT_MS,
     },
     {
-      check: 'Median work per fix, 25 km against 2.5 km',
+      check: 'Median work per fix while riding, 25 km against 2.5 km',
       target: 'under 1.5 times',
-      measured: `${ms(long.medianMs)} against ${ms(short.medianMs)}`,
-      isMet: long.medianMs < 1.5 * short.medianMs,
+      measured: `${ms(long.ridingMedianMs)} against ${ms(short.ridingMedianMs)}`,
+      isMet: long.ridingMedianMs < 1.5 * short.ridingMedianMs,
     },
   ];
 }

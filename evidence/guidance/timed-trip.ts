@@ -33,7 +33,7 @@ function tripOf(lengthM: number): Itinerary {
 }
 
 export interface Work {
-  medianMs: number;
+  ridingMedianMs: number;
   p99Ms: number;
   progressBytes: number;
 }
@@ -41,7 +41,7 @@ export interface Work {
 /** Each fix counts with its quickest of a few passes, which leaves out other processes' turns. */
 function workOn(lengthM: number): Work {
   const trip = tripOf(lengthM);
-  const { events } = simulateTrip(trip, everyday(seededChance(1)));
+  const { events, moments } = simulateTrip(trip, everyday(seededChance(1)));
   const times = events.map(() => Infinity);
   let progressBytes = 0;
   for (let pass = 0; pass < PASSES; pass++) {
@@ -54,9 +54,17 @@ function workOn(lengthM: number): Work {
       progressBytes = Math.max(progressBytes, JSON.stringify(state.progress).length);
     }
   }
-  const sorted = times.filter((_, index) => events[index].type === 'fixes').sort((a, b) => a - b);
-  const quantile = (share: number) => sorted[Math.floor(share * sorted.length)];
-  return { medianMs: quantile(0.5), p99Ms: quantile(0.99), progressBytes };
+  const quantile = (share: number, isCounted: (index: number) => boolean) => {
+    const counted = times.filter((_, index) => events[index].type === 'fixes' && isCounted(index));
+    return counted.sort((a, b) => a - b)[Math.floor(share * counted.length)];
+  };
+  // The walks are the same on every trip, so only the ride can show growth.
+  const isRiding = (index: number) => moments[index - 1].speed > 3;
+  return {
+    ridingMedianMs: quantile(0.5, isRiding),
+    p99Ms: quantile(0.99, () => true),
+    progressBytes,
+  };
 }
 
 console.log(JSON.stringify(workOn(Number(process.argv.at(-1)))));

@@ -14,6 +14,7 @@ const SLOWEST_WALK = 0.5;
 const RECENT_SECONDS = 24;
 /** Fixes that run further off the drawn line than this show that it is not the road. */
 const LINE_IS_ROAD_M = { shaped: 30, chord: 15 };
+/** With no shape, the last course says which way the road runs only for this long. */
 const ROAD_MEMORY_SECONDS = 75;
 /** Metres a second away from the road's direction, which a vehicle's readings do not keep up. */
 const STRAYING_SPEED = 0.5;
@@ -74,20 +75,13 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
   const { path, hasShape } = rideRouteOf(leg);
   const alongM = likeliestM(phase.track);
   const heading = bearingBetween(trail[0]!, last);
-  const hasTurnedOff =
-    phase.vehicleCourse === null || Math.abs(turnBetween(phase.vehicleCourse, heading)) > 45;
-  const isRoadUnknown = !hasShape;
-  if (isRoadUnknown && !hasTurnedOff) return false;
-  if (phase.usualOffM > LINE_IS_ROAD_M[isRoadUnknown ? 'chord' : 'shaped']) {
-    // The road may bend anywhere, so only a clear turn soon after a halt at a stop counts.
-    const road = phase.vehicleCourse;
-    if (road === null || phase.haltedCall === null) return false;
-    return (
-      slowSeconds(motion) <= ROAD_MEMORY_SECONDS &&
-      movedM >= (pace === 'walking' ? 1.5 : 3) * accuracyM &&
-      hasTurnedOff &&
-      (strayingSpeed(trail, last, [road]) ?? Infinity) >= STRAYING_SPEED
-    );
+  // Where the road is unknown, a jam round any bend would look like a rider walking off.
+  if (phase.usualOffM > LINE_IS_ROAD_M[hasShape ? 'shaped' : 'chord']) return false;
+  if (!hasShape) {
+    const { vehicleCourse } = phase;
+    const hasTurnedOff =
+      vehicleCourse === null || Math.abs(turnBetween(vehicleCourse, heading)) > 45;
+    if (!hasTurnedOff || slowSeconds(motion) > ROAD_MEMORY_SECONDS) return false;
   }
 
   const roads = [-movedM, -movedM / 2, -5, 5, 15].map((metres) =>
@@ -100,8 +94,7 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
     Math.min(movedM, phase.track.offM ?? OFF_LINE_M),
     isBackwards ? Math.max(0, Math.min(movedM, phase.passedM - alongM) - noiseM) : 0,
   );
-  if (isRoadUnknown && phase.haltedCall === null && slowSeconds(motion) > ROAD_MEMORY_SECONDS)
-    return false;
+
   const straying = strayingSpeed(trail, last, roads);
   // Doors open at stops, so less evidence is needed there.
   const isFromStop = phase.haltedCall !== null;

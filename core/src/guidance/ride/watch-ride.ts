@@ -1,4 +1,4 @@
-import { bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
+import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
 import type { RideLeg } from '../../model/index.ts';
 import { SECOND_MS } from '../../time/index.ts';
 import { clearProblem, hasProblem, say, type Draft } from '../draft.ts';
@@ -6,7 +6,7 @@ import { exitCall, isMetro } from '../legs.ts';
 import { askBackend, raise } from '../problems.ts';
 import { recentOutageSeconds } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
-import type { Sample } from '../state.ts';
+import type { Motion, Sample } from '../state.ts';
 import { EARLY_EXIT_M } from './follow-ride.ts';
 import { hasWalkedAway, keepsWalkingPace } from './on-foot.ts';
 import type { Riding } from './ride-messages.ts';
@@ -64,6 +64,12 @@ function backwardsM({ leg, phase }: Riding, sample: Sample): number {
   return sidewaysM(from, to, sample) > 40 ? 0 : metresBetween(sample, to) - phase.nearestNextM;
 }
 
+/** A place far behind can also mean that the earlier one was false. Only the course shows a return. */
+function isHeadingBack({ leg, phase }: Riding, { course }: Motion): boolean {
+  const road = bearingAlong(rideRouteOf(leg).path, likeliestM(phase.track));
+  return course !== null && Math.abs(turnBetween(road, course)) > 120;
+}
+
 function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
   const { phase } = riding;
   const { problem, motion } = draft.progress;
@@ -71,7 +77,11 @@ function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
   const alongM = likeliestM(phase.track);
   if (problem?.kind !== 'wrongWay') {
     const isOffLine = sample.time - (phase.offSince ?? Infinity) >= OFF_LINE_SECONDS * SECOND_MS;
-    if (motion.isRiding && sample.accuracy <= GOOD_FIX_M && (isOffLine || backM >= BACKWARDS_M)) {
+    if (
+      motion.isRiding &&
+      sample.accuracy <= GOOD_FIX_M &&
+      (isOffLine || (backM >= BACKWARDS_M && isHeadingBack(riding, motion)))
+    ) {
       raise(draft, 'wrongWay', { metres: alongM });
     }
     return;
