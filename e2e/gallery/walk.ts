@@ -12,7 +12,7 @@ export interface View extends Inspection {
   look: Look;
 }
 
-export interface WalkOptions {
+interface WalkOptions {
   /** Where to write a picture of each view. */
   out?: string;
   /** Pictures show all that scrolls, not one window's worth. */

@@ -7,9 +7,10 @@ import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Star from 'lucide-react-native/icons/star';
-import { use } from 'react';
+import { memo, use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cn, Control, Icon, Text } from '@/components/ui';
 import { useIsTripRunning } from '@/stores/trip';
 import { fontSizeAt, textWidth, useSizing } from '@/theme';
@@ -42,9 +43,15 @@ function BackToTrip() {
   );
 }
 
+interface BarProps {
+  openIndex: number;
+  onPress: (index: number) => void;
+}
+
 /** One row while the labels fit it, and two by two after that. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+const Bar = memo(function Bar({ openIndex, onPress }: BarProps) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { scale, width, iconSize, isShort } = useSizing();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
 
@@ -75,13 +82,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       {hasTrip && <BackToTrip />}
       <View role="tablist" aria-label={t('tabs.name')} className="flex-row flex-wrap">
         {TABS.map((tab, index) => {
-          const route = state.routes[index];
-          const isOn = state.index === index;
-          const open = () => {
-            // A stack answers this event by going back to its first screen.
-            navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
-            if (!isOn) navigation.navigate(`${tab}Tab`);
-          };
+          const isOn = openIndex === index;
           return (
             <Control
               key={tab}
@@ -90,7 +91,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               label={t(`tabs.${tab}`)}
               hint={t(`tabs.${tab}Hint`)}
               isOn={isOn}
-              onPress={open}
+              onPress={() => onPress(index)}
               className={cn(
                 'items-center justify-center pb-1 pt-2',
                 !isOneRow ? 'w-1/2' : isEven && !isIconBeside ? 'w-1/4' : 'grow',
@@ -111,4 +112,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       </View>
     </View>
   );
+});
+
+/** The navigator's state changes with every screen opened; the bar is redrawn only for a new tab. */
+export function TabBar({ state, navigation }: BottomTabBarProps) {
+  const press = useCallback(
+    (index: number) => {
+      const { routes, index: openIndex } = navigation.getState();
+      const route = routes[index];
+      if (!route) return;
+      // A stack answers this event by going back to its first screen.
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (index !== openIndex) navigation.navigate(route.name);
+    },
+    [navigation],
+  );
+  return <Bar openIndex={state.index} onPress={press} />;
 }

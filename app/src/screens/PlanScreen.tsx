@@ -22,7 +22,7 @@ export function PlanScreen() {
   const navigation = useAppNavigation();
   const city = useCity();
   const { query: citiesQuery } = useCities();
-  const { trouble, canStartHere } = useWhereabouts();
+  const { trouble, canStartHere } = useWhereabouts({ looksAgain: true });
   const nameOf = useEndName();
 
   const usable = (end: DraftEnd) => (end === 'here' && !canStartHere ? null : end);

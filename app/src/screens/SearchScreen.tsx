@@ -2,7 +2,7 @@ import { MAX_SEARCH_LENGTH, type SearchResult } from '@transit/core/model';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { RequestFailure } from '@/components/backend';
@@ -35,7 +35,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
 
   const [text, setText] = useState('');
   const words = text.trim();
-  const { position, canStartHere } = useWhereabouts();
+  const { position, canStartHere } = useWhereabouts({ looksAgain: false });
   const query = useSearch(text, position);
   const results = (words && !query.error && query.data) || [];
 
@@ -77,6 +77,8 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
     else isSaving.current = false;
   };
 
+  // The field answers the tap at once; what is under it follows a frame later.
+  const hasOpened = useDeferredValue(true, false);
   function withoutResults() {
     if (!words) {
       if (!isTripEnd) return <SearchTip />;
@@ -135,7 +137,7 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
       renderItem={(result) => (
         <ResultRow result={result} hint={hint} onPress={() => void choose(result)} />
       )}
-      empty={withoutResults()}
+      empty={hasOpened && withoutResults()}
     />
   );
 }

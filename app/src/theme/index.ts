@@ -1,5 +1,5 @@
 export { useSizing, useTheme } from './contexts';
-export { FONTS, fontSizeAt, lineHeightOf, MIN_TARGET, type TextSize } from './sizing';
+export { FONTS, fontSizeAt, lineHeightOf, type TextSize } from './sizing';
 export { textWidth } from './text-width';
 export { ThemeProvider } from './ThemeProvider';
 export { ThemeScope } from './ThemeScope';

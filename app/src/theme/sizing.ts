@@ -4,8 +4,6 @@ const BASE_SIZES = { tab: 14, body: 16, title: 20, fact: 24, instruction: 44 } a
 export type TextSize = keyof typeof BASE_SIZES;
 
 const MAX_SCALE = 3;
-/** The smallest side of anything that can be pressed, in points. */
-export const MIN_TARGET = 48;
 
 /** Every size gains the same points, so body text triples while headings still fit a line. */
 export const fontSizeAt = (size: TextSize, scale: number): number =>

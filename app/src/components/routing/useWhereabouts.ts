@@ -4,10 +4,13 @@ import { usePosition } from '@/hooks/usePosition';
 
 export type LocationTrouble = 'denied' | 'outside' | 'imprecise';
 
-/** Roughly where the rider is, and whether a trip can start there. It never asks for permission. */
-export function useWhereabouts() {
+/**
+ * Roughly where the rider is, and whether a trip can start there. It never asks for permission,
+ * and without `looksAgain` it makes do with the position that another screen has read.
+ */
+export function useWhereabouts({ looksAgain }: { looksAgain: boolean }) {
   const city = useCity();
-  const { access, position } = usePosition(true);
+  const { access, position } = usePosition(looksAgain);
 
   let trouble: LocationTrouble | undefined;
   if (access?.status === 'denied') trouble = 'denied';

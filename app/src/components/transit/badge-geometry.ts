@@ -1,7 +1,7 @@
 import type { BadgeShape } from '@transit/core/model';
 
 /** A badge at font size 1: multiply every length by the font size. */
-export interface BadgeGeometry {
+interface BadgeGeometry {
   width: number;
   height: number;
   /** An SVG path. */

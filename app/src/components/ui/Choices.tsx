@@ -12,7 +12,7 @@ import { Icon } from './Icon';
 import { ROW_CLASSES, RowBody, sentence } from './PressableRow';
 import { Text } from './Text';
 
-export interface Choice<Value> extends Labelled {
+interface Choice<Value> extends Labelled {
   value: Value;
   detail?: string;
   /** For a label that is not in the app's language. */

@@ -25,9 +25,9 @@ const textClasses = cva('max-w-full', {
   defaultVariants: { tone: 'text' },
 });
 
-export type Tone = NonNullable<VariantProps<typeof textClasses>['tone']>;
+type Tone = NonNullable<VariantProps<typeof textClasses>['tone']>;
 
-export interface TextProps {
+interface TextProps {
   children: ReactNode;
   size?: TextSize;
   tone?: Tone;
