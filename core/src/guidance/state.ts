@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { itinerarySchema, lineLabelSchema, pointSchema, tripEndSchema } from '../model/index.ts';
+import {
+  itinerarySchema,
+  lineLabelSchema,
+  pointSchema,
+  tripEndSchema,
+  tripStateSchema,
+} from '../model/index.ts';
 import { guidanceSettingsSchema } from './events.ts';
 
 // Times are epoch milliseconds on the engine's own clock (sensing/clock.ts), unless a field says otherwise.
@@ -153,7 +159,7 @@ const progressSchema = z.object({
   version: z.literal(GUIDANCE_STATE_VERSION),
   planRevision: index,
   settings: guidanceSettingsSchema,
-  status: z.enum(['planned', 'active', 'paused', 'ended', 'arrived']),
+  status: tripStateSchema,
   legIndex: index,
   /** On the caller's clock. */
   startedAt: time.nullable(),

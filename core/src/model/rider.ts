@@ -99,12 +99,4 @@ export const reminderSchema = z.object({
 });
 export type Reminder = z.infer<typeof reminderSchema>;
 
-export const tripSchema = z.object({
-  id: uuid,
-  itineraryId: z.string(),
-  state: z.enum(['planned', 'active', 'paused', 'ended', 'arrived']),
-  legIndex: z.int().min(0),
-  startedAt: instantSchema,
-  endedAt: instantSchema.nullable(),
-});
-export type Trip = z.infer<typeof tripSchema>;
+export const tripStateSchema = z.enum(['planned', 'active', 'paused', 'ended', 'arrived']);
