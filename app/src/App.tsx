@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { useUpkeep } from '@/hooks/useUpkeep';
 import { useLanguage } from '@/i18n';
 import { AppNavigator } from '@/navigation/AppNavigator';
+import { reviveSpeech } from '@/services/device';
 import { hideSplash, prepareFirstFrame } from '@/services/launch';
 import { Providers } from './Providers';
 
@@ -16,6 +17,7 @@ function Services() {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
   useEffect(hideSplash, []);
+  useEffect(reviveSpeech, []);
   useUpkeep();
   return null;
 }

@@ -33,12 +33,15 @@ export const audioFocus: AudioFocusAbility = {
   async take() {
     isHeld = true;
     try {
-      // Set every time, because voice search leaves the iOS session in its recording mode.
-      await setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'duckOthers',
-      });
+      // Every time on iOS, where voice search leaves the session in its recording mode. Only once
+      // on Android, where setting it also turns the loudspeaker on, even during a call.
+      if (Platform.OS === 'ios' || !silence) {
+        await setAudioModeAsync({
+          playsInSilentMode: true,
+          shouldPlayInBackground: true,
+          interruptionMode: 'duckOthers',
+        });
+      }
       if (Platform.OS === 'ios') await setIsAudioActiveAsync(true);
       else (silence ??= openSilence()).play();
       return true;

@@ -5,6 +5,7 @@ export { files } from './files';
 export { location } from './location';
 export { MAX_PENDING_REMINDERS } from './notification-limits';
 export { notifications } from './notifications';
+export { reviveSpeech } from './revive-speech';
 export { onShake } from './shake';
 export { sharing } from './sharing';
 export { speech } from './speech';

@@ -12,8 +12,10 @@ export const tracking: TrackingAbility = {
       receive((data?.locations ?? []).map(toFix).sort((a, b) => a.time - b.time)),
     );
   },
-  start: (notice) =>
-    Location.startLocationUpdatesAsync(TASK, {
+  async start(notice) {
+    // With location switched off, Android accepts the task and never sends it a fix.
+    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off');
+    await Location.startLocationUpdatesAsync(TASK, {
       // Android's lesser accuracies space fixes 50 m or more apart, which skips a 30 m warning.
       accuracy: Location.Accuracy.BestForNavigation,
       distanceInterval: 0,
@@ -27,7 +29,8 @@ export const tracking: TrackingAbility = {
         notificationBody: notice.body,
         killServiceOnDestroy: false,
       },
-    }),
+    });
+  },
   async stop() {
     // Asked of the task manager, because expo-location's own check needs "always" on Android.
     if (await TaskManager.isTaskRegisteredAsync(TASK)) await TaskManager.unregisterTaskAsync(TASK);

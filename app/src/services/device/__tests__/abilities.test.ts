@@ -74,6 +74,15 @@ describe('audio focus on Android', () => {
     phone.setClipPlaying(true);
     expect([onReturn.mock.calls.length, phone.isAudioActive]).toEqual([1, false]);
   });
+
+  it('leaves the audio mode alone after the first sentence', async () => {
+    onAndroid();
+    await audioFocus.take();
+    phone.audioMode = undefined;
+    await audioFocus.take();
+    expect(phone.audioMode).toBeUndefined();
+    await audioFocus.release();
+  });
 });
 
 describe('voice input', () => {

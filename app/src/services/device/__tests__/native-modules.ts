@@ -36,6 +36,7 @@ export const location = {
   async requestBackgroundPermissionsAsync() {
     phone.location.isAlways ||= phone.grantsWhenAsked;
   },
+  hasServicesEnabledAsync: async () => phone.isLocationSwitchedOn,
   getLastKnownPositionAsync: async () => null,
   async getCurrentPositionAsync() {
     if (!phone.position) throw new Error('Current location is unavailable.');
@@ -44,7 +45,8 @@ export const location = {
     return { timestamp: Date.now(), coords };
   },
   async startLocationUpdatesAsync(name: string, options: Record<string, unknown>) {
-    const isAllowed = phone.location.status === 'granted' && phone.isLocationSwitchedOn;
+    // As on Android, the location switch is not checked here.
+    const isAllowed = phone.location.status === 'granted';
     if (!isAllowed || phone.appState !== 'active') throw new Error('Location cannot start.');
     phone.runningTasks.set(name, options);
   },

@@ -1,0 +1,14 @@
+import { reloadAppAsync } from 'expo';
+import { Platform } from 'react-native';
+
+let hasOpenedBefore = false;
+
+/**
+ * Called each time the app's window opens. When Android closes that window, expo-speech shuts its
+ * engine down for good, while a trip's service keeps the process alive. Only a reload brings a new
+ * engine, and the saved trip then resumes.
+ */
+export function reviveSpeech(): void {
+  if (Platform.OS === 'android' && hasOpenedBefore) void reloadAppAsync('Speech was shut down');
+  hasOpenedBefore = true;
+}
