@@ -73,7 +73,7 @@ export const backup = {
     'One file holds your saved stops, lines, places and settings. It includes your Home address, so keep it private.',
   export: 'Export backup',
   exportHint: 'Makes a backup file for you to keep',
-  exported: 'The backup file was made.',
+  exported: 'The backup is kept only if you saved or sent the file. Check that it is there.',
   exportFailed: 'The backup could not be made. Free some space and try again.',
   restoreTitle: 'Restore',
   restoreBody: 'Nothing changes until you choose to merge or replace.',

@@ -36,7 +36,8 @@ function ExportCard() {
       {outcome && (
         <Banner
           announce
-          kind={outcome === 'exported' ? 'success' : 'alert'}
+          // A share sheet doesn't say whether it was cancelled, so this can't claim success.
+          kind={outcome === 'exported' ? 'info' : 'alert'}
           title={t(`backup.${outcome}`)}
         />
       )}
