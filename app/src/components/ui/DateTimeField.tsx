@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
@@ -48,43 +48,30 @@ export function DateTimeField({
   const { icon, pattern, read } = MODES[mode];
   const shown = mode === 'date' ? formatDay(value, language) : value;
   const close = () => setOpen(false);
-  // Android's picker is a dialog of its own; iOS gives wheels, which need a sheet around them.
-  const isDialog = Platform.OS === 'android';
-
-  const picker = (
-    <DateTimePicker
-      mode={mode}
-      value={read(value)}
-      minimumDate={min ? new Date(`${min}T00:00`) : undefined}
-      maximumDate={max ? new Date(`${max}T23:59`) : undefined}
-      onValueChange={(_event, picked) => {
-        if (isDialog) close();
-        onChange(lightFormat(picked, pattern));
-      }}
-      onDismiss={close}
-      {...(isDialog
-        ? { is24Hour: true }
-        : {
-            display: 'spinner',
-            locale: language === 'bg' ? 'bg-BG' : 'en-GB',
-            textColor: colors.text,
-            themeVariant: isDark ? 'dark' : 'light',
-          })}
-    />
-  );
+  const picker = {
+    mode,
+    value: read(value),
+    minimumDate: min ? new Date(`${min}T00:00`) : undefined,
+    maximumDate: max ? new Date(`${max}T23:59`) : undefined,
+    onValueChange: (_event: unknown, picked: Date) => onChange(lightFormat(picked, pattern)),
+  };
+  // Android's dialog is opened once: as a component, each render would put its old value back.
+  const open = () =>
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open({ ...picker, is24Hour: true })
+      : setOpen(true);
 
   return (
     <>
-      <PickerField
-        label={label}
-        hint={hint}
-        icon={icon}
-        value={shown}
-        onPress={() => setOpen(true)}
-      />
-      {isDialog && isOpen && picker}
-      <Sheet open={!isDialog && isOpen} title={label} onClose={close}>
-        {picker}
+      <PickerField label={label} hint={hint} icon={icon} value={shown} onPress={open} />
+      <Sheet open={isOpen} title={label} onClose={close}>
+        <DateTimePicker
+          {...picker}
+          display="spinner"
+          locale={language === 'bg' ? 'bg-BG' : 'en-GB'}
+          textColor={colors.text}
+          themeVariant={isDark ? 'dark' : 'light'}
+        />
         <Button label={t('common.done')} hint={t('common.closeHint')} onPress={close} />
       </Sheet>
     </>

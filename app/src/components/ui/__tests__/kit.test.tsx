@@ -1,5 +1,6 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, Pressable } from 'react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, Pressable } from 'react-native';
 import { renderScreen, unlabelledControls } from '@/__tests__/render';
 import { LookChooser } from '@/components/look';
 import { BadgeLegend, LineBadge } from '@/components/transit';
@@ -100,4 +101,27 @@ it('hands back the time that the phone’s picker shows, whatever the phone’s 
   expect(picker.props.value.getHours()).toBe(3);
   fireEvent(picker, 'valueChange', {}, new Date(2001, 0, 15, 17, 5));
   expect(onChange).toHaveBeenCalledWith('17:05');
+});
+
+it('opens Android’s dialog once, however often the field is redrawn meanwhile', async () => {
+  const open = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation();
+  const onChange = jest.fn();
+  renderScreen(
+    <DateTimeField
+      mode="date"
+      label="Date"
+      hint="Sets it"
+      value="2027-01-06"
+      onChange={onChange}
+    />,
+  );
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+  fireEvent.press(screen.getByLabelText('Date, Wednesday, 6 January'));
+  platform.restore();
+  await act(() => changeSettings({ theme: 'dark' }));
+
+  expect(open).toHaveBeenCalledTimes(1);
+  expect(screen.UNSAFE_queryByProps({ display: 'spinner' })).toBeNull();
+  open.mock.calls[0]?.[0].onValueChange?.({} as never, new Date(2027, 0, 9));
+  expect(onChange).toHaveBeenCalledWith('2027-01-09');
 });
