@@ -37,7 +37,7 @@ function faultFinding(
     check,
     target: target ?? 'none set',
     measured: counts.join('; ') || 'no fault',
-    isMet: target === null || faults.length === 0,
+    isMet: target === null ? undefined : faults.length === 0,
   };
 }
 
@@ -65,11 +65,20 @@ function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
     trips
       .slice(0, count)
       .flatMap((trip) => rideThrough(trip, conditions(chance), told(trip)).faults);
+  const outcomes = trips.map((trip) => {
+    const { faults, cues } = rideThrough(trip, everyday(chance));
+    return { faults, questions: cues.filter(({ kind }) => kind === 'slowRide') };
+  });
   return [
     faultFinding(
       `${TRIPS.surface} simulated Sofia surface trips`,
-      faultsOf(TRIPS.surface, everyday),
+      outcomes.flatMap(({ faults }) => faults),
     ),
+    {
+      check: 'Questions about walking pace put to riders who were on board',
+      target: 'none set',
+      measured: `${outcomes.flatMap(({ questions }) => questions).length} in ${trips.length} trips`,
+    },
     faultFinding(
       `${TRIPS.stress} of them with harsh reception`,
       faultsOf(TRIPS.stress, harsh),

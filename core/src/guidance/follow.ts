@@ -8,7 +8,12 @@ import { beginLeg, finishLeg, stageOf, type Stage } from './phases.ts';
 import { askBackend, startingPoint } from './problems.ts';
 import { announceByRunningTimes, announceRide, reassureRide } from './ride/announce-ride.ts';
 import { followMetro, followMetroByTime } from './ride/follow-metro.ts';
-import { followHaltAtExit, followRide, followRideOutOfSight } from './ride/follow-ride.ts';
+import {
+  followHaltAtExit,
+  followRide,
+  followRideOutOfSight,
+  mayStillBeAboard,
+} from './ride/follow-ride.ts';
 import { keepsWalkingPace } from './ride/on-foot.ts';
 import { isEstimated } from './ride/running-times.ts';
 import { isCarriedPast, reportMissedStop, watchRide } from './ride/watch-ride.ts';
@@ -17,7 +22,7 @@ import { sampleOf, withSample } from './sensing/motion.ts';
 import type { GuidanceState, Sample } from './state.ts';
 import { announceWait } from './wait/announce-wait.ts';
 import { followWait, followWaitByTime, watchWait } from './wait/follow-wait.ts';
-import { announceWalk } from './walk/announce-walk.ts';
+import { announceWalk, warnAhead } from './walk/announce-walk.ts';
 import { followWalk, followWalkByTime, watchWalk } from './walk/follow-walk.ts';
 
 // Each fix moves the rider along (follow). Only once a whole batch is in is anything said about
@@ -135,6 +140,9 @@ function announcePlace(draft: Draft, stage: Stage, sample: Sample): void {
   }
   // Turns and crossings mean nothing to someone who is still being carried.
   if (motion.isRiding && justLeft) return;
+  // A kerb is warned of in any case, but which way a vehicle is creeping is not the rider's doing.
+  if (leftRide && mayStillBeAboard(motion, leftRide, sample))
+    return warnAhead(draft, stage, sample);
   watchWalk(draft, stage, sample);
   announceWalk(draft, stage, sample);
 }

@@ -17,6 +17,14 @@ const corner = () =>
     at(0),
   );
 
+describe('sparse fixes', () => {
+  it('warn of a crossing early when the next fix could come only at the kerb', () => {
+    const rider = straight([crossing]);
+    [13, 41, 69].forEach((metres) => rider.appear(at(metres), 20, { speed: 1.4, course: 90 }));
+    expect(rider.heard('crossing')).toHaveLength(1);
+  });
+});
+
 describe('the start of a walk', () => {
   it('names the stop, the distance, the street and the side, and no hand with no heading', () => {
     const leg = walkLeg([at(0), at(0, 230)], [{ kind: 'straight', atM: 0, street: 'Shipka' }], {

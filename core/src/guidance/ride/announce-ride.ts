@@ -1,5 +1,5 @@
 import { metresBetween } from '../../geo/index.ts';
-import { sentences } from '../../wording/index.ts';
+import { sentences, withoutCapital } from '../../wording/index.ts';
 import {
   hasProblem,
   say,
@@ -45,7 +45,11 @@ function alert(
 ): void {
   phase.alert = kind;
   phase.alertAt = draft.progress.clock.now;
-  say(draft, kind, message, { stopId: exitCall(leg).stopId, title });
+  const ifAboard: Message = (words) => `${words.ifOnBoard} ${withoutCapital(message(words))}`;
+  say(draft, kind, hasProblem(draft, 'earlyExit') ? ifAboard : message, {
+    stopId: exitCall(leg).stopId,
+    title,
+  });
 }
 
 function nameStop(draft: Draft, riding: Riding, message: Message, options?: CueOptions): boolean {
@@ -104,7 +108,13 @@ export function announceRide(draft: Draft, riding: Riding, sample: Sample): void
     }
     return;
   }
-  if (isStillToCome(phase, 'getOff')) alert(draft, riding, 'getOff', getOffMessage(draft, leg));
+  if (isStillToCome(phase, 'getOff')) {
+    // Heard at the stop itself, "the next stop" would keep the rider on board.
+    const isHere = Math.max(straightM, toNextM) <= ARRIVING_M;
+    if (isHere) phase.namedCall = next;
+    const title: CueOptions['title'] = isHere ? (words) => words.arrivingTitle : undefined;
+    alert(draft, riding, 'getOff', getOffMessage(draft, leg, isHere), title);
+  }
 
   const isSlow = (draft.progress.motion.speed ?? Infinity) < ARRIVING_SPEED;
   if (straightM <= ARRIVING_M && toNextM <= 2 * ARRIVING_M && isSlow) {

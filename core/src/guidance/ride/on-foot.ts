@@ -6,10 +6,10 @@ import type { Riding } from './ride-messages.ts';
 import { OFF_LINE_M, rideRouteOf } from './ride-route.ts';
 
 // A bus at a light drifts, and a bus in a jam creeps at walking pace. What neither does is go
-// sideways or backwards, so that is the evidence for a rider on foot.
+// sideways or backwards, so that is the surest evidence for a rider on foot.
 
 const NET_MOVEMENT_M = 20;
-const GOOD_FIX_M = 30;
+export const GOOD_FIX_M = 30;
 const SLOWEST_WALK = 0.5;
 const RECENT_SECONDS = 24;
 /** Fixes that run further off the drawn line than this show that it is not the road. */
@@ -19,9 +19,10 @@ const ROAD_MEMORY_SECONDS = 75;
 /** Metres a second away from the road's direction, which a vehicle's readings do not keep up. */
 const STRAYING_SPEED = 0.5;
 
-const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+export const mean = (values: number[]) =>
+  values.reduce((sum, value) => sum + value, 0) / values.length;
 
-const slowTrail = ({ trail, slowSince }: Motion, last: Sample): Sample[] => [
+export const slowTrail = ({ trail, slowSince }: Motion, last: Sample): Sample[] => [
   ...trail.filter(({ time }) => time >= (slowSince ?? Infinity) && time < last.time),
   last,
 ];

@@ -59,10 +59,10 @@ function whatFollows(state: GuidanceState, words: CueWords): string | undefined 
 }
 
 export const getOffMessage =
-  (state: GuidanceState, ride: RideLeg): Message =>
+  (state: GuidanceState, ride: RideLeg, isHere = false): Message =>
   (words) =>
     sentences(
-      words.getOff(exitName(ride, words)),
+      (isHere ? words.getOffHere : words.getOff)(exitName(ride, words)),
       exitCall(ride).isRequestStop && words.requestStop,
       whatFollows(state, words),
     );

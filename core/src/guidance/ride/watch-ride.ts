@@ -7,9 +7,10 @@ import { askBackend, raise } from '../problems.ts';
 import { recentOutageSeconds } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
+import { walkedStretch, type Stretch } from './even-pace.ts';
 import { EARLY_EXIT_M } from './follow-ride.ts';
-import { hasWalkedAway, keepsWalkingPace } from './on-foot.ts';
-import type { Riding } from './ride-messages.ts';
+import { hasWalkedAway } from './on-foot.ts';
+import { stopsLeft, type Riding } from './ride-messages.ts';
 import { rideRouteOf, sidewaysM } from './ride-route.ts';
 import { isStillToCome } from './running-times.ts';
 
@@ -18,6 +19,9 @@ const PASSED_BY_M = 60;
 export const BACKWARDS_M = 300;
 const OFF_LINE_SECONDS = 30;
 const ON_FOOT_SECONDS = 30;
+/** This near their stop a rider is at the door, and may be let off in a queue. */
+const NEAR_END_M = 500;
+const BY_STOP_M = 20;
 const GOOD_FIX_M = 50;
 const TOP_VEHICLE_SPEED = 25;
 
@@ -97,18 +101,13 @@ function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
   say(draft, 'onRoute', (words) => words.backOnLine);
 }
 
-/** Walking on from a stop beside the road looks just like a jam, so the rider is asked, not told. */
-function mayBeWalkingAlongLine({ progress }: Draft, { leg, phase }: Riding): boolean {
-  const { motion } = progress;
-  const call = phase.haltedCall;
-  if (!motion.last || call === null || call === 0 || call === phase.askedCall) return false;
-  const isPastCall = likeliestM(phase.track) > rideRouteOf(leg).callM[call]!;
-  const isClearOfCall = metresBetween(motion.last, leg.calls[call]!) >= 20;
-  const isLeaving =
-    isPastCall ||
-    (motion.course !== null &&
-      Math.abs(turnBetween(motion.course, bearingBetween(motion.last, leg.calls[call]!))) > 90);
-  return isClearOfCall && isLeaving && keepsWalkingPace(motion, ON_FOOT_SECONDS);
+/** The stretch leads away from a stop where the vehicle halted, and so opened its doors. */
+function leadsFromStop({ leg, phase }: Riding, { from }: Stretch, sample: Sample): boolean {
+  if (phase.haltedCall === null || phase.haltedCall === 0) return false;
+  const call = leg.calls[phase.haltedCall]!;
+  const fromM = metresBetween(call, from);
+  const isLeaving = metresBetween(call, sample) - fromM >= metresBetween(from, sample) / 2;
+  return isLeaving && fromM <= BY_STOP_M + from.accuracy;
 }
 
 function watchForExit(draft: Draft, riding: Riding, sample: Sample): void {
@@ -116,9 +115,17 @@ function watchForExit(draft: Draft, riding: Riding, sample: Sample): void {
   const { motion } = draft.progress;
   const metres = metresBetween(sample, exitCall(leg));
   if (metres <= EARLY_EXIT_M || phase.isSurelyAboard || isMetro(leg)) return;
-  if (hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) {
+  if (hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) return raise(draft, 'earlyExit', { metres });
+
+  // A vehicle that creeps evenly looks the same. Its rider knows better and loses nothing, while
+  // one left at the wrong place does not know, so this is said wherever getting off is likely.
+  const stretch = walkedStretch(motion);
+  if (!stretch) return;
+  const isFromStop = leadsFromStop(riding, stretch, sample);
+  const isNearEnd = stopsLeft(riding) === 1 || metres <= NEAR_END_M;
+  if (stretch.isEven && (isFromStop || isNearEnd)) {
     raise(draft, 'earlyExit', { metres });
-  } else if (mayBeWalkingAlongLine(draft, riding)) {
+  } else if (isFromStop && phase.askedCall !== phase.haltedCall) {
     phase.askedCall = phase.haltedCall;
     say(draft, 'slowRide', (words) => words.slowRide(words.distance(metres)));
   }

@@ -2,13 +2,17 @@ import { sentences } from '../../wording/index.ts';
 import { say, secondsSince, type Draft } from '../draft.ts';
 import { isMetro, rideAt } from '../legs.ts';
 import { metroBriefing } from '../ride/ride-messages.ts';
+import { secondsBetween } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
-import type { Sample } from '../state.ts';
+import type { Motion, Sample } from '../state.ts';
 import { promptMessage, reminderMessage, walkOnMessage, wayInMessage } from './walk-messages.ts';
 import { remainingWalkM, wayOn, type Walking } from './walk-place.ts';
 import { walkRouteOf, type PlacedStep } from './walk-route.ts';
 
 export const WARNING_M = 30;
+/** A longer wait for a fix is an outage, which says nothing about the next. */
+const SPARSE_SECONDS = { from: 12, to: 25 };
+const BRISK_SPEED = 1.4;
 /** A point that seems just passed may, by the fix's error, still be ahead. */
 const JUST_PASSED_M = 8;
 const FORGET_M = 150;
@@ -19,7 +23,23 @@ const BRIEFING_M = 80;
 const BREATH_SECONDS = 8;
 const SILENCE_SECONDS = { walking: 60, standing: 180 };
 
-function warn(draft: Draft, { leg, phase }: Walking, alongM: number): void {
+/** With sparse fixes, the next one could come only at the kerb. */
+function warningM({ beforeLast }: Motion, sample: Sample): number {
+  if (!beforeLast) return WARNING_M;
+  const seconds = secondsBetween(beforeLast, sample);
+  if (seconds < SPARSE_SECONDS.from || seconds > SPARSE_SECONDS.to) return WARNING_M;
+  const reachM = seconds * BRISK_SPEED + Math.min(sample.accuracy, REMINDER_ACCURACY_M) * 1.5;
+  return Math.max(WARNING_M, reachM);
+}
+
+const isOnPath = ({ progress }: Draft, { phase }: Walking): boolean =>
+  phase.track.offM !== null && progress.problem?.kind !== 'offRoute';
+
+export function warnAhead(draft: Draft, walking: Walking, sample: Sample): void {
+  if (!isOnPath(draft, walking)) return;
+  const { leg, phase } = walking;
+  const alongM = likeliestM(phase.track);
+  const aheadM = warningM(draft.progress.motion, sample);
   const { prompts } = walkRouteOf(leg);
   phase.warned = phase.warned.filter((index) => {
     const prompt = prompts[index];
@@ -29,7 +49,7 @@ function warn(draft: Draft, { leg, phase }: Walking, alongM: number): void {
   const passedM =
     secondsSince(draft, phase.since) < BREATH_SECONDS ? 2.5 * JUST_PASSED_M : JUST_PASSED_M;
   for (const [index, prompt] of prompts.entries()) {
-    if (prompt.atM - alongM > WARNING_M) break;
+    if (prompt.atM - alongM > aheadM) break;
     if (prompt.untilM + passedM < alongM || phase.warned.includes(index)) continue;
     phase.warned = [...phase.warned, index];
     const nearer = prompts
@@ -73,11 +93,11 @@ export function briefMetro(draft: Draft, walking: Walking): void {
 
 export function announceWalk(draft: Draft, walking: Walking, sample: Sample): void {
   const { phase } = walking;
-  if (phase.track.offM === null || draft.progress.problem?.kind === 'offRoute') return;
+  if (!isOnPath(draft, walking)) return;
   const alongM = likeliestM(phase.track);
   const quietSeconds = () => secondsSince(draft, draft.progress.spokeAt);
 
-  warn(draft, walking, alongM);
+  warnAhead(draft, walking, sample);
   if (quietSeconds() >= BREATH_SECONDS / 2 && sample.accuracy <= REMINDER_ACCURACY_M) {
     remind(draft, walking, alongM);
   }

@@ -96,6 +96,8 @@ export const bulgarian: Phrasebook = {
   sameName: 'Двете са с едно и също име.',
   getOffTitle: 'Слезте на следващата спирка',
   getOff: (name) => `Слезте на следващата спирка: ${name}.`,
+  getOffHere: (name) => `Слезте на тази спирка: ${name}.`,
+  ifOnBoard: 'Ако още сте в превозното средство:',
   requestStop: 'Спирката е по желание, дайте знак на водача.',
   thenWalk: (distance) => `Следват ${distance} пеша.`,
   thenChange: (line) => `Там се прекачвате на ${line}.`,

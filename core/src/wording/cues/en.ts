@@ -96,6 +96,8 @@ export const english: Phrasebook = {
   sameName: 'Both have the same name.',
   getOffTitle: 'Get off at the next stop',
   getOff: (name) => `Get off at the next stop: ${name}.`,
+  getOffHere: (name) => `Get off at this stop: ${name}.`,
+  ifOnBoard: 'If you are still on board:',
   requestStop: 'It is a request stop, so signal the driver.',
   thenWalk: (distance) => `A walk of ${distance} follows.`,
   thenChange: (line) => `There you change to ${line}.`,

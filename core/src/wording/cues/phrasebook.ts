@@ -92,6 +92,8 @@ export interface Phrasebook {
   sameName: string;
   getOffTitle: string;
   getOff(name: string): string;
+  getOffHere(name: string): string;
+  ifOnBoard: string;
   requestStop: string;
   thenWalk(distance: string): string;
   thenChange(line: string): string;
