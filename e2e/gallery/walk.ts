@@ -44,7 +44,7 @@ async function photograph({ page }: Stage, look: Look, file: string, tall = fals
 }
 
 /** Reaches a scene once, then measures it in each of these looks, which share a language. */
-export async function viewScene(
+async function viewScene(
   browser: Browser,
   sharedBackend: Backend,
   scene: Scene,

@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { metresBetween } from '@transit/core/geo';
-import type { NearbyStop, Point } from '@transit/core/model';
+import type { StopWithDistance, Point } from '@transit/core/model';
 import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
 import { useLanguage } from '@/i18n';
 import { backend } from '@/services/backend';
@@ -10,7 +10,7 @@ const ARRIVALS_REFRESH_MS = 20 * SECOND_MS;
 const SAME_AREA_M = 200;
 
 export function useNearbyStops(point: Point | undefined) {
-  return useQuery<NearbyStop[]>({
+  return useQuery<StopWithDistance[]>({
     queryKey: ['nearby', point, useCity()?.id, useLanguage()],
     queryFn: point ? ({ signal }) => backend.nearbyStops(point, signal) : skipToken,
     // The list stays up while the rider walks on, but not when it is about somewhere else.

@@ -80,7 +80,7 @@ export const nearbyStopSchema = stopSchema.extend({
   /** The street that the asked position is on. */
   fromStreet: z.string().nullable(),
 });
-export type NearbyStop = z.infer<typeof nearbyStopSchema>;
+export type StopWithDistance = z.infer<typeof nearbyStopSchema>;
 
 export const lineSchema = lineLabelSchema.extend({
   cityId: z.string(),

@@ -1,4 +1,4 @@
-import type { Language, NearbyStop, Point } from '@transit/core/model';
+import type { Language, StopWithDistance, Point } from '@transit/core/model';
 import type { OpenCity } from './open-city.ts';
 
 const NEARBY_COUNT = 15;
@@ -7,7 +7,7 @@ export function nearbyStops(
   { timetable, streets }: OpenCity,
   position: Point,
   lang: Language,
-): NearbyStop[] {
+): StopWithDistance[] {
   const fromStreet = streets.streetAt(position, lang);
   return timetable.nearestStops(position, NEARBY_COUNT).map(({ index, distanceM }) => ({
     ...timetable.stop(index, lang),
