@@ -13,7 +13,8 @@ const STRETCH_M = 33;
 /** Positions hide a short halt that speed readings show, so they are watched for longer. */
 const STRETCH_SECONDS = { readings: 30, positions: 39, longest: 45 };
 const SPEED_SCATTER = 0.55;
-const EVEN = { stepSeconds: 9, share: 0.35 };
+const STANDING_SPEED = 0.4;
+const EVEN = { stepSeconds: 9, share: 0.3 };
 const ROUGHLY_EVEN = { stepSeconds: 18, share: 0.5 };
 
 export interface Stretch {
@@ -44,7 +45,9 @@ function stretchByReadings(all: Sample[], last: Sample, recent: Sample[]): Stret
   const isSteady = speeds.every((speed) => Math.abs(speed - pace) <= SPEED_SCATTER);
   // A reading of 0 may mean unknown, but at either end it may as well be the halt.
   if (!hasGoneThatFar || !isSteady || from.speed === 0 || last.speed === 0) return null;
-  const showsNoHalt = speeds.length >= 0.8 * trail.length || movesEvenly(trail, last);
+  const mayHaveHalted = trail.some(({ speed }) => speed !== null && speed < STANDING_SPEED);
+  const showsNoHalt =
+    (!mayHaveHalted && speeds.length >= 0.85 * trail.length) || movesEvenly(trail, last);
   return { from, isEven: showsNoHalt && isWithin(USUAL_PACE, pace) };
 }
 
