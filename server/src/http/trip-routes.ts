@@ -20,7 +20,7 @@ const searchQuery = cityQuery
   });
 
 export const tripRoutes: Routes = async (api, { cities, now }) => {
-  const inTurn = createWorkQueue();
+  const inTurn = createWorkQueue(api.server);
 
   function setting(body: WalkRequest, queryLang: Language | undefined) {
     const { planner, language } = cities.between(body.from, body.to);
