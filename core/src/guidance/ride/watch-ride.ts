@@ -117,16 +117,18 @@ function watchForExit(draft: Draft, riding: Riding, sample: Sample): void {
   if (metres <= EARLY_EXIT_M || phase.isSurelyAboard || isMetro(leg)) return;
   if (hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) return raise(draft, 'earlyExit', { metres });
 
-  // A vehicle that creeps evenly looks the same. Its rider knows better and loses nothing, while
-  // one left at the wrong place does not know, so this is said wherever getting off is likely.
+  // A vehicle that creeps evenly looks the same as a walker. So the exit is declared only where a
+  // rider is likeliest to get off by mistake, and elsewhere the rider is asked.
   const stretch = walkedStretch(motion);
   if (!stretch) return;
   const isFromStop = leadsFromStop(riding, stretch, sample);
   const isNearEnd = stopsLeft(riding) === 1 || metres <= NEAR_END_M;
-  if (stretch.isEven && (isFromStop || isNearEnd)) {
+  const isEvenNearEnd = stretch.isEven && isNearEnd;
+  const call = phase.haltedCall ?? phase.leftCall;
+  if (isFromStop && isEvenNearEnd) {
     raise(draft, 'earlyExit', { metres });
-  } else if (isFromStop && phase.askedCall !== phase.haltedCall) {
-    phase.askedCall = phase.haltedCall;
+  } else if ((isFromStop || isEvenNearEnd) && phase.askedCall !== call) {
+    phase.askedCall = call;
     say(draft, 'slowRide', (words) => words.slowRide(words.distance(metres)));
   }
 }
