@@ -22,7 +22,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { host, port, dataDir } = settings;
   const cities = new Cities();
-  const stopWatching = watchCities(dataDir, cities, surroundings);
+  const stopWatching = await watchCities(dataDir, cities, surroundings);
   const refreshes = scheduleRefreshes(cities, settings, surroundings);
   const stopBackgroundWork = () => {
     refreshes.stop();

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { causeOf, InputFault } from '../faults.ts';
+import type { Steps } from '../slices.ts';
 import type { CityData } from './city-data.ts';
 
 /** Raise it when any section's layout changes: an older file is then refused, not misread. */
@@ -64,10 +65,10 @@ export function writeCityFile(file: string, city: CityData): void {
   }
 }
 
-export function readCityFile<Section extends keyof CityData>(
+export function* readCityFile<Section extends keyof CityData>(
   file: string,
   sections: readonly Section[],
-): Pick<CityData, Section> {
+): Steps<Pick<CityData, Section>> {
   let db: Database.Database | undefined;
   try {
     db = new Database(file, { readonly: true, fileMustExist: true });
@@ -79,9 +80,15 @@ export function readCityFile<Section extends keyof CityData>(
     const select = db.prepare<[string], FieldRow>(
       'SELECT field, type, value FROM fields WHERE section = ?',
     );
-    const read = (section: Section) =>
-      Object.fromEntries(select.all(section).map((row) => [row.field, decodeField(row)]));
-    const city: unknown = Object.fromEntries(sections.map((section) => [section, read(section)]));
+    const city: Partial<Record<Section, object>> = {};
+    for (const section of sections) {
+      const fields: [string, unknown][] = [];
+      for (const row of select.iterate(section)) {
+        fields.push([row.field, decodeField(row)]);
+        yield;
+      }
+      city[section] = Object.fromEntries(fields);
+    }
     return city as Pick<CityData, Section>;
   } catch (error) {
     throw new InputFault(`${file}: ${causeOf(error)}; import the city again`);

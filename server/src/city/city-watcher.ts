@@ -1,12 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { causeOf } from '../faults.ts';
+import { inSlices } from '../slices.ts';
 import type { Surroundings } from '../surroundings.ts';
 import type { Cities } from './cities.ts';
 import { CITY_ID } from './city-data.ts';
 import { CITY_FILE_SUFFIX, cityFilePath } from './city-file.ts';
 import { startLiveFeeds } from './live-feeds.ts';
-import { openCity } from './open-city.ts';
+import { openingCity } from './open-city.ts';
 
 // Polled, because change events don't cross the network file systems that copies may share.
 const LOOK_EVERY_MS = 2000;
@@ -18,38 +19,43 @@ export const importedCityIds = (dataDir: string): string[] =>
     .filter((id) => CITY_ID.test(id));
 
 /** Keeps the served cities in step with the data folder. Returns the function that stops it. */
-export function watchCities(dataDir: string, cities: Cities, surroundings: Surroundings) {
+export async function watchCities(dataDir: string, cities: Cities, surroundings: Surroundings) {
   const { now, log } = surroundings;
   const editions = new Map<string, string>();
+  let nextLook: NodeJS.Timeout | undefined;
+  let isStopped = false;
 
-  function openIfChanged(id: string) {
+  // The old edition answers requests between the slices of opening a new one.
+  async function openIfChanged(id: string) {
     const file = cityFilePath(dataDir, id);
     const { ino, mtimeMs, size } = fs.statSync(file);
     const edition = [ino, mtimeMs, size].join();
     if (editions.get(id) === edition) return;
     editions.set(id, edition);
-    const city = openCity(file, now());
+    const city = await inSlices(openingCity(file, now()));
     if (city.id !== id) throw new Error(`${file} holds the city ${city.id}`);
-    city.planner.warmUp(now());
+    await inSlices(city.planner.warmUp(now()));
+    if (isStopped) return;
     cities.put({ ...city, live: startLiveFeeds(city, surroundings) });
     log(`${id}: serving the timetable to ${city.timetable.data.lastDate}`);
   }
 
   // A city whose file is lost or unreadable goes on serving from memory.
-  function look() {
+  async function look() {
     for (const id of importedCityIds(dataDir)) {
       try {
-        openIfChanged(id);
+        await openIfChanged(id);
       } catch (error) {
         log(`${id}: not opened: ${causeOf(error)}`);
       }
     }
+    if (!isStopped) nextLook = setTimeout(look, LOOK_EVERY_MS);
   }
 
-  look();
-  const timer = setInterval(look, LOOK_EVERY_MS);
+  await look();
   return () => {
-    clearInterval(timer);
+    isStopped = true;
+    clearTimeout(nextLook);
     for (const { id } of cities.all()) cities.remove(id);
   };
 }

@@ -4,6 +4,7 @@ import { cityFilePath, readCityFile } from '../city/city-file.ts';
 import { utcOffsetsOf } from '../city/utc-offsets.ts';
 import { InputFault } from '../faults.ts';
 import type { ReportProgress } from '../progress.ts';
+import { atOnce } from '../slices.ts';
 import type { TimetableData } from '../timetable/index.ts';
 import { joinCity } from './join-city.ts';
 import { fetchTimetable } from './sources.ts';
@@ -32,7 +33,7 @@ export async function refreshCity(
   progress: ReportProgress,
 ): Promise<CityData> {
   const file = cityFilePath(dataDir, cityId);
-  const old = readCityFile(file, ['info', 'timetable', 'streets', 'gazetteer']);
+  const old = atOnce(readCityFile(file, ['info', 'timetable', 'streets', 'gazetteer']));
   const { source } = old.info;
   if (source.kind === 'file') {
     throw new InputFault(`${cityId}: it came from a local file, so there is nothing to download`);

@@ -4,6 +4,7 @@ import { RequestFault } from '../faults.ts';
 import { walkSeconds } from '../streets/index.ts';
 import { walksAround, type Mobility } from './changes/change-table.ts';
 import { HORIZON_SECONDS } from './limits.ts';
+import { keepLayouts } from './network/layout.ts';
 import { NEVER } from './network/network.ts';
 import { openRouter } from './search/router.ts';
 import { sweepToFinish } from './search/sweep.ts';
@@ -27,13 +28,17 @@ function tripAsked(parts: PlannerParts, request: PlanRequest, context: RequestCo
   return { ...endsOf(parts, request, lang), askedMs, arriveBy, avoidSteps, pace, lang };
 }
 
-/** A few trips between busy stops, today or else on the timetable's nearest day. */
-function warmUpRequests({ timetable }: PlannerParts, nowMs: number): PlanRequest[] {
-  const { stops, firstDate, lastDate } = timetable.data;
-  const [firstMs, lastMs] = [firstDate, lastDate].map(
-    (date) => timetable.serviceDay(date).originMs,
+/** Now, or else noon on the timetable's nearest day. */
+function warmUpMs({ timetable }: PlannerParts, nowMs: number): number {
+  const [firstMs, lastMs] = [timetable.data.firstDate, timetable.data.lastDate].map(
+    (date) => timetable.serviceDay(date).originMs + DAY_MS / 2,
   );
-  const time = toIso(Math.min(Math.max(nowMs, firstMs + DAY_MS / 2), lastMs + DAY_MS / 2));
+  return Math.min(Math.max(nowMs, firstMs), lastMs);
+}
+
+/** A few trips between busy stops. */
+function warmUpRequests({ timetable }: PlannerParts, time: string): PlanRequest[] {
+  const { stops } = timetable.data;
   const busiest = stops.toSorted((a, b) => b.dailyCalls - a.dailyCalls).slice(0, WARM_UP_PLANS + 1);
   return busiest.slice(1).map(({ lat, lon }, index) => ({
     from: { stopId: busiest[index].id },
@@ -44,7 +49,8 @@ function warmUpRequests({ timetable }: PlannerParts, nowMs: number): PlanRequest
 }
 
 export function openPlanner(parts: PlannerParts): Planner {
-  const router = openRouter(parts.timetable, parts.changes);
+  const layouts = keepLayouts(parts.timetable, parts.changes);
+  const router = openRouter(layouts, parts.changes, parts.timetable.data.stops.length);
 
   function earliestArrival(fromStop: number, toStop: number, atMs: number) {
     const [nearFrom, nearTo] = [fromStop, toStop].map((stop) =>
@@ -76,8 +82,12 @@ export function openPlanner(parts: PlannerParts): Planner {
       return walkLegOf({ from, to, walk }, asked.askedMs);
     },
     earliestArrival,
-    warmUp(nowMs) {
-      for (const request of warmUpRequests(parts, nowMs)) {
+    prepareFor: layouts.prepareFor,
+    *warmUp(nowMs) {
+      const atMs = warmUpMs(parts, nowMs);
+      yield* layouts.prepareDay(atMs);
+      for (const request of warmUpRequests(parts, toIso(atMs))) {
+        yield;
         try {
           plan(request, { nowMs, lang: 'en' });
         } catch (error) {

@@ -7,8 +7,9 @@ import type {
   WalkLeg,
   WalkRequest,
 } from '@transit/core/model';
+import type { Steps } from '../slices.ts';
 import type { Streets } from '../streets/index.ts';
-import type { Timetable } from '../timetable/index.ts';
+import type { LiveChanges, Timetable } from '../timetable/index.ts';
 import type { ChangeData } from './changes/change-data.ts';
 
 export interface PlannerParts {
@@ -31,5 +32,7 @@ export interface Planner {
   /** The earliest instant at which a rider who stands at one stop can stand at another. */
   earliestArrival(fromStop: number, toStop: number, atMs: number): number | undefined;
   /** Lays out the day's network and gets the search compiled ahead of the first request. */
-  warmUp(nowMs: number): void;
+  warmUp(nowMs: number): Steps;
+  /** Lays the network out for live changes ahead of the first plan that meets them. */
+  prepareFor(live: LiveChanges): Steps;
 }

@@ -39,15 +39,13 @@ export interface LiveTrip {
   madeAtMs: number;
 }
 
-/** Never changed once handed out. */
+/** Never changed once handed out: any news is another object. */
 export interface LiveChanges {
-  /** Differs whenever the content may. */
-  revision: number;
   /** By service date, then by trip. */
   days: ReadonlyMap<string, ReadonlyMap<number, LiveTrip>>;
 }
 
-export const NO_CHANGES: LiveChanges = { revision: 0, days: new Map() };
+export const NO_CHANGES: LiveChanges = { days: new Map() };
 
 /** An estimate farther than this from the schedule is about some other trip. */
 export const MAX_DELAY_MS = 4 * HOUR_MS;

@@ -1,11 +1,10 @@
 import { SECOND_MS } from '@transit/core/time';
 import { walkSeconds, type ReachedStop } from '../../streets/index.ts';
-import type { Timetable } from '../../timetable/index.ts';
 import type { ChangeData } from '../changes/change-data.ts';
 import { changeTableOf, type ChangeTable, type Mobility } from '../changes/change-table.ts';
 import { groupIndexes, type Groups } from '../grouping.ts';
 import { BOARDING_MARGIN_SECONDS } from '../limits.ts';
-import { layoutKeeper, type Layout } from '../network/layout.ts';
+import type { Layout, Layouts } from '../network/layout.ts';
 import { boardingAtNearest, exitsByCall, type Approach, type Course } from './course.ts';
 
 export interface Courses {
@@ -40,10 +39,9 @@ function approachesTo(near: ReachedStop[], segments: Groups, { pace }: Mobility,
 }
 
 /** Gives the function that sets out a trip's search in both directions of time. */
-export function openRouter(timetable: Timetable, data: ChangeData): Router {
-  const layoutAt = layoutKeeper(timetable, data);
-  const leaving = groupIndexes(data.segmentFrom, timetable.data.stops.length);
-  const arriving = groupIndexes(data.segmentTo, timetable.data.stops.length);
+export function openRouter(layouts: Layouts, data: ChangeData, stopCount: number): Router {
+  const leaving = groupIndexes(data.segmentFrom, stopCount);
+  const arriving = groupIndexes(data.segmentTo, stopCount);
   const tablesByMobility = new Map<string, ChangeTable[]>();
 
   function tablesFor(mobility: Mobility): ChangeTable[] {
@@ -56,7 +54,7 @@ export function openRouter(timetable: Timetable, data: ChangeData): Router {
   }
 
   return (wishes, nearFrom, nearTo) => {
-    const layout = layoutAt(wishes.askedMs);
+    const layout = layouts.at(wishes.askedMs);
     const networks = [layout.forward, layout.mirrored];
     const ends = [
       approachesTo(nearFrom, leaving, wishes, BOARDING_MARGIN_SECONDS),

@@ -1,5 +1,5 @@
 import type { TimetableData } from '../data.ts';
-import { CALL_SCHEDULED, CALL_SKIPPED, type LiveTrip } from '../types.ts';
+import { CALL_SCHEDULED, CALL_SKIPPED, NO_CHANGES, type LiveTrip } from '../types.ts';
 import { asScheduled } from './live-trip.ts';
 import { ESTIMATES_LAST_MS, type LiveDays } from './trip-updates.ts';
 
@@ -30,5 +30,6 @@ export function ageTrips(data: TimetableData, received: LiveDays, nowMs: number)
     }
     if (kept.size > 0) days.set(date, kept);
   }
-  return { days, untilMs: Math.max(untilMs, nowMs + AGEING_STEP_MS) };
+  const changes = days.size > 0 ? { days } : NO_CHANGES;
+  return { changes, untilMs: Math.max(untilMs, nowMs + AGEING_STEP_MS) };
 }

@@ -1,5 +1,5 @@
+import type { Steps } from '../../slices.ts';
 import type { TimetableData } from '../data.ts';
-import { inSlices } from './message.ts';
 
 /** The timetable by the ids that realtime messages use. */
 export interface FeedIndex {
@@ -10,18 +10,17 @@ export interface FeedIndex {
   routes: Map<string, { line: number; route: number }>;
 }
 
-export async function indexFeedIds(data: TimetableData): Promise<FeedIndex> {
+export function* indexFeedIds(data: TimetableData): Steps<FeedIndex> {
   const index: FeedIndex = { stops: new Map(), trips: new Map(), routes: new Map() };
   data.stops.forEach(({ feedIds }, stop) => feedIds.forEach((id) => index.stops.set(id, stop)));
   data.lines.forEach(({ routes }, line) => {
     routes.forEach(({ id }, route) => index.routes.set(id, { line, route }));
   });
-  let trip = 0;
-  await inSlices(() => {
-    const runs = index.trips.get(data.tripIds[trip]);
+  for (const [trip, id] of data.tripIds.entries()) {
+    const runs = index.trips.get(id);
     if (runs) runs.push(trip);
-    else index.trips.set(data.tripIds[trip], [trip]);
-    return ++trip === data.tripIds.length;
-  });
+    else index.trips.set(id, [trip]);
+    yield;
+  }
   return index;
 }

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
-import type { NamingQuirks, RealtimeAddresses } from '../../adapters/adapter.ts';
+import type { RealtimeAddresses } from '../../adapters/adapter.ts';
 import { causeOf } from '../../faults.ts';
 import { downloadBytes, type DownloadLimits } from '../../import/download.ts';
 import type { Timetable } from '../types.ts';
-import { LiveState, type FeedKind } from './live-state.ts';
+import { LiveState, type FeedKind, type LiveOptions } from './live-state.ts';
 import { encodeMessage, type Gtfs } from './message.ts';
 import type { RealtimeStatus } from './status.ts';
 
@@ -12,9 +12,7 @@ const INTERVALS_MS: Record<FeedKind, number> = { tripUpdates: 20 * SECOND_MS, al
 const LONGEST_PAUSE_MS = 5 * MINUTE_MS;
 const LIMITS: DownloadLimits = { maxMegabytes: 20, deadlineMs: 15 * SECOND_MS };
 
-export interface RealtimeOptions {
-  now?: () => number;
-  quirks?: NamingQuirks;
+export interface RealtimeOptions extends LiveOptions {
   /** The pause after a good answer, for both feeds. */
   intervalMs?: number;
   limits?: Partial<DownloadLimits>;
@@ -34,9 +32,9 @@ export const pauseAfter = (failuresInARow: number, intervalMs: number): number =
 export function followRealtime(
   timetable: Timetable,
   addresses: RealtimeAddresses,
-  options: RealtimeOptions = {},
+  options: RealtimeOptions,
 ): Realtime {
-  const state = new LiveState(timetable, options.now ?? Date.now, options.quirks);
+  const state = new LiveState(timetable, options);
   timetable.follow(state);
   const stopping = new AbortController();
   const { signal } = stopping;

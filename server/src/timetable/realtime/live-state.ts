@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, toIso } from '@transit/core/time';
 import type { NamingQuirks, RealtimeAddresses } from '../../adapters/adapter.ts';
 import { causeOf } from '../../faults.ts';
+import { inSlices } from '../../slices.ts';
 import {
   NO_CHANGES,
   type AlertRecord,
@@ -29,14 +30,17 @@ interface Feed<Content> {
   failure?: { state: 'unreachable' | 'garbled'; problem: string; inARow: number };
 }
 
-/** Shared by all cities and editions, so that a revision never comes round again. */
-let lastRevision = NO_CHANGES.revision;
+export interface LiveOptions {
+  now(): number;
+  quirks?: NamingQuirks;
+  /** Awaited before a message's changes come into force, so that no request has to get them ready. */
+  prepareFor?(changes: LiveChanges): Promise<void>;
+}
 
 /** The last good message of each feed, and what is left of it as time passes. */
 export class LiveState implements LiveSource {
   readonly #timetable: Timetable;
-  readonly #now: () => number;
-  readonly #quirks?: NamingQuirks;
+  readonly #options: LiveOptions;
   readonly #feeds: { tripUpdates: Feed<LiveDays>; alerts: Feed<AlertRecord[]> } = {
     tripUpdates: { confirmedAtMs: -Infinity },
     alerts: { confirmedAtMs: -Infinity },
@@ -44,10 +48,13 @@ export class LiveState implements LiveSource {
   #index?: Promise<FeedIndex>;
   #aged?: { changes: LiveChanges; untilMs: number };
 
-  constructor(timetable: Timetable, now: () => number, quirks?: NamingQuirks) {
+  constructor(timetable: Timetable, options: LiveOptions) {
     this.#timetable = timetable;
-    this.#now = now;
-    this.#quirks = quirks;
+    this.#options = options;
+  }
+
+  #now(): number {
+    return this.#options.now();
   }
 
   #ageMs(kind: FeedKind): number {
@@ -59,9 +66,7 @@ export class LiveState implements LiveSource {
     if (!reading || this.#ageMs('tripUpdates') > FACTS_LAST_MS) return NO_CHANGES;
     const nowMs = this.#now();
     if (!this.#aged || nowMs > this.#aged.untilMs) {
-      const { days, untilMs } = ageTrips(this.#timetable.data, reading.content, nowMs);
-      const changes = days.size > 0 ? { revision: ++lastRevision, days } : NO_CHANGES;
-      this.#aged = { changes, untilMs };
+      this.#aged = ageTrips(this.#timetable.data, reading.content, nowMs);
     }
     return this.#aged.changes;
   }
@@ -74,7 +79,7 @@ export class LiveState implements LiveSource {
   async receive(kind: FeedKind, bytes: Uint8Array): Promise<void> {
     try {
       const headerMs = instantOf((await readHeader(bytes)).timestamp);
-      const index = await (this.#index ??= indexFeedIds(this.#timetable.data));
+      const index = await (this.#index ??= inSlices(indexFeedIds(this.#timetable.data)));
       if (kind === 'alerts') await this.#takeAlerts(bytes, index, headerMs);
       else await this.#takeTripUpdates(bytes, index, headerMs);
     } catch (error) {
@@ -84,7 +89,7 @@ export class LiveState implements LiveSource {
 
   // An alert feed's timestamp stands still while nothing changes, so it ages from its download.
   async #takeAlerts(bytes: Uint8Array, index: FeedIndex, headerMs: number | undefined) {
-    const context = { data: this.#timetable.data, index, quirks: this.#quirks };
+    const context = { data: this.#timetable.data, index, quirks: this.#options.quirks };
     const reading = await readAlerts(bytes, context, headerMs ?? this.#now());
     this.#feeds.alerts = { reading, confirmedAtMs: this.#now() };
   }
@@ -102,8 +107,10 @@ export class LiveState implements LiveSource {
       last.failure = undefined;
       return;
     }
+    const aged = ageTrips(this.#timetable.data, reading.content, this.#now());
+    await this.#options.prepareFor?.(aged.changes);
     this.#feeds.tripUpdates = { reading, confirmedAtMs: reading.madeAtMs };
-    this.#aged = undefined;
+    this.#aged = aged;
   }
 
   fail(kind: FeedKind, state: 'unreachable' | 'garbled', problem: string): void {

@@ -27,7 +27,10 @@ export function matchCalls(
   function positionsOf(update: StopUpdate): number[] {
     const stop = index.stops.get(update.stopId ?? '');
     const sequence = given(update, 'stopSequence');
-    const numbered = positions.filter((at) => data.callSequence[firstCall + at] === sequence);
+    const numbered =
+      sequence === undefined
+        ? []
+        : positions.filter((at) => data.callSequence[firstCall + at] === sequence);
     // Where the two disagree the stop is believed: some agencies number their calls afresh.
     if (stop === undefined || numbered.some((at) => stopAt(at) === stop)) return numbered;
     const atStop = positions.filter((at) => stopAt(at) === stop);

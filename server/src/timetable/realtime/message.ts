@@ -1,7 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { SECOND_MS } from '@transit/core/time';
 import bindings, { type transit_realtime as Gtfs } from 'gtfs-realtime-bindings';
 import protobuf from 'protobufjs/minimal.js';
+import { inSlices, type Steps } from '../../slices.ts';
 
 export type { Gtfs };
 export const gtfs = bindings.transit_realtime;
@@ -11,8 +11,6 @@ const HEADER_TAG = (1 << 3) | 2;
 const ENTITY_TAG = (2 << 3) | 2;
 const WIRE_TYPE_BITS = 7;
 
-/** How long a message is worked on before waiting requests get a turn. */
-const SLICE_MS = 4;
 /** 2200-01-01. Anything later is milliseconds or noise. */
 const LAST_POSIX_SECOND = 7_258_118_400;
 
@@ -32,35 +30,24 @@ export function instantOf(time: Gtfs.IFeedHeader['timestamp']): number | undefin
 export const encodeMessage = (message: Gtfs.IFeedMessage): Uint8Array =>
   gtfs.FeedMessage.encode(gtfs.FeedMessage.fromObject(message)).finish();
 
-/** Calls `step` until it says that it is done, letting other work in between slices. */
-export async function inSlices(step: () => boolean): Promise<void> {
-  let sliceEnd = performance.now() + SLICE_MS;
-  while (!step()) {
-    if (performance.now() < sliceEnd) continue;
-    await nextTurn();
-    sliceEnd = performance.now() + SLICE_MS;
-  }
-}
-
-async function forEachField(
+function* forEachField(
   bytes: Uint8Array,
   wantedTag: number,
   visit: (field: Uint8Array) => void,
-) {
+): Steps {
   const reader = protobuf.Reader.create(bytes);
-  await inSlices(() => {
-    if (reader.pos >= reader.len) return true;
+  while (reader.pos < reader.len) {
     const tag = reader.uint32();
     if (tag === wantedTag) visit(reader.bytes());
     else reader.skipType(tag & WIRE_TYPE_BITS);
-    return false;
-  });
+    yield;
+  }
 }
 
 /** Throws on anything but a whole message that replaces the one before it. */
 export async function readHeader(bytes: Uint8Array): Promise<Gtfs.IFeedHeader> {
   const headers: Uint8Array[] = [];
-  await forEachField(bytes, HEADER_TAG, (field) => (headers[0] = field));
+  await inSlices(forEachField(bytes, HEADER_TAG, (field) => (headers[0] = field)));
   if (headers.length === 0) throw new Error('it has no header');
   const header = gtfs.FeedHeader.decode(headers[0]);
   if (header.incrementality !== gtfs.FeedHeader.Incrementality.FULL_DATASET) {
@@ -71,7 +58,9 @@ export async function readHeader(bytes: Uint8Array): Promise<Gtfs.IFeedHeader> {
 
 /** Decodes one entity at a time: a whole megabyte at once would hold up requests. */
 export const forEachEntity = (bytes: Uint8Array, visit: (entity: Gtfs.IFeedEntity) => void) =>
-  forEachField(bytes, ENTITY_TAG, (field) => {
-    const entity = gtfs.FeedEntity.decode(field);
-    if (!entity.isDeleted) visit(entity);
-  });
+  inSlices(
+    forEachField(bytes, ENTITY_TAG, (field) => {
+      const entity = gtfs.FeedEntity.decode(field);
+      if (!entity.isDeleted) visit(entity);
+    }),
+  );

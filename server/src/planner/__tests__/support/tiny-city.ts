@@ -23,7 +23,6 @@ export function cityOnOpenGround(data: TimetableData, terrain?: Terrain) {
   const utcOffsets = utcOffsetsOf(data, Date.parse(TINY_DATE));
   const changes = buildChanges(data, streets);
   const planner = openPlanner({ timetable, streets, changes, bounds, utcOffsets });
-  let revision = 0;
 
   /** Replaces the live changes with ones made from the timetable's own times. */
   function goLive(date: string, edits: Map<number, (live: LiveTrip) => void>) {
@@ -42,7 +41,7 @@ export function cityOnOpenGround(data: TimetableData, terrain?: Terrain) {
       edit(live);
       trips.set(trip, live);
     }
-    const live = { revision: ++revision, days: new Map([[date, trips]]) };
+    const live = { days: new Map([[date, trips]]) };
     timetable.follow({ changes: () => live, alerts: () => [] });
   }
 

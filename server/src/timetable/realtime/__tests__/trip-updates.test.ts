@@ -1,7 +1,7 @@
 import { toIso } from '@transit/core/time';
 import { describe, expect, it } from 'vitest';
 import { sampleCity } from '../../../__tests__/support/index.ts';
-import { followRealtime } from '../../index.ts';
+import { followRealtime, type LiveChanges } from '../../index.ts';
 import { gtfs } from '../message.ts';
 import { liveTown, messageAt, posix } from './live-town.ts';
 
@@ -174,16 +174,16 @@ describe('as time passes', () => {
       { trip, delay: 60 },
       { trip: { tripId: 't2', scheduleRelationship: CANCELED } },
     );
-    const revisions = new Set<number>();
+    const editions = new Set<object>();
     const signsAt = (time: string) => {
       town.clock.seconds = posix(time);
-      revisions.add(town.timetable.live().revision);
+      editions.add(town.timetable.live());
       return [town.next('A'), town.next('B'), town.realtime.status().tripUpdates?.state];
     };
     expect(signsAt('08:04')).toEqual(['10:00 > 10:01', '10:00 x', 'live']);
     expect(signsAt('08:06')).toEqual(['10:00', '10:00 x', 'frozen']);
     expect(signsAt('09:01')).toEqual(['10:00', '10:00', 'frozen']);
-    expect(revisions.size).toBe(3);
+    expect(editions.size).toBe(3);
   });
 
   it('an older or misdated message replaces nothing', async () => {
@@ -194,6 +194,19 @@ describe('as time passes', () => {
     expect(town.next('A')).toBe('08:00 > 08:01');
     expect(town.realtime.status().tripUpdates?.problem).toContain('dated in the future');
   });
+});
+
+it('a message comes into force only once the very same changes have been prepared for', async () => {
+  const town = await liveTown(LINE, '07:55');
+  let before: { changes: LiveChanges; sign: string } | undefined;
+  const prepareFor = async (changes: LiveChanges) => {
+    before = { changes, sign: town.next('A') };
+  };
+  const realtime = followRealtime(town.timetable, {}, { now: town.now, prepareFor });
+  const message = messageAt(posix('07:55'), [{ tripUpdate: { trip, delay: 60 } }]);
+  await realtime.receive('tripUpdates', message);
+  expect([before?.sign, town.next('A')]).toEqual(['08:00', '08:00 > 08:01']);
+  expect(town.timetable.live()).toBe(before?.changes);
 });
 
 it('a cancelled trip is not planned', async () => {
