@@ -64,7 +64,6 @@ export type HearingFailure =
 export type Hearing = { text: string } | { failure: HearingFailure };
 
 export interface VoiceInputAbility {
-  isAvailable(language: Language): Promise<boolean>;
   ask(): Promise<PermissionState>;
   listen(language: Language, signal?: AbortSignal): Promise<Hearing>;
 }
@@ -137,6 +136,6 @@ export interface TripStorageAbility {
 }
 
 export interface SharingAbility {
+  /** Copies the link where there is no share sheet. Rejects when that fails too. */
   shareLink(link: { title: string; url: string }): Promise<'shared' | 'copied' | 'cancelled'>;
-  copy(text: string): Promise<void>;
 }

@@ -1,8 +1,8 @@
 import * as Location from 'expo-location';
 import { Platform } from 'react-native';
+import { within } from '../promises';
 import type { LocationAbility, LocationAccess } from './abilities';
 import { toFix } from './fix';
-import { within } from './within';
 
 const FIX_WAIT_MS = 10_000;
 const RECENT_FIX = { maxAge: 10_000, requiredAccuracy: 30 };

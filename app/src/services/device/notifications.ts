@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { oneAtATime } from '../promises';
 import type { Notice, NoticeAction, NoticeChannel, NotificationAbility } from './abilities';
-import { MAX_PENDING_REMINDERS } from './notification-limits';
 import { androidRhythm } from './vibration-patterns';
 
 /** Android freezes a channel's sound and vibration when it is made. Raise this to change them. */
@@ -51,16 +51,7 @@ async function createChannels(names: Record<string, string>): Promise<void> {
   }
 }
 
-async function checkRoomForReminder(id: string): Promise<void> {
-  const pending = await Notifications.getAllScheduledNotificationsAsync();
-  const others = pending.filter(
-    ({ identifier, content }) => identifier !== id && content.data?.channel === 'reminder',
-  );
-  if (others.length >= MAX_PENDING_REMINDERS) throw new Error('Too many reminders are pending.');
-}
-
 async function schedule({ id, title, body, channel, atMs }: Notice): Promise<void> {
-  if (channel === 'reminder') await checkRoomForReminder(id);
   const { isUrgent, rhythm } = CHANNELS[channel];
   const onChannel = { channelId: channelId(channel) };
   // iOS rejects a date that has passed.
@@ -83,14 +74,8 @@ async function schedule({ id, title, body, channel, atMs }: Notice): Promise<voi
   });
 }
 
-let lastCall: Promise<unknown> = Promise.resolve();
-
-/** One call at a time, so that a channel exists before its notice and a cancel follows its post. */
-function inTurn<T>(call: () => Promise<T>): Promise<T> {
-  const result = lastCall.then(call);
-  lastCall = result.catch(() => undefined);
-  return result;
-}
+/** So that a channel exists before its notice, and a cancel follows its post. */
+const inTurn = oneAtATime();
 
 export const notifications: NotificationAbility = {
   canSchedule: true,

@@ -13,11 +13,8 @@ export const sharing: SharingAbility = {
       return result?.action === 'dismissedAction' ? 'cancelled' : 'shared';
     } catch (error) {
       if (error instanceof Error && error.name === 'AbortError') return 'cancelled';
-      await sharing.copy(url);
+      if (!(await setStringAsync(url))) throw error;
       return 'copied';
     }
-  },
-  async copy(text) {
-    if (!(await setStringAsync(text))) throw new Error('The clipboard refused the text.');
   },
 };

@@ -1,8 +1,8 @@
 import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
+import { within } from '../promises';
 import type { SpeechAbility } from './abilities';
 import { isTagOf, LANGUAGE_TAGS } from './language-tags';
-import { within } from './within';
 
 /** A browser with no voices never answers. */
 const VOICES_WAIT_MS = Platform.OS === 'web' ? 1000 : 5000;

@@ -1,3 +1,4 @@
+import type { Language } from '@transit/core/model';
 import {
   ExpoSpeechRecognitionModule as recogniser,
   type ExpoSpeechRecognitionErrorCode,
@@ -38,19 +39,20 @@ function hearOnce(tag: string, signal?: AbortSignal): Promise<Hearing> {
   });
 }
 
+async function isAvailable(language: Language): Promise<boolean> {
+  if (!recogniser.isRecognitionAvailable()) return false;
+  // Only Apple's list is complete. Android's is empty before version 13, and a browser has none.
+  if (Platform.OS !== 'ios') return true;
+  const { locales } = await recogniser.getSupportedLocales({});
+  return locales.some((tag) => isTagOf(language, tag));
+}
+
 const deviceVoiceInput: VoiceInputAbility = {
-  async isAvailable(language) {
-    if (!recogniser.isRecognitionAvailable()) return false;
-    // Only Apple's list is complete. Android's is empty before version 13, and a browser has none.
-    if (Platform.OS !== 'ios') return true;
-    const { locales } = await recogniser.getSupportedLocales({});
-    return locales.some((tag) => isTagOf(language, tag));
-  },
   // A browser asks for the microphone itself, when listening starts.
   ask: async () =>
     Platform.OS === 'web' ? 'granted' : (await recogniser.requestPermissionsAsync()).status,
   async listen(language, signal) {
-    if (!(await deviceVoiceInput.isAvailable(language))) return { failure: 'unavailable' };
+    if (!(await isAvailable(language))) return { failure: 'unavailable' };
     if ((await deviceVoiceInput.ask()) !== 'granted') return { failure: 'denied' };
     if (signal?.aborted) return { failure: 'cancelled' };
     return hearOnce(LANGUAGE_TAGS[language], signal);
@@ -59,7 +61,6 @@ const deviceVoiceInput: VoiceInputAbility = {
 
 /** The local version: it opens no microphone and always hears the same words. */
 export const fixedVoiceInput = (text: string): VoiceInputAbility => ({
-  isAvailable: async () => true,
   ask: async () => 'granted',
   listen: async () => ({ text }),
 });

@@ -1,7 +1,7 @@
 import { spokenLocation, type TripView } from '@transit/core/guidance';
 import { i18n } from '@/i18n';
 import { backend, failureCode } from '@/services/backend';
-import { within } from '@/services/device';
+import { within } from '@/services/promises';
 import { say } from '@/services/speaker';
 import { currentPosition } from '@/stores/location';
 import { useSettings } from '@/stores/settings';

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SavedItem } from '@transit/core/model';
 import { HOUR_MS } from '@transit/core/time';
 import { backend, hasLeftFeed, queryClient } from '@/services/backend';
+import { oneAtATime } from '@/services/promises';
 import { packState, unpackState } from '@/services/storage';
 import { storesReady } from '@/stores/hydration';
 import { useSaved } from '@/stores/saved';
@@ -59,11 +60,10 @@ async function refresh(): Promise<void> {
   }
 }
 
-let lastRefresh = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** Brings the offline copies into line with the saved stops and lines, oldest saved first. */
 export function refreshOfflineCopies(): Promise<void> {
   // After a failed write the old copy remains, and the next refresh tries again.
-  lastRefresh = lastRefresh.then(refresh).catch(() => {});
-  return lastRefresh;
+  return inTurn(refresh).catch(() => {});
 }

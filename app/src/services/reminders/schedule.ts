@@ -2,13 +2,17 @@ import type { Arrival, Reminder, Stop } from '@transit/core/model';
 import { cityTime, DAY_MS, toIso } from '@transit/core/time';
 import { spokenLine } from '@transit/core/wording';
 import { i18n } from '@/i18n';
-import { MAX_PENDING_REMINDERS, notifications } from '@/services/device';
+import { notifications } from '@/services/device';
+import { oneAtATime } from '@/services/promises';
 import { newId } from '@/services/storage';
 import { cityOfId, storedCities } from '@/stores/cities';
 import { storesReady } from '@/stores/hydration';
 import { storedReminders, useReminders } from '@/stores/reminders';
 import { useSettings } from '@/stores/settings';
 import { leaveAtMs } from './timing';
+
+/** iOS keeps 64 pending notifications and drops the rest unseen. A trip needs a few of them. */
+export const MAX_PENDING_REMINDERS = 48;
 
 export type ReminderRefusal = 'past' | 'notAllowed' | 'tooMany' | 'failed';
 
@@ -23,14 +27,8 @@ export const isReminderFor = (reminder: Reminder, arrival: Arrival): boolean =>
 
 const waiting = () => useReminders.getState().reminders.filter((one) => isWaiting(one, Date.now()));
 
-let lastChange: Promise<unknown> = Promise.all([storesReady, storedReminders.ready]);
-
-/** One change at a time, or a launch's reconciling could bring back what was just cancelled. */
-function inTurn<T>(change: () => Promise<T>): Promise<T> {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => {});
-  return result;
-}
+/** Or a launch's reconciling could bring back what was just cancelled. */
+const inTurn = oneAtATime(Promise.all([storesReady, storedReminders.ready]));
 
 function post({
   notificationId,

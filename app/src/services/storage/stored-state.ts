@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { oneAtATime } from '../promises';
 import { noteWrite, useStorageTrouble } from './trouble';
 
 const STORED_VERSION = 1;
@@ -41,7 +42,6 @@ export function storedState<T extends object>(
   const store = create<T>(() => initial);
   let hasLoaded = false;
   let isSafeToWrite = false;
-  let lastWrite = Promise.resolve(true);
 
   async function load() {
     const text = await AsyncStorage.getItem(key);
@@ -68,17 +68,14 @@ export function storedState<T extends object>(
   }
   if (Platform.OS === 'web') window.addEventListener('storage', followOtherTab);
 
-  function write(state: T) {
-    lastWrite = Promise.all([ready, lastWrite])
-      .then(async () => {
-        // What would not open at the next launch must not replace what does.
-        if (!isSafeToWrite || !schema.safeParse(state).success) return false;
-        await AsyncStorage.setItem(key, packState(state));
-        return true;
-      })
-      .catch(() => false);
-    return lastWrite;
-  }
+  const inTurn = oneAtATime(ready);
+  const write = (state: T) =>
+    inTurn(async () => {
+      // What would not open at the next launch must not replace what does.
+      if (!isSafeToWrite || !schema.safeParse(state).success) return false;
+      await AsyncStorage.setItem(key, packState(state));
+      return true;
+    }).catch(() => false);
 
   async function flush() {
     const isWritten = await write(store.getState());

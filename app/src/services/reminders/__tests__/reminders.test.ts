@@ -1,13 +1,19 @@
 import { arrivalSchema, citySchema, stopSchema } from '@transit/core/model';
 import { DAY_MS, MINUTE_MS, toIso } from '@transit/core/time';
 import { fault, fixed, standIn } from '@/services/backend/__tests__/stand-in';
-import { MAX_PENDING_REMINDERS } from '@/services/device';
 import { phone } from '@/services/device/__tests__/phone';
 import { freshInstall, MORNING_MS } from '@/stores/__tests__/rider';
 import { storedCities } from '@/stores/cities';
 import { useReminders } from '@/stores/reminders';
 import { changeSettings } from '@/stores/settings';
-import { cancelReminder, leaveAtMs, reconcileReminders, setReminder, walkMinutesTo } from '..';
+import {
+  cancelReminder,
+  leaveAtMs,
+  MAX_PENDING_REMINDERS,
+  reconcileReminders,
+  setReminder,
+  walkMinutesTo,
+} from '..';
 
 const market = stopSchema.parse(fixed.stops[0]);
 const after = (minutes: number) => MORNING_MS + minutes * MINUTE_MS;
