@@ -18,6 +18,8 @@ export interface LocationAbility {
   access(): Promise<LocationAccess>;
   askWhileUsing(): Promise<LocationAccess>;
   askAlways(): Promise<LocationAccess>;
+  /** The phone's own switch, which on Android has no bearing on the permission. */
+  isSwitchedOn(): Promise<boolean>;
   /** Null when location is refused, or no fix comes in time. */
   current(): Promise<Fix | null>;
 }

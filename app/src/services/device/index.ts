@@ -1,10 +1,10 @@
 export type * from './abilities';
+export { isWindowless, reviveSpeech } from './android-window';
 export { audioFocus } from './audio-focus';
 export { compass } from './compass';
 export { files } from './files';
 export { location } from './location';
 export { notifications } from './notifications';
-export { reviveSpeech } from './revive-speech';
 export { onShake } from './shake';
 export { sharing } from './sharing';
 export { speech } from './speech';

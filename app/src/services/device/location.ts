@@ -50,6 +50,7 @@ export const location: LocationAbility = {
     await Location.requestBackgroundPermissionsAsync();
     return location.access();
   },
+  isSwitchedOn: () => Location.hasServicesEnabledAsync(),
   async current() {
     if ((await location.access()).status !== 'granted') return null;
     const fix = await within(FIX_WAIT_MS, readPosition().then(toFix), null);

@@ -2,6 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { oneAtATime } from '../promises';
 import type { Notice, NoticeAction, NoticeChannel, NotificationAbility } from './abilities';
+import { screenReader } from './system';
 import { androidRhythm } from './vibration-patterns';
 
 /** Android freezes a channel's sound and vibration when it is made. Raise this to change them. */
@@ -22,15 +23,19 @@ const CHANNELS: Record<NoticeChannel, { isUrgent: boolean; rhythm?: number[] }> 
 
 const channelId = (channel: string): string => `${channel}-v${CHANNEL_VERSION}`;
 
+// Asked only while the app is in front, where a sheet or another tab may be covering the trip.
 Notifications.setNotificationHandler({
   async handleNotification({ request }) {
     const channel = request.content.data?.channel;
+    const isUrgent = channel !== 'progress';
+    // A screen reader would read the banner over the trip's own voice.
+    const hasBanner = channel === 'reminder' || (isUrgent && !(await screenReader.isOn()));
     return {
-      // In front, a trip speaks for itself, and a screen reader would read a banner on top of it.
-      shouldShowBanner: channel === 'reminder',
+      shouldShowBanner: hasBanner,
       shouldShowList: true,
-      // On Android, no sound means no vibration either.
-      shouldPlaySound: channel !== 'progress',
+      // Android withholds a banner only from a silent notice. On iOS the sound brings a buzz,
+      // which Low Power Mode leaves on when it turns haptics off.
+      shouldPlaySound: Platform.OS === 'android' ? hasBanner : isUrgent,
       shouldSetBadge: false,
     };
   },

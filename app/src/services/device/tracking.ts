@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import type { TrackingAbility } from './abilities';
 import { toFix, type Reading } from './fix';
+import { location } from './location';
 
 const TASK = 'guided-trip';
 
@@ -14,7 +15,7 @@ export const tracking: TrackingAbility = {
   },
   async start(notice) {
     // With location switched off, Android accepts the task and never sends it a fix.
-    if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off');
+    if (!(await location.isSwitchedOn())) throw new Error('Location is switched off');
     await Location.startLocationUpdatesAsync(TASK, {
       // Android's lesser accuracies space fixes 50 m or more apart, which skips a 30 m warning.
       accuracy: Location.Accuracy.BestForNavigation,

@@ -5,12 +5,22 @@ import { toFix } from './fix';
 let receive: ((fixes: Fix[]) => Promise<void>) | undefined;
 let watchId: number | undefined;
 
+let wakeLock: Promise<WakeLockSentinel | undefined> | undefined;
+
+/** A page gets no fixes once the screen sleeps. Hiding the tab lets go of the lock. */
+function keepScreenOn(): void {
+  if (!document.hidden) wakeLock = navigator.wakeLock?.request().catch(() => undefined);
+}
+
 export const tracking: TrackingAbility = {
   deliverTo(receiver) {
     receive = receiver;
   },
   async start() {
-    watchId ??= navigator.geolocation.watchPosition(
+    if (watchId !== undefined) return;
+    keepScreenOn();
+    document.addEventListener('visibilitychange', keepScreenOn);
+    watchId = navigator.geolocation.watchPosition(
       (position) => void receive?.([toFix(position)]),
       () => void receive?.([]),
       { enableHighAccuracy: true, maximumAge: 0 },
@@ -19,5 +29,7 @@ export const tracking: TrackingAbility = {
   async stop() {
     if (watchId !== undefined) navigator.geolocation.clearWatch(watchId);
     watchId = undefined;
+    document.removeEventListener('visibilitychange', keepScreenOn);
+    await (await wakeLock)?.release();
   },
 };

@@ -1,8 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import type { TripStorageAbility } from './abilities';
 
-// Files, unlike the keychain, can be read while an iPhone is locked.
-const folder = () => new Directory(Paths.document, 'trip');
+/**
+ * Files, unlike the keychain, can be read while an iPhone is locked. iOS copies Documents into its
+ * backups, so there the rider's positions go in the cache, unless the trip began in Documents.
+ * Android backs up nothing of the app's, and may empty a cache while the app runs.
+ */
+function folder(): Directory {
+  const inDocuments = new Directory(Paths.document, 'trip');
+  const isCached = Platform.OS === 'ios' && !inDocuments.exists;
+  return isCached ? new Directory(Paths.cache, 'trip') : inDocuments;
+}
+
 const fileOf = (name: string) => new File(folder(), name);
 const draftOf = (name: string) => fileOf(`${name}.draft`);
 

@@ -1,5 +1,12 @@
-import { foreground, notifications, onShake, tracking, type Unsubscribe } from '@/services/device';
-import { findVoices } from '@/services/speaker';
+import {
+  foreground,
+  isWindowless,
+  notifications,
+  onShake,
+  tracking,
+  type Unsubscribe,
+} from '@/services/device';
+import { findVoices, untilSaid } from '@/services/speaker';
 import { storesReady } from '@/stores/hydration';
 import { useSettings } from '@/stores/settings';
 import { receiveFixes, resumeTrip, reviewPhone, reviewSettings } from './guided-trip';
@@ -40,6 +47,8 @@ const launched = launch().catch(console.error);
 tracking.deliverTo(async (fixes) => {
   await launched;
   receiveFixes(fixes);
+  // Otherwise the next runtime would find the sentence unfinished, and begin it again.
+  if (isWindowless()) await untilSaid();
 });
 
 notifications.onAction(async (action) => {

@@ -5,12 +5,13 @@ import { audioFocus, vibration } from '@/services/device';
 import { countEvent } from '@/services/diagnostics';
 import { advance, type Ending } from '@/services/speaker';
 import { useSettings } from '@/stores/settings';
-import { isUnderWay, noteHindrance } from '@/stores/trip';
+import { isUnderWay, noteHindrance, useTrip } from '@/stores/trip';
 import { answerTo } from './backend-answers';
 import { followCompass } from './follow-compass';
+import { reviewPermissions } from './hindrances';
 import { forgetTrip, saveTrip, type SavedTrip } from './saved-trip';
 import { currentSession, send, speak, type Session, type Words } from './session';
-import { clearShown, postCue, postFailure, scheduleAlerts } from './trip-notices';
+import { clearShown, postCue, postFailure, scheduleAlerts, withdrawFailure } from './trip-notices';
 import { stopTracking } from './trip-tracking';
 
 /** Fixes drive the trip. Ticks only tell the engine that none are coming. */
@@ -28,6 +29,7 @@ export function guidedSession(saved: SavedTrip): Session {
   let hasSpokenSaved = false;
   let missedWords = false;
   let isOver = false;
+  let hasFixesSinceTick = false;
 
   const session: Session = {
     id: saved.id,
@@ -40,7 +42,10 @@ export function guidedSession(saved: SavedTrip): Session {
       stops.forEach((stop) => stop());
     },
   };
-  const ticker = setInterval(() => send({ type: 'tick' }), TICK_MS);
+  const ticker = setInterval(() => {
+    if (!hasFixesSinceTick) send({ type: 'tick' });
+    hasFixesSinceTick = false;
+  }, TICK_MS);
   const stops = [
     () => clearInterval(ticker),
     followCompass((degrees) => send({ type: 'heading', degrees })),
@@ -62,7 +67,8 @@ export function guidedSession(saved: SavedTrip): Session {
       if (!hasOwnPattern && words.priority !== 'low' && useSettings.getState().vibration) {
         vibration.play('problem');
       }
-    } else if (noteHindrance('noSpeech', ending === 'failed') && ending === 'failed') {
+    } else if (noteHindrance('noSpeech', ending === 'failed')) {
+      if (ending === 'said') return withdrawFailure();
       const { title, body } = i18n.t('trip.cautions.noSpeech', { returnObjects: true });
       postFailure(title, body);
     }
@@ -81,6 +87,13 @@ export function guidedSession(saved: SavedTrip): Session {
     if (!(await audioFocus.take())) missedWords = true;
     else if (isOver) await audioFocus.release();
     else send({ type: 'repeat' });
+  }
+
+  /** Location can be switched off and on with the app none the wiser, except by the fixes. */
+  function watchSignal(hasFixes: boolean, cues: Cue[]): void {
+    hasFixesSinceTick ||= hasFixes;
+    const isBack = hasFixes && useTrip.getState().hindrances.noLocation;
+    if (isBack || cues.some(({ kind }) => kind === 'signalLost')) void reviewPermissions();
   }
 
   function askBackend(): void {
@@ -121,6 +134,7 @@ export function guidedSession(saved: SavedTrip): Session {
     }
     if (sentences.length > 0) void tell(sentences);
     else if (missedWords) void repeatOnceAudioIsBack();
+    watchSignal(happening.type === 'fixes', cues);
     askBackend();
     advance();
   }

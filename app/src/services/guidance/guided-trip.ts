@@ -6,32 +6,21 @@ import { foreground } from '@/services/device';
 import { countEvent } from '@/services/diagnostics';
 import { advance, findVoices, makeWayForGuidance, say } from '@/services/speaker';
 import { newId } from '@/services/storage';
-import type { Hindrance } from '@/stores/trip';
 import { guidedSession, isGuiding } from './guided-session';
-import { checkAlarms, checkPermissions, checkVoice, wordsFor } from './hindrances';
+import { checkAlarms, checkVoice, reviewPermissions, warnOf } from './hindrances';
 import { forgetTrip, loadTrip } from './saved-trip';
+import { closeSession, currentSession, guidanceSettings, openSession, send } from './session';
 import {
-  closeSession,
-  currentSession,
-  guidanceSettings,
-  openSession,
-  send,
-  speak,
-} from './session';
-import { clearScheduled, clearShown, postFailure, rescheduleAlerts } from './trip-notices';
-import { ensureTracking, startTracking, stopTracking } from './trip-tracking';
+  clearScheduled,
+  clearShown,
+  postFailure,
+  rescheduleAlerts,
+  withdrawFailure,
+} from './trip-notices';
+import { startTracking, stopTracking } from './trip-tracking';
 
 /** A trip that has not run for this long was abandoned, and would only startle its rider. */
 const RESUME_WITHIN_MS = 3 * HOUR_MS;
-
-function warnOf(hindrances: Hindrance[]): void {
-  const session = currentSession();
-  if (!session) return;
-  void speak(
-    session,
-    hindrances.map((hindrance) => wordsFor(session, hindrance)),
-  );
-}
 
 /** Replaces any running trip. False, with that trip untouched, when location won't start. */
 export async function startTrip(itinerary: Itinerary): Promise<boolean> {
@@ -49,7 +38,7 @@ export async function startTrip(itinerary: Itinerary): Promise<boolean> {
   warnOf(checkVoice(session));
   checkAlarms(session);
   send({ type: 'start' });
-  warnOf(await checkPermissions(true));
+  await reviewPermissions();
   return true;
 }
 
@@ -57,7 +46,7 @@ export async function startTrip(itinerary: Itinerary): Promise<boolean> {
 export async function reviewPhone(): Promise<void> {
   if (!isGuiding()) return;
   rescheduleAlerts();
-  warnOf(await checkPermissions(await ensureTracking()));
+  await reviewPermissions();
 }
 
 export async function reviewSettings(): Promise<void> {
@@ -71,17 +60,19 @@ export async function reviewSettings(): Promise<void> {
 /** Picks up a trip whose process died, or else clears away whatever one left running. */
 export async function resumeTrip(): Promise<void> {
   const saved = loadTrip();
-  await clearScheduled();
+  const hadAlerts = await clearScheduled();
   if (typeof saved === 'object' && Date.now() - saved.savedAtMs < RESUME_WITHIN_MS) {
     const session = guidedSession(saved);
     openSession(session);
+    withdrawFailure();
     checkVoice(session);
     send({ type: 'tick' });
     void reviewSettings();
     if (foreground.isActive()) await reviewPhone();
     return;
   }
-  if (saved === 'unreadable') {
+  // Alerts with no trip are those of one that could not be saved, or whose files iOS has purged.
+  if (saved === 'unreadable' || (saved === 'none' && hadAlerts)) {
     const { title, body } = i18n.t('trip.lost', { returnObjects: true });
     postFailure(title, body);
     say(`${title}. ${body}`);

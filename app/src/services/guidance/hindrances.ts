@@ -1,21 +1,36 @@
 import { MINUTE_MS } from '@transit/core/time';
 import { i18n } from '@/i18n';
-import { location, notifications, systemSettings } from '@/services/device';
+import { foreground, location, notifications, systemSettings } from '@/services/device';
 import { noteHindrance, type Hindrance } from '@/stores/trip';
-import type { Session, Words } from './session';
+import { currentSession, speak, type Session, type Words } from './session';
+import { ensureTracking } from './trip-tracking';
 
-/** Looks at the phone's permissions, and returns what is newly wrong. */
-export async function checkPermissions(isTracking: boolean): Promise<Hindrance[]> {
-  const [access, notices] = await Promise.all([location.access(), notifications.permission()]);
-  const hasLocation = isTracking && access.status === 'granted';
+export function warnOf(hindrances: Hindrance[]): void {
+  const session = currentSession();
+  if (!session) return;
+  void speak(
+    session,
+    hindrances.map((hindrance) => wordsFor(session, hindrance)),
+  );
+}
+
+/** Looks at what the phone allows, and says what is newly wrong. */
+export async function reviewPermissions(): Promise<void> {
+  const [isTracking, isSwitchedOn, access, notices] = await Promise.all([
+    // Android starts location only for an app that is in front.
+    !foreground.isActive() || ensureTracking(),
+    location.isSwitchedOn(),
+    location.access(),
+    notifications.permission(),
+  ]);
+  const hasLocation = isTracking && isSwitchedOn && access.status === 'granted';
   const findings: [Hindrance, boolean][] = [
     ['noLocation', !hasLocation],
     ['approximate', hasLocation && !access.isPrecise],
     ['noNotifications', notifications.canSchedule && notices !== 'granted'],
   ];
-  return findings
-    .filter(([kind, holds]) => noteHindrance(kind, holds) && holds)
-    .map(([kind]) => kind);
+  const news = findings.filter(([kind, holds]) => noteHindrance(kind, holds) && holds);
+  warnOf(news.map(([kind]) => kind));
 }
 
 export function checkVoice({ state }: Session): Hindrance[] {

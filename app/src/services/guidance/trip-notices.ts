@@ -11,6 +11,8 @@ import { useSettings } from '@/stores/settings';
 /** Tells a trip's notifications from reminders, also in a process that did not post them. */
 const PREFIX = 'trip:';
 
+const FAILURE = `${PREFIX}failure`;
+
 const scheduled = new Map<string, Notice>();
 const alertLegs = new Map<string, number>();
 
@@ -46,7 +48,9 @@ export function postCue({ notification, vibration, shownText: body, legIndex }: 
 }
 
 export const postFailure = (title: string, body: string): void =>
-  post({ id: `${PREFIX}failure`, title, body, channel: alertChannel() });
+  post({ id: FAILURE, title, body, channel: alertChannel() });
+
+export const withdrawFailure = (): void => cancel(FAILURE);
 
 /** Makes what is left with the system match `alerts`, touching only what differs. */
 export function scheduleAlerts(alerts: ScheduledAlert[]): void {
@@ -77,14 +81,17 @@ export function scheduleAlerts(alerts: ScheduledAlert[]): void {
 export const rescheduleAlerts = (): void =>
   scheduled.forEach((notice) => (notice.atMs ?? 0) > Date.now() && post(notice));
 
-async function cancelOurs(listing: Promise<string[]>): Promise<void> {
+async function cancelOurs(listing: Promise<string[]>): Promise<boolean> {
   const ids = await listing.catch((): string[] => []);
-  ids.filter((id) => id.startsWith(PREFIX)).forEach(cancel);
+  const ours = ids.filter((id) => id.startsWith(PREFIX));
+  ours.forEach(cancel);
+  return ours.length > 0;
 }
 
-export function clearScheduled(): Promise<void> {
+/** True if any were waiting. */
+export function clearScheduled(): Promise<boolean> {
   scheduled.clear();
   return cancelOurs(notifications.pendingIds());
 }
 
-export const clearShown = (): Promise<void> => cancelOurs(notifications.shownIds());
+export const clearShown = (): Promise<unknown> => cancelOurs(notifications.shownIds());

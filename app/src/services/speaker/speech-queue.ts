@@ -53,11 +53,16 @@ function place(entry: Entry, isAheadOfEquals: boolean): void {
   waiting.splice(index < 0 ? waiting.length : index, 0, entry);
 }
 
-function cutOff(): Entry | undefined {
-  const entry = turn?.entry;
+function cutOff(entry: Entry): Entry {
   turn = undefined;
   stopping = speech.stop();
   return entry;
+}
+
+/** A call that begins in mid-sentence looks like a dead engine, until the audio is asked for. */
+function giveUp(entry: Entry): void {
+  holdsAudio = true;
+  stopping = stopping.then(async () => entry.end((await audioFocus.take()) ? 'failed' : 'blocked'));
 }
 
 async function voice(mine: NonNullable<typeof turn>): Promise<Ending | 'cutOff'> {
@@ -91,7 +96,7 @@ async function begin(entry: Entry): Promise<void> {
   turn = undefined;
   if (outcome !== 'cutOff') entry.end(outcome);
   else if (entry.priority === 'critical' && ++entry.cutOffs <= MAX_CUT_OFFS) place(entry, true);
-  else entry.end('failed');
+  else giveUp(entry);
   advance();
 }
 
@@ -100,7 +105,7 @@ async function begin(entry: Entry): Promise<void> {
  * every fix: a sentence whose end is never reported can't hold up the ones behind it.
  */
 export function advance(): void {
-  if (turn && Date.now() >= turn.deadlineMs) cutOff()?.end('failed');
+  if (turn && Date.now() >= turn.deadlineMs) giveUp(cutOff(turn.entry));
   if (turn) return wakeAt(turn.deadlineMs);
   clearTimeout(timer);
   while (waiting[0]?.isOutdated()) waiting.shift()?.end('dropped');
@@ -135,17 +140,20 @@ export function enqueue(utterances: Utterance[]): Promise<Ending>[] {
   const ranks = utterances.map(({ priority }) => RANKS[priority]);
   const endings = utterances.map((each, index) => admit(each, Math.max(...ranks.slice(index))));
   if (turn && turn.entry.rank < RANKS.critical && ranks.includes(RANKS.critical)) {
-    place(turn.entry, true);
-    cutOff();
+    place(cutOff(turn.entry), true);
   }
   advance();
   return endings;
 }
 
+/** Settles when all that is now being said, or waiting, has ended one way or another. */
+export const untilSaid = (): Promise<unknown> =>
+  Promise.all([turn?.entry, ...waiting].map((entry) => entry?.ending));
+
 /** Stops and forgets everything from one source. */
 export function silence(source: Utterance['source']): void {
   for (const entry of waiting) if (entry.source === source) entry.end('dropped');
   waiting = waiting.filter((entry) => entry.source !== source);
-  if (turn?.entry.source === source) cutOff()?.end('dropped');
+  if (turn?.entry.source === source) cutOff(turn.entry).end('dropped');
   advance();
 }

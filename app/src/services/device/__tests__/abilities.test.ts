@@ -11,7 +11,7 @@ import {
 } from '..';
 import { toFix } from '../fix';
 import { fixedVoiceInput } from '../voice-input';
-import { phone } from './phone';
+import { phone, type PhoneNotification } from './phone';
 
 const onAndroid = () => jest.replaceProperty(Platform, 'OS', 'android');
 
@@ -129,6 +129,20 @@ describe('notifications', () => {
   const reminder = (id: string, atMs = Date.now() + 60_000) =>
     notifications.post({ id, title: 'Leave now', channel: 'reminder', atMs });
 
+  it.each([
+    ['ios', 'getOff', false, { shouldShowBanner: true, shouldPlaySound: true }],
+    ['ios', 'getOff', true, { shouldShowBanner: false, shouldPlaySound: true }],
+    ['android', 'getOff', true, { shouldShowBanner: false, shouldPlaySound: false }],
+    ['android', 'reminder', true, { shouldShowBanner: true, shouldPlaySound: true }],
+    ['ios', 'progress', false, { shouldShowBanner: false, shouldPlaySound: false }],
+  ] as const)('in front on %s, %s with the reader %s', async (os, channel, hasReader, shown) => {
+    jest.replaceProperty(Platform, 'OS', os);
+    phone.isScreenReaderOn = hasReader;
+    await notifications.post({ id: 'notice', title: 'Title', channel });
+    const [request] = phone.shown as [PhoneNotification];
+    expect(await phone.process.inFront?.handleNotification({ request })).toMatchObject(shown);
+  });
+
   it('shows at once, and only once, one whose time has come', async () => {
     await reminder('bus');
     await reminder('bus', Date.now() - 1);
@@ -146,6 +160,21 @@ describe('files', () => {
 });
 
 describe('trip storage', () => {
+  it('is out of the iPhone’s backups, and out of Android’s cache', () => {
+    tripStorage.write('on-ios', '');
+    onAndroid();
+    tripStorage.write('on-android', '');
+    expect([...phone.files.keys()]).toEqual(['cache/trip/on-ios', 'documents/trip/on-android']);
+  });
+
+  it('lets a trip that began in an iPhone’s Documents end there', () => {
+    phone.files.set('documents/trip/progress', 'begun');
+    expect(tripStorage.read('progress')).toBe('begun');
+    tripStorage.write('progress', 'going on');
+    tripStorage.clear();
+    expect(phone.files.size).toBe(0);
+  });
+
   it('keeps the last whole text when a write is cut short', () => {
     tripStorage.write('progress', 'the first, whole text');
     phone.isDiskFull = true;
@@ -154,7 +183,7 @@ describe('trip storage', () => {
   });
 
   it('reads the draft when the process died in the middle of the move', () => {
-    phone.files.set('documents/trip/progress.draft', 'whole');
+    phone.files.set('cache/trip/progress.draft', 'whole');
     expect(tripStorage.read('progress')).toBe('whole');
   });
 });

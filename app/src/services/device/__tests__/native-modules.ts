@@ -126,7 +126,7 @@ export const notifications = {
   AndroidImportance: { LOW: 4, HIGH: 6 },
   AndroidNotificationVisibility: { PUBLIC: 1 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler: () => undefined,
+  setNotificationHandler: (handler: never) => void (phone.process.inFront = handler),
   setNotificationChannelAsync: async (id: string, channel: Record<string, unknown>) =>
     void phone.channels.set(id, channel),
   setNotificationCategoryAsync: async (id: string, actions: never) =>
@@ -221,12 +221,7 @@ export const documentPicker = {
   },
 };
 
-export const clipboard = {
-  async setStringAsync(text: string) {
-    phone.clipboard = text;
-    return true;
-  },
-};
+export const clipboard = { setStringAsync: async () => true };
 
 // React Native's own modules.
 

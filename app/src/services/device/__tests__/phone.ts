@@ -22,6 +22,7 @@ export interface PhoneUtterance {
 }
 
 type Task = (body: { data: { locations: Reading[] } | null; error: unknown }) => Promise<void>;
+type InFront = { handleNotification(notice: { request: PhoneNotification }): Promise<object> };
 type SensorListener = (reading: Vector & { timestamp: number }) => void;
 
 const outOfTheBox = () => ({
@@ -64,7 +65,6 @@ const outOfTheBox = () => ({
   isDiskFull: false,
   sharedFile: null as string | null,
   fileToPick: null as string | null,
-  clipboard: '',
   sharedLinks: [] as string[],
   appState: 'active' as 'active' | 'background',
 });
@@ -72,6 +72,8 @@ const outOfTheBox = () => ({
 /** What the running process has registered, which a reset of the phone's state leaves alone. */
 const noProcess = () => ({
   tasks: new Map<string, Task>(),
+  /** Decides how a notification is shown while the app is in front. */
+  inFront: undefined as InFront | undefined,
   accelerometer: new Set<SensorListener>(),
   magnetometer: new Set<SensorListener>(),
   actionListeners: new Set<(response: { actionIdentifier: string }) => void>(),

@@ -147,5 +147,14 @@ export const rider = {
   },
 };
 
+export async function startAndLock(
+  startTrip: (itinerary: Itinerary) => Promise<boolean>,
+  mode?: Mode,
+): Promise<void> {
+  expect(await startTrip(itineraryBy(mode))).toBe(true);
+  await settle();
+  phone.setAppState('background');
+}
+
 export const heard = (pattern: RegExp): string[] =>
   phone.spoken.filter((text) => pattern.test(text));

@@ -17,6 +17,7 @@ import {
   LINE_NORTH_M,
   rider,
   settle,
+  startAndLock,
   STOP_GAP_M,
   walkLeg,
 } from './journey';
@@ -28,14 +29,8 @@ const shownOn = (channel: string) =>
   phone.shown.filter(({ content }) => content.data?.channel === channel);
 const asked = (path: string) => standIn.requests.filter((request) => request.path === path);
 
-async function startAndLock(mode?: Mode): Promise<void> {
-  expect(await startTrip(itineraryBy(mode))).toBe(true);
-  await settle();
-  phone.setAppState('background');
-}
-
 async function startAndBoard(mode?: Mode): Promise<void> {
-  await startAndLock(mode);
+  await startAndLock(startTrip, mode);
   await rider.reachStop();
   phone.spoken = [];
 }
@@ -47,7 +42,7 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 it('acceptance check 4: 25 m before a crossing, with the screen locked, says "Crossing ahead"', async () => {
-  await startAndLock();
+  await startAndLock(startTrip);
   await rider.walkTo([0, CROSSING_NORTH_M - 40]);
   expect(heard(/^Crossing ahead/)).toEqual([]);
   await rider.walkTo([0, CROSSING_NORTH_M - 25]);
@@ -98,7 +93,7 @@ describe('acceptance check 8: two shakes within 2 s say where the rider is once'
   });
 
   it('on a trip, with the next instruction', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     await rider.walkTo([0, 60]);
     phone.spoken = [];
     await shakeTwice();
@@ -115,7 +110,7 @@ describe('acceptance check 8: two shakes within 2 s say where the rider is once'
 
 describe('a trip with the phone locked', () => {
   it('asks for every fix, and for no pause while the rider waits', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     expect([...phone.runningTasks.values()]).toMatchObject([
       {
         accuracy: 6,
@@ -175,6 +170,10 @@ describe('a trip with the phone locked', () => {
     expect(shownOn('problem').map(({ content }) => content.title)).toEqual([
       'Speech is not working',
     ]);
+    phone.speechMode = 'instant';
+    await rider.rideTo(EXIT_EAST_M);
+    await rider.stand(3);
+    expect(phone.inTray).not.toContain('trip:failure');
   });
 
   it('vibrates during a phone call, and afterwards says the current instruction', async () => {
@@ -190,8 +189,33 @@ describe('a trip with the phone locked', () => {
     expect(phone.spoken).toEqual([expect.stringMatching(/3 stops/)]);
   });
 
+  it('takes a call that begins in mid-sentence for a call, not for dead speech', async () => {
+    await startAndLock(startTrip);
+    await rider.walkTo([0, 115]);
+    phone.speechMode = 'held';
+    await rider.walkTo([0, 123]);
+    phone.isOnCall = true;
+    await rider.stand(20);
+    Object.assign(phone, { isOnCall: false, speechMode: 'instant', spoken: [] });
+    await rider.stand(2);
+    expect(shownOn('problem')).toEqual([]);
+    expect(phone.spoken).toEqual([expect.stringMatching(/cross/i)]);
+    expect(phone.isAudioActive).toBe(false);
+  });
+
+  it('says that location was switched off, until fixes come again', async () => {
+    await startAndLock(startTrip);
+    await rider.walkTo([0, 20]);
+    phone.isLocationSwitchedOn = false;
+    await settle(MINUTE_MS);
+    expect(heard(/^Location is off/)).toHaveLength(1);
+    phone.isLocationSwitchedOn = true;
+    await rider.walkTo([0, 22]);
+    expect(useTrip.getState().hindrances.noLocation).toBe(false);
+  });
+
   it('drops what was still waiting to be said about a leg that has ended', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     await rider.walkTo([0, 100]);
     Object.assign(phone, { spoken: [], speechMode: 'held' });
     send({ type: 'whereAmI' });
@@ -206,7 +230,7 @@ describe('a trip with the phone locked', () => {
   });
 
   it('answers Repeat and Where am I from a notification', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     await rider.walkTo([0, 20]);
     const actions = phone.categories.get(String(phone.shown.at(-1)?.content.categoryIdentifier));
     expect(actions?.map(({ buttonTitle }) => buttonTitle)).toEqual(['Repeat', 'Where am I']);
@@ -233,7 +257,7 @@ describe('a trip with the phone locked', () => {
   });
 
   it('keeps "guidance has stopped" just ahead of it, except while paused', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     for (const north of [10, 250]) {
       await rider.walkTo([0, north]);
       const [watchdog, ...others] = phone.pending.values();
@@ -247,7 +271,7 @@ describe('a trip with the phone locked', () => {
   });
 
   it('takes an alert out of the notification list when its leg ends', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     await rider.walkTo([0, CROSSING_NORTH_M]);
     expect([...phone.inTray]).toEqual(['trip:progress', 'trip:crossing']);
     await rider.reachStop();
@@ -255,7 +279,7 @@ describe('a trip with the phone locked', () => {
   });
 
   it('carries on after a location error that has no data', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     await phone.deliver(null);
     await rider.walkTo([0, 130]);
     expect(heard(/^Crossing ahead/)).toHaveLength(1);
@@ -266,7 +290,7 @@ describe('a trip with the phone locked', () => {
       status: 200,
       body: walkLeg([45, 50], [0, LINE_NORTH_M], 'Linden'),
     });
-    await startAndLock();
+    await startAndLock(startTrip);
     await rider.walkTo([0, 50]);
     await rider.walkTo([48, 50]);
     await settle();
@@ -290,7 +314,7 @@ describe('a trip with the phone locked', () => {
   });
 
   it('goes on, and shows it, when the trip cannot be saved', async () => {
-    await startAndLock();
+    await startAndLock(startTrip);
     phone.isDiskFull = true;
     await rider.walkTo([0, 130]);
     expect(heard(/^Crossing ahead/)).toHaveLength(1);
@@ -299,7 +323,7 @@ describe('a trip with the phone locked', () => {
 
   it('counts what happened, with no position, for a rider who allows it', async () => {
     await changeSettings({ diagnostics: true });
-    await startAndLock();
+    await startAndLock(startTrip);
     send({ type: 'end' });
     await settle(MINUTE_MS);
     expect(asked('/diagnostics')).toMatchObject([
@@ -323,14 +347,14 @@ it('turns the direction with the compass, only while the app is open', async () 
 describe('Start', () => {
   it('says that warnings need precise location', async () => {
     phone.location.isPrecise = false;
-    await startAndLock();
+    await startAndLock(startTrip);
     expect(heard(/Precise location is off/)).toHaveLength(1);
   });
 
   it('says that there is no Bulgarian voice, and guides in English', async () => {
     phone.voices = phone.voices.filter(({ language }) => language !== 'bg-BG');
     await changeSettings({ language: 'bg' });
-    await startAndLock();
+    await startAndLock(startTrip);
     await rider.walkTo([0, 130]);
     expect(phone.spoken[0]).toMatch(/no Bulgarian voice/);
     expect(heard(/^Crossing ahead/)).toHaveLength(1);

@@ -3,14 +3,14 @@ import { phone } from '@/services/device/__tests__/phone';
 import {
   EXIT_EAST_M,
   heard,
-  itineraryBy,
   LINE_NORTH_M,
   rider,
   settle,
+  startAndLock,
   STOP_GAP_M,
 } from './journey';
 
-const PROGRESS = 'documents/trip/progress.json';
+const PROGRESS = 'cache/trip/progress.json';
 
 /** Kills the process, and loads the bundle afresh with no screen, as the system does for a fix. */
 async function relaunch() {
@@ -26,19 +26,17 @@ async function relaunch() {
   return jest.requireActual<typeof import('..')>('..');
 }
 
-async function startAndLock() {
+async function startAfresh() {
   phone.reset();
   rider.reset();
-  await (await relaunch()).startTrip(itineraryBy());
-  await settle();
-  phone.setAppState('background');
+  await startAndLock((await relaunch()).startTrip);
 }
 
 beforeAll(() => jest.useFakeTimers());
 
 it('says and sends the same, once each, however often the process dies on the way', async () => {
   async function travel(onTheWay: () => Promise<unknown>) {
-    await startAndLock();
+    await startAfresh();
     await rider.walkTo([0, 130]);
     await onTheWay();
     await rider.reachStop();
@@ -58,7 +56,7 @@ it('says and sends the same, once each, however often the process dies on the wa
 });
 
 it('says again a warning that died in mid-sentence, and takes back "guidance has stopped"', async () => {
-  await startAndLock();
+  await startAfresh();
   await rider.walkTo([0, 115]);
   phone.speechMode = 'held';
   await rider.walkTo([0, 125]);
@@ -75,7 +73,7 @@ it.each([
   ['torn', (text: string) => text.slice(0, 200)],
   ['from a newer version', (text: string) => text.replace('{"version":1', '{"version":2')],
 ])('sets aside a trip that is %s, tells the rider and stops its task', async (_how, spoil) => {
-  await startAndLock();
+  await startAfresh();
   const spoilt = spoil(phone.files.get(PROGRESS) ?? '');
   phone.files.set(PROGRESS, spoilt);
   await relaunch();
@@ -86,8 +84,36 @@ it.each([
   expect([phone.runningTasks.size, phone.pending.size]).toEqual([0, 0]);
 });
 
+it('tells the rider when a trip’s files are gone, but not after a trip that ended', async () => {
+  const lost = () => heard(/could not be resumed/);
+  await startAfresh();
+  phone.files.clear();
+  await relaunch();
+  expect([lost().length, phone.runningTasks.size]).toEqual([1, 0]);
+  await startAfresh();
+  (await relaunch()).send({ type: 'end' });
+  await settle();
+  await relaunch();
+  expect(lost()).toEqual([]);
+});
+
+it('keeps a task that Android woke with no window open until its sentence has ended', async () => {
+  await startAfresh();
+  await rider.walkTo([0, 118]);
+  await relaunch();
+  jest.requireActual<typeof import('react-native')>('react-native').Platform.OS = 'android';
+  phone.speechMode = 'held';
+  const taskEnded = jest.fn();
+  const walk = rider.walkTo([0, 125]).then(taskEnded);
+  await settle(3000);
+  expect(phone.speaking?.text).toMatch(/^Crossing ahead/);
+  expect(taskEnded).not.toHaveBeenCalled();
+  phone.finishSentence();
+  await walk;
+});
+
 it('forgets yesterday’s trip without a word', async () => {
-  await startAndLock();
+  await startAfresh();
   phone.spoken = [];
   jest.setSystemTime(Date.now() + 20 * HOUR_MS);
   await relaunch();

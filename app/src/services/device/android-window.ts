@@ -12,3 +12,9 @@ export function reviveSpeech(): void {
   if (Platform.OS === 'android' && hasOpenedBefore) void reloadAppAsync('Speech was shut down');
   hasOpenedBefore = true;
 }
+
+/**
+ * Android has woken the app for a fix, with no window. The task manager then destroys the runtime
+ * two seconds after a task returns, even in mid-sentence.
+ */
+export const isWindowless = (): boolean => Platform.OS === 'android' && !hasOpenedBefore;

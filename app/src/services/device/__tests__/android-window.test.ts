@@ -1,6 +1,6 @@
 import { reloadAppAsync } from 'expo';
 import { Platform } from 'react-native';
-import { reviveSpeech } from '../revive-speech';
+import { reviveSpeech } from '../android-window';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn() }));
 
