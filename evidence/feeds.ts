@@ -4,8 +4,8 @@ import { unzipSync } from 'fflate';
 import { testDataPath } from '../server/src/__tests__/support/index.ts';
 import { findAdapter } from '../server/src/adapters/index.ts';
 import { causeOf } from '../server/src/faults.ts';
+import { RESAVES, type FeedText } from '../server/src/import/gtfs/__tests__/support/resave.ts';
 import { readZip, zipOf } from '../server/src/timetable/__tests__/tiny-feed.ts';
-import { RESAVES, type FeedText } from './feeds/resave.ts';
 import type { Finding } from './finding.ts';
 
 function unpack(zip: Uint8Array): FeedText {

@@ -1,5 +1,4 @@
 import { seededChance } from '@transit/core/chance';
-
 import { flawsIn } from '../server/src/planner/__tests__/support/plan-rules.ts';
 import { verdictsInRandomCity } from '../server/src/planner/__tests__/support/random-city.ts';
 import {

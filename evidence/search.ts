@@ -1,6 +1,5 @@
-import { realCity, type TestCity } from '../server/src/__tests__/support/index.ts';
+import { gazetteerOf, realCity, type TestCity } from '../server/src/__tests__/support/index.ts';
 import type { Finding } from './finding.ts';
-import { gazetteerOf } from './search/gazetteer.ts';
 import { hasRowsAlike, runTrials } from './search/trials.ts';
 
 const QUERIES = 500;

@@ -1,7 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { hasTestData, realCity } from '../../server/src/__tests__/support/index.ts';
+import { gazetteerOf, hasTestData, realCity } from '../../server/src/__tests__/support/index.ts';
 import { scoreCapitals } from '../names/score-capitals.ts';
-import { gazetteerOf } from '../search/gazetteer.ts';
 import { hasRowsAlike, runTrials } from '../search/trials.ts';
 
 describe.skipIf(!hasTestData)('in Sofia', () => {

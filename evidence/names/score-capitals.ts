@@ -2,9 +2,8 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { nameTidier } from '@transit/core/wording';
 import Papa from 'papaparse';
-import { testDataPath } from '../../server/src/__tests__/support/index.ts';
+import { gazetteerOf, testDataPath } from '../../server/src/__tests__/support/index.ts';
 import { spellingsOf } from '../../server/src/search/index.ts';
-import { gazetteerOf } from '../search/gazetteer.ts';
 
 interface Pair {
   feed_name: string;

@@ -4,6 +4,3 @@ export interface Surroundings {
   /** Never given a position, a search text or a client's address. */
   log(line: string): void;
 }
-
-/** Keeps text from a file or feed on one line, and free of terminal escapes. */
-export const oneLine = (text: string): string => text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');

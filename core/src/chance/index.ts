@@ -1,4 +1,4 @@
-/** Repeatable randomness, for the rider simulator, the sample town and seeded tests. */
+/** Repeatable randomness, for the rider simulator and seeded tests. */
 export interface Chance {
   /** From 0 up to, but not including, 1. */
   next(): number;

@@ -1,13 +1,14 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { causeOf, InputFault } from '../faults.ts';
 import type { Steps } from '../slices.ts';
-import type { CityData } from './city-data.ts';
+import { CITY_ID, type CityData } from './city-data.ts';
 
 /** Raise it when any section's layout changes: an older file is then refused, not misread. */
 const FORMAT_VERSION = 1;
 
-export const CITY_FILE_SUFFIX = '.sqlite';
+const CITY_FILE_SUFFIX = '.sqlite';
 
 const ARRAY_TYPES = {
   Int8Array,
@@ -28,6 +29,12 @@ interface FieldRow {
 
 export const cityFilePath = (dataDir: string, cityId: string): string =>
   path.join(dataDir, cityId + CITY_FILE_SUFFIX);
+
+export const importedCityIds = (dataDir: string): string[] =>
+  fs
+    .globSync(`*${CITY_FILE_SUFFIX}`, { cwd: dataDir })
+    .map((name) => path.basename(name, CITY_FILE_SUFFIX))
+    .filter((id) => CITY_ID.test(id));
 
 function encodeField(value: unknown): [type: string, bytes: Buffer] {
   return ArrayBuffer.isView(value)

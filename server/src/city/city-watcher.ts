@@ -1,22 +1,14 @@
 import fs from 'node:fs';
-import path from 'node:path';
 import { causeOf } from '../faults.ts';
 import { inSlices } from '../slices.ts';
 import type { Surroundings } from '../surroundings.ts';
 import type { Cities } from './cities.ts';
-import { CITY_ID } from './city-data.ts';
-import { CITY_FILE_SUFFIX, cityFilePath } from './city-file.ts';
+import { cityFilePath, importedCityIds } from './city-file.ts';
 import { startLiveFeeds } from './live-feeds.ts';
 import { openingCity } from './open-city.ts';
 
 // Polled, because change events don't cross the network file systems that copies may share.
 const LOOK_EVERY_MS = 2000;
-
-export const importedCityIds = (dataDir: string): string[] =>
-  fs
-    .globSync(`*${CITY_FILE_SUFFIX}`, { cwd: dataDir })
-    .map((name) => path.basename(name, CITY_FILE_SUFFIX))
-    .filter((id) => CITY_ID.test(id));
 
 /** Keeps the served cities in step with the data folder. Returns the function that stops it. */
 export async function watchCities(dataDir: string, cities: Cities, surroundings: Surroundings) {

@@ -3,12 +3,8 @@ import { SAMPLE_CITY_ID } from '../sample/index.ts';
 import type { OpenCity } from './open-city.ts';
 
 export function describeCity({ id, info, timetable, ...city }: OpenCity, lang?: Language): City {
-  const { stops, lines, timeZone, lastDate } = timetable.data;
+  const { lines, timeZone, lastDate } = timetable.data;
   const isSample = id === SAMPLE_CITY_ID;
-  // Weighted by calls, so that far villages don't pull it out of town.
-  const calls = stops.reduce((sum, stop) => sum + stop.dailyCalls + 1, 0);
-  const mean = (axis: 'lat' | 'lon') =>
-    stops.reduce((sum, stop) => sum + stop[axis] * (stop.dailyCalls + 1), 0) / calls;
   return {
     id,
     name: info.name[lang ?? city.language],
@@ -21,7 +17,7 @@ export function describeCity({ id, info, timetable, ...city }: OpenCity, lang?: 
     timeZone,
     utcOffsets: city.utcOffsets,
     bounds: info.bounds,
-    centre: { lat: mean('lat'), lon: mean('lon') },
+    centre: city.centre,
     declination: info.declination,
     credits: info.credits,
     lastDate,

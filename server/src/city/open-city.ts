@@ -1,4 +1,4 @@
-import type { Language, UtcOffsets } from '@transit/core/model';
+import type { Language, Point, UtcOffsets } from '@transit/core/model';
 import { openPlanner, type Planner } from '../planner/index.ts';
 import { openSearch, type Search } from '../search/index.ts';
 import { atOnce, type Steps } from '../slices.ts';
@@ -17,6 +17,7 @@ export interface OpenCity {
   /** For requests that name none. */
   language: Language;
   utcOffsets: UtcOffsets;
+  centre: Point;
   timetable: Timetable;
   streets: Streets;
   planner: Planner;
@@ -36,6 +37,7 @@ export function* openingCity(file: string, nowMs: number): Steps<OpenCity> {
     info,
     language: data.timetable.language === 'bg' ? 'bg' : 'en',
     utcOffsets,
+    centre: data.search.centre,
     timetable,
     streets,
     planner: openPlanner({ timetable, streets, changes, bounds: info.bounds, utcOffsets }),

@@ -1,11 +1,11 @@
 import type { CityData } from '../city/city-data.ts';
 import { cityFilePath } from '../city/city-file.ts';
-import { shownAddress } from '../import/download.ts';
+import { shownAddress } from '../download.ts';
 import { importCity, type ImportOptions } from '../import/import-city.ts';
 import { refreshCity } from '../import/refresh-city.ts';
 import { SAMPLE_CITY_ID } from '../sample/index.ts';
 import { readSettings } from '../settings.ts';
-import { printLine, progressLines } from './progress-lines.ts';
+import { printLine, progressLines } from './printing.ts';
 
 function printSummary({ info, timetable }: CityData, dataDir: string): void {
   const { stops, lines, tripIds, firstDate, lastDate } = timetable;

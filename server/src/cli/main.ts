@@ -3,7 +3,7 @@ import { languageSchema } from '@transit/core/model';
 import { Command, Option } from 'commander';
 import { InputFault } from '../faults.ts';
 import { VERSION } from '../paths.ts';
-import { oneLine } from '../surroundings.ts';
+import { oneLine } from './printing.ts';
 
 const DATA_HELP = `
 Environment:

@@ -7,6 +7,7 @@ import {
 } from '@transit/core/guidance';
 import type { Language } from '@transit/core/model';
 import { SECOND_MS } from '@transit/core/time';
+import { oneLine } from './printing.ts';
 import { readFixes, readItinerary } from './replay-files.ts';
 
 export interface ReplayOptions {
@@ -22,8 +23,7 @@ const jsonLine = ({ at, kind, text, legIndex, stopId }: Cue): string =>
 function plainLine({ at, kind, text }: Cue, startedAt: number): string {
   const seconds = Math.round((at - startedAt) / SECOND_MS);
   const elapsed = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-  // Names come from a file, and must not steer the terminal.
-  return `${elapsed.padStart(6)}  ${kind.padEnd(13)}  ${text.replace(/\p{Cc}/gu, ' ')}`;
+  return `${elapsed.padStart(6)}  ${kind.padEnd(13)}  ${oneLine(text)}`;
 }
 
 export async function replayLines(options: ReplayOptions): Promise<string[]> {

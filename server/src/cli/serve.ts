@@ -1,10 +1,10 @@
-import { importedCityIds } from '../city/city-watcher.ts';
+import { importedCityIds } from '../city/city-file.ts';
 import { InputFault } from '../faults.ts';
 import { hasWebApp } from '../http/web-app.ts';
 import { SAMPLE_CITY_ID } from '../sample/index.ts';
 import { startServer } from '../server.ts';
 import { readSettings } from '../settings.ts';
-import { printLine } from './progress-lines.ts';
+import { printLine } from './printing.ts';
 
 export async function runServe(): Promise<void> {
   const settings = readSettings(process.env);

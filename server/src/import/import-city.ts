@@ -9,7 +9,7 @@ import { SAMPLE_STREETS_FILE } from '../paths.ts';
 import type { ReportProgress } from '../progress.ts';
 import { SAMPLE_CITY_ID, SAMPLE_PROFILE } from '../sample/index.ts';
 import type { TimetableData } from '../timetable/index.ts';
-import { isWebAddress } from './download.ts';
+import { isWebAddress } from '../download.ts';
 import { joinCity } from './join-city.ts';
 import { fetchStreets, fetchTimetable, noAdapter } from './sources.ts';
 import { stageCity } from './staging.ts';

@@ -8,7 +8,7 @@ import { InputFault } from '../faults.ts';
 import type { ReportProgress } from '../progress.ts';
 import { SAMPLE_CITY_ID, townFeed } from '../sample/index.ts';
 import type { TimetableData } from '../timetable/index.ts';
-import { download, downloadJson, isWebAddress, shownAddress } from './download.ts';
+import { download, downloadJson, isWebAddress, shownAddress } from '../download.ts';
 import { readTimetable } from './gtfs/index.ts';
 import { readStreets } from './osm/index.ts';
 

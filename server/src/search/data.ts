@@ -66,7 +66,6 @@ export interface SearchData {
   /** The distinct house numbers, as shown. */
   houseNumbers: string[];
   addressNumber: Uint32Array;
-
   /** The entry of its street or estate, or NONE. */
   addressParent: Int32Array;
   addressPoints: Float64Array;

@@ -1,6 +1,6 @@
 import type { Point } from '@transit/core/model';
 
-// What the street file names. It feeds search and spellings at import, and is not stored.
+// What the street file names. Search and spellings are built from it at each import or refresh.
 
 /** One connected stretch of a named street or square. Its point is on it, near the middle. */
 export interface NamedStreet extends Point {

@@ -96,7 +96,6 @@ export function linkStops(streets: StreetData, stops: readonly LinkedStop[]): St
       return joinDoor(map, streets, { door }).map((anchor): Anchor => ({
         ...anchor,
         weight: anchor.weight + descent({ x, y }),
-
         hasSteps: anchor.hasSteps || hasSteps,
       }));
     });

@@ -142,3 +142,6 @@ export const callsAt = (data: TimetableData, stop: number): Uint32Array =>
 
 export const stopsOf = (data: TimetableData, pattern: number): Uint32Array =>
   data.callStop.subarray(data.patternCallStart[pattern], data.patternCallStart[pattern + 1]);
+
+export const patternsOf = (data: TimetableData, line: number): number[] =>
+  [...data.patternLine.keys()].filter((pattern) => data.patternLine[pattern] === line);

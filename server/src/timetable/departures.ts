@@ -2,7 +2,7 @@ import type { Arrival, Language } from '@transit/core/model';
 import { DAY_MS, HOUR_MS, toIso } from '@transit/core/time';
 import { nameIn } from '@transit/core/wording';
 import { callsAt, CAN_BOARD, type TimetableData } from './data.ts';
-import { lineLabelOf } from './network.ts';
+import { lineLabelOf } from './stops-and-lines.ts';
 import { instantOn, runningTrips } from './service-days.ts';
 import {
   CALL_ESTIMATED,

@@ -7,10 +7,11 @@ import {
   lineOfCall,
   nextDepartures,
 } from './departures.ts';
-import { lineOf, stopFinder, stopOf } from './network.ts';
 import { rideLegOf } from './ride-leg.ts';
 import { openCalendar } from './service-days.ts';
 import { alertsAt } from './stop-alerts.ts';
+import { stopFinder } from './stop-finder.ts';
+import { lineOf, stopOf } from './stops-and-lines.ts';
 import { NO_CHANGES, type LiveSource, type Schedule, type Timetable } from './types.ts';
 
 const indexById = (records: { id: string }[]) =>

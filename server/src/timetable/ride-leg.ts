@@ -4,7 +4,7 @@ import { HOUR_MS, toIso } from '@transit/core/time';
 import { nameIn } from '@transit/core/wording';
 import { callCount, CAN_ALIGHT, ON_REQUEST, type TimetableData } from './data.ts';
 import { boardingCalls, findDepartures, lineOfCall, spanFrom } from './departures.ts';
-import { lineLabelOf } from './network.ts';
+import { lineLabelOf } from './stops-and-lines.ts';
 import { instantOn } from './service-days.ts';
 import { CALL_ESTIMATED, CALL_SKIPPED, type Ride, type Schedule } from './types.ts';
 

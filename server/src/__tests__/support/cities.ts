@@ -2,9 +2,11 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { cityFilePath } from '../../city/city-file.ts';
+import { cityFilePath, readCityFile } from '../../city/city-file.ts';
 import { openCity, type OpenCity } from '../../city/open-city.ts';
 import { importCity } from '../../import/import-city.ts';
+import { atOnce } from '../../slices.ts';
+import type { Gazetteer } from '../../streets/index.ts';
 
 export const PROJECT_DIR = path.join(import.meta.dirname, '../../../..');
 const TEST_DATA_DIR = path.resolve(PROJECT_DIR, process.env.TEST_DATA_DIR ?? '../shared/data');
@@ -78,5 +80,8 @@ export function realCity(name: TestCity): Promise<OpenCity> {
   opened.set(name, city);
   return city;
 }
+
+export const gazetteerOf = async (name: TestCity): Promise<Gazetteer> =>
+  atOnce(readCityFile(await testCityFile(name), ['gazetteer'])).gazetteer;
 
 export const sampleCity = (): Promise<OpenCity> => realCity('sample');

@@ -5,7 +5,7 @@ import { dataDirWith, runCommand, serveOnLoopback } from '../../__tests__/suppor
 import { openCity } from '../../city/open-city.ts';
 import { SAMPLE_STREETS_FILE } from '../../paths.ts';
 import { townFeed } from '../../sample/index.ts';
-import { downloadBytes } from '../download.ts';
+import { downloadBytes } from '../../download.ts';
 import { importCity } from '../import-city.ts';
 
 const feed = townFeed();

@@ -1,3 +1,5 @@
+import { groupIndexes, itemsOf, type Groups } from '../../grouping.ts';
+
 /** Whole numbers, four bytes each, in an array that grows. */
 export class Column {
   private store = new Int32Array(1024);
@@ -32,43 +34,14 @@ export class Numbering<Key> {
   }
 }
 
-/** The rows of owner `i` are `rows[start[i]]` up to `rows[start[i + 1]]`. */
-export interface Groups {
-  start: Uint32Array;
-  rows: Uint32Array;
-}
-
-/** Groups rows by their owner in linear time, in order of `sequence` where one is given. */
-export function groupRows(
-  owners: Int32Array | Uint32Array,
-  ownerCount: number,
-  sequence?: Int32Array,
-): Groups {
-  const start = new Uint32Array(ownerCount + 1);
-  for (const owner of owners) start[owner + 1]++;
-  for (let owner = 0; owner < ownerCount; owner++) start[owner + 1] += start[owner];
-
-  const rows = new Uint32Array(owners.length);
-  const next = start.slice();
-  const unsorted = new Set<number>();
-  for (let row = 0; row < owners.length; row++) {
-    const owner = owners[row];
-    const slot = next[owner]++;
-    rows[slot] = row;
-    if (sequence && slot > start[owner] && sequence[row] < sequence[rows[slot - 1]]) {
-      unsorted.add(owner);
-    }
+/** Groups rows by their owner, each group in order of `sequence`. */
+export function groupRows(owners: Int32Array, ownerCount: number, sequence: Int32Array): Groups {
+  const groups = groupIndexes(owners, ownerCount);
+  for (let owner = 0; owner < ownerCount; owner++) {
+    itemsOf(groups, owner).sort((a, b) => sequence[a] - sequence[b]);
   }
-  if (sequence) {
-    for (const owner of unsorted) {
-      rows.subarray(start[owner], start[owner + 1]).sort((a, b) => sequence[a] - sequence[b]);
-    }
-  }
-  return { start, rows };
+  return groups;
 }
-
-export const rowsOf = ({ start, rows }: Groups, owner: number): Uint32Array =>
-  rows.subarray(start[owner], start[owner + 1]);
 
 /** A Map key that is equal for arrays of equal content. */
 export const contentKey = ({ buffer, byteOffset, byteLength }: ArrayBufferView): string =>

@@ -1,5 +1,5 @@
 import type { StopHeading, TimetableData } from '../../timetable/data.ts';
-import { stopFinder } from '../../timetable/network.ts';
+import { stopFinder } from '../../timetable/stop-finder.ts';
 import { nameKeys } from './name-key.ts';
 import { tripsOn, waysAt, type StopWays, type Way } from './stop-ways.ts';
 

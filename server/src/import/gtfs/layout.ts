@@ -1,7 +1,8 @@
 import type { NamingQuirks } from '../../adapters/adapter.ts';
+import { groupIndexes, startsOf } from '../../grouping.ts';
 import { CAN_ALIGHT, CAN_BOARD, ON_REQUEST } from '../../timetable/data.ts';
 import type { Services } from './calendar.ts';
-import { groupRows, Numbering } from './columns.ts';
+import { Numbering } from './columns.ts';
 import type { Pattern } from './patterns.ts';
 import type { Poles } from './poles.ts';
 import type { StopTimes } from './stop-times.ts';
@@ -15,14 +16,8 @@ interface Feed {
   quirks: NamingQuirks;
 }
 
-function startsOf(sizes: number[]): Uint32Array {
-  const start = new Uint32Array(sizes.length + 1);
-  sizes.forEach((size, index) => (start[index + 1] = start[index] + size));
-  return start;
-}
-
 /** Narrows the feed's rules to the calls at which a ride can really begin or end. */
-function rulesOf(rows: Uint32Array, { times, stops, poles }: Feed): number[] {
+function rulesOf(rows: Int32Array, { times, stops, poles }: Feed): number[] {
   const poleAt = (position: number) => poles.poleOf[times.stop[rows[position]]];
   const rules = Array.from(rows, (row, position) => {
     const { isRequestStop, isArrivalOnly } = stops.rows[times.stop[row]];
@@ -72,7 +67,7 @@ export function layOutCalls(patterns: Pattern[], feed: Feed) {
     });
   });
 
-  const byStop = groupRows(callStop, poles.records.length);
+  const byStop = groupIndexes(callStop, poles.records.length);
   return {
     headsigns: headsigns.keys,
     patternLine: Uint32Array.from(patterns, ({ line }) => line),
@@ -82,8 +77,8 @@ export function layOutCalls(patterns: Pattern[], feed: Feed) {
     callRules,
     callHeadsign,
     callSequence,
-    stopCallStart: byStop.start,
-    stopCalls: byStop.rows,
+    stopCallStart: Uint32Array.from(byStop.start),
+    stopCalls: Uint32Array.from(byStop.items),
   };
 }
 

@@ -1,5 +1,6 @@
+import { itemsOf } from '../../grouping.ts';
 import type { Services } from './calendar.ts';
-import { contentKey, rowsOf } from './columns.ts';
+import { contentKey } from './columns.ts';
 import { FeedFault } from './feed-fault.ts';
 import { counted, FEED_LIMITS } from './limits.ts';
 import type { Lines } from './lines.ts';
@@ -11,7 +12,7 @@ import type { FeedTrip } from './trips.ts';
 export interface Run {
   trip: FeedTrip;
   /** Its rows of stop_times.txt. */
-  rows: Uint32Array;
+  rows: Int32Array;
   /** Added to those rows' times. */
   shiftSeconds: number;
   service: number;
@@ -34,13 +35,13 @@ function refuseTooManyCalls(trips: FeedTrip[], times: StopTimes): void {
   let calls = 0;
   for (const { index, frequencies } of trips) {
     const runs = frequencies.reduce((sum, frequency) => sum + runCount(frequency), 0) || 1;
-    calls += runs * rowsOf(times.byTrip, index).length;
+    calls += runs * itemsOf(times.byTrip, index).length;
   }
   if (calls <= FEED_LIMITS.calls) return;
   throw new FeedFault(`frequencies.txt makes more than ${counted(FEED_LIMITS.calls)} stop times`);
 }
 
-function callsKey(rows: Uint32Array, { stop, sequence, rules, headsign }: StopTimes): string {
+function callsKey(rows: Int32Array, { stop, sequence, rules, headsign }: StopTimes): string {
   const values = new Int32Array(rows.length * 4);
   rows.forEach((row, position) => {
     values[position * 4] = stop[row];
@@ -92,7 +93,7 @@ export function findPatterns(trips: FeedTrip[], feed: Feed): Pattern[] {
     const place = lines.placeOf.get(trip.route);
     const service = services.numberOf.get(trip.service);
     if (!place || service === undefined) continue;
-    const rows = rowsOf(times.byTrip, trip.index);
+    const rows = itemsOf(times.byTrip, trip.index);
     const key = JSON.stringify([place.line, trip.shapeId, trip.headsign]) + callsKey(rows, times);
     let pattern = byCalls.get(key);
     if (!pattern) byCalls.set(key, (pattern = { line: place.line, runs: [] }));

@@ -1,12 +1,13 @@
 import type { Point } from '@transit/core/model';
 import type { NamingQuirks } from '../../adapters/adapter.ts';
 import { InputFault } from '../../faults.ts';
+import { itemsOf } from '../../grouping.ts';
 import type { ReportProgress } from '../../progress.ts';
 import type { TimetableData } from '../../timetable/data.ts';
 import { readAgencies } from './agencies.ts';
 import { openFeedArchive, type FeedArchive } from './archive.ts';
 import { numberServices, readCalendar } from './calendar.ts';
-import { compareText, rowsOf } from './columns.ts';
+import { compareText } from './columns.ts';
 import { describeStops } from './describe-stops.ts';
 import { FeedFault, shown } from './feed-fault.ts';
 import { withHeadings } from './headings.ts';
@@ -39,7 +40,7 @@ function soundTrips(
   return [...trips.values()]
     .sort((a, b) => compareText(a.id, b.id))
     .filter(({ id, index }) => {
-      const problem = completeTimes(rowsOf(times.byTrip, index), times, pointOf);
+      const problem = completeTimes(itemsOf(times.byTrip, index), times, pointOf);
       if (problem) faulty.add(id, `stop_times.txt: trip ${shown(id)} ${problem}`);
       return !faulty.has(id);
     });

@@ -1,6 +1,7 @@
 import type { Point } from '@transit/core/model';
+import { itemsOf } from '../../grouping.ts';
 import type { FeedArchive } from './archive.ts';
-import { Column, groupRows, rowsOf } from './columns.ts';
+import { Column, groupRows } from './columns.ts';
 import { MAX_SEQUENCE } from './stop-times.ts';
 import { readTable } from './table.ts';
 
@@ -34,7 +35,7 @@ export async function readShapes(archive: FeedArchive, wanted: Set<string>): Pro
   return (shapeId) => {
     const index = indexOf.get(shapeId);
     if (index === undefined) return [];
-    return Array.from(rowsOf(byShape, index), (row) => ({
+    return Array.from(itemsOf(byShape, index), (row) => ({
       lat: lats[row] / UNITS_PER_DEGREE,
       lon: lons[row] / UNITS_PER_DEGREE,
     }));

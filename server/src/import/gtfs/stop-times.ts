@@ -1,6 +1,7 @@
+import type { Groups } from '../../grouping.ts';
 import { CAN_ALIGHT, CAN_BOARD, ON_REQUEST } from '../../timetable/data.ts';
 import type { FeedArchive } from './archive.ts';
-import { Column, groupRows, Numbering, type Groups } from './columns.ts';
+import { Column, groupRows, Numbering } from './columns.ts';
 import { counted, FEED_LIMITS } from './limits.ts';
 import type { FeedStops } from './stops.ts';
 import { readTable } from './table.ts';

@@ -7,7 +7,7 @@ import type { Frequency } from './trips.ts';
 const DAY_SECONDS = 24 * 3600;
 
 /** Spreads the time between two timed calls over the calls between them, by distance. */
-function fillGap(rows: Uint32Array, times: StopTimes, pointOf: (stop: number) => Point): void {
+function fillGap(rows: Int32Array, times: StopTimes, pointOf: (stop: number) => Point): void {
   const { arrival, departure, stop } = times;
   const alongM = [0];
   for (let index = 1; index < rows.length; index++) {
@@ -28,7 +28,7 @@ function fillGap(rows: Uint32Array, times: StopTimes, pointOf: (stop: number) =>
  * Returns what is wrong where that cannot be done.
  */
 export function completeTimes(
-  rows: Uint32Array,
+  rows: Int32Array,
   times: StopTimes,
   pointOf: (stop: number) => Point,
 ): string | undefined {

@@ -1,6 +1,6 @@
 import type { ReachedStop, Streets } from '../../streets/index.ts';
 import { CHANGE_FORBIDDEN, type TimetableData } from '../../timetable/index.ts';
-import { groupIndexes, itemsOf } from '../grouping.ts';
+import { groupIndexes, itemsOf, startsOf } from '../../grouping.ts';
 import { LONGEST_CHANGE_M, TURN_BACK_SECONDS } from '../limits.ts';
 import { walksSlot, type ChangeData } from './change-data.ts';
 import { changeSeconds } from './change-time.ts';
@@ -37,8 +37,7 @@ export function buildChanges(timetable: TimetableData, streets: Streets): Change
       ...streets.reach(streets.atStop(stop), { avoidSteps, limitM: LONGEST_CHANGE_M }),
     ]),
   );
-  const walkStart = new Int32Array(walksBySlot.length + 1);
-  walksBySlot.forEach(({ length }, slot) => (walkStart[slot + 1] = walkStart[slot] + length));
+  const walkStart = Int32Array.from(startsOf(walksBySlot.map(({ length }) => length)));
 
   const [changeFrom, changeTo, changeWalk, changeLeastSeconds]: number[][] = [[], [], [], []];
   function addChangesFrom(from: number, avoidSteps: boolean) {

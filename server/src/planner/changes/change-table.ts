@@ -1,6 +1,6 @@
 import type { Pace } from '@transit/core/model';
 import type { ReachedStop } from '../../streets/index.ts';
-import { groupIndexes } from '../grouping.ts';
+import { groupIndexes } from '../../grouping.ts';
 import { walksSlot, type ChangeData } from './change-data.ts';
 import { changeSeconds } from './change-time.ts';
 

@@ -1,4 +1,4 @@
-import { groupIndexes, type Groups } from '../grouping.ts';
+import { groupIndexes, type Groups } from '../../grouping.ts';
 
 export const NEVER = 2 ** 30 - 1;
 

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@transit/core/time';
 import { walkSeconds, type ReachedStop } from '../../streets/index.ts';
 import type { ChangeData } from '../changes/change-data.ts';
 import { changeTableOf, type ChangeTable, type Mobility } from '../changes/change-table.ts';
-import { groupIndexes, type Groups } from '../grouping.ts';
+import { groupIndexes, type Groups } from '../../grouping.ts';
 import { BOARDING_MARGIN_SECONDS } from '../limits.ts';
 import type { Layout, Layouts } from '../network/layout.ts';
 import { boardingAtNearest, exitsByCall, type Approach, type Course } from './course.ts';

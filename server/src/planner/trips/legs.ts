@@ -2,7 +2,6 @@ import type { Language, Leg, WalkLeg } from '@transit/core/model';
 import { MINUTE_MS, SECOND_MS, toIso } from '@transit/core/time';
 import type { Walk } from '../../streets/index.ts';
 import type { Ride } from '../../timetable/index.ts';
-
 import { BOARDING_MARGIN_SECONDS } from '../limits.ts';
 import type { Wishes } from '../search/router.ts';
 import type { PlannerParts } from '../types.ts';

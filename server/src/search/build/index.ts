@@ -22,6 +22,7 @@ function packPoints(points: (Point | undefined)[]): Float64Array {
   return packed;
 }
 
+/** Weighted by calls, so that far villages don't pull it out of town. */
 function centreOf(stops: StopRecord[]): Point {
   const weight = (stop: StopRecord) => 1 + stop.dailyCalls;
   const total = stops.reduce((sum, stop) => sum + weight(stop), 0);
@@ -48,7 +49,6 @@ export function buildSearch(timetable: TimetableData, gazetteer: Gazetteer): Sea
     ...indexTerms(entries, houses),
     houseNumbers,
     addressNumber: Uint32Array.from(houses, ({ number }) => number.index),
-
     addressParent: Int32Array.from(houses, ({ parent }) => parent),
     addressPoints: packPoints(houses),
     addressEntrances: packPoints(houses.map(({ entrance }) => entrance)),

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
 import type { RealtimeAddresses } from '../../adapters/adapter.ts';
 import { causeOf } from '../../faults.ts';
-import { downloadBytes, type DownloadLimits } from '../../import/download.ts';
+import { downloadBytes, type DownloadLimits } from '../../download.ts';
 import type { Timetable } from '../types.ts';
 import { LiveState, type FeedKind, type LiveOptions } from './live-state.ts';
 import { encodeMessage, type Gtfs } from './message.ts';

@@ -1,6 +1,5 @@
 import { HOUR_MS, shiftDate } from '@transit/core/time';
-import type { TimetableData } from '../data.ts';
-import { patternsOf } from '../network.ts';
+import { patternsOf, type TimetableData } from '../data.ts';
 import { instantOn, runningTrips } from '../service-days.ts';
 import { MAX_DELAY_MS, type ServiceDay, type Timetable } from '../types.ts';
 import type { FeedIndex } from './feed-index.ts';

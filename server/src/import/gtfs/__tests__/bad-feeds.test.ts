@@ -2,7 +2,6 @@ import { seededChance } from '@transit/core/chance';
 import { lineSchema } from '@transit/core/model';
 import { zipSync, strToU8 } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { RESAVES } from '../../../../../evidence/feeds/resave.ts';
 import { InputFault } from '../../../faults.ts';
 import {
   readZip,
@@ -11,6 +10,7 @@ import {
   type FeedFiles,
 } from '../../../timetable/__tests__/tiny-feed.ts';
 import { openTimetable } from '../../../timetable/index.ts';
+import { RESAVES } from './support/resave.ts';
 
 const FEED: Record<string, string> = {
   ...tinyFeed(`

@@ -1,7 +1,9 @@
 import type { ReportProgress } from '../progress.ts';
-import { oneLine } from '../surroundings.ts';
 
 const QUIET_MS = 1000;
+
+/** Keeps text from a file or feed on one line, and free of terminal escapes. */
+export const oneLine = (text: string): string => text.replace(/[\p{Cc}\p{Zl}\p{Zp}]+/gu, ' ');
 
 export const printLine = (line: string): void => console.log(oneLine(line));
 

@@ -4,6 +4,13 @@ export interface Groups {
   items: Int32Array;
 }
 
+/** Where each of several lists starts when they are laid end to end, and where the last ends. */
+export function startsOf(sizes: number[]): Uint32Array {
+  const start = new Uint32Array(sizes.length + 1);
+  sizes.forEach((size, index) => (start[index + 1] = start[index] + size));
+  return start;
+}
+
 /** Groups the indexes of `keys` by their key. An index with a negative key is left out. */
 export function groupIndexes(keys: ArrayLike<number>, groupCount: number): Groups {
   const start = new Int32Array(groupCount + 1);

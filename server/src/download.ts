@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
-import { causeOf, InputFault } from '../faults.ts';
+import { causeOf, InputFault } from './faults.ts';
 
 const MEGABYTE = 1024 * 1024;
 const CATALOGUE_LIMITS: DownloadLimits = { maxMegabytes: 10, deadlineMs: MINUTE_MS };
