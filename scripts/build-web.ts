@@ -2,11 +2,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { WEB_BUILD_DIR } from '../server/src/paths.ts';
+import { changedMs } from './changed-ms.js';
 import { expoExport } from './expo-export.ts';
 
 const SOURCES = ['app/{src,assets,public}/**/*', 'app/*.*', 'core/src/**/*', 'package-lock.json'];
 
-const changedMs = (file: string) => fs.statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 const builtMs = changedMs(path.join(WEB_BUILD_DIR, 'index.html'));
 
 if (fs.globSync(SOURCES).some((file) => changedMs(file) > builtMs)) {

@@ -1,8 +1,7 @@
 // Plain JavaScript, because it runs before the project's own Node is installed.
 import { execSync } from 'node:child_process';
-import fs from 'node:fs';
+import { changedMs } from './changed-ms.js';
 
-const changedMs = (file) => fs.statSync(file, { throwIfNoEntry: false })?.mtimeMs ?? 0;
 const installedMs = changedMs('node_modules/.package-lock.json');
 
 if (installedMs < changedMs('package-lock.json')) {
