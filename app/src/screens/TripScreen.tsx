@@ -17,6 +17,7 @@ import {
   TripControls,
   TripSheets,
   UpcomingStops,
+  useIsAstray,
   WaitPanel,
   WalkPanel,
   type TripSheet,
@@ -32,10 +33,10 @@ function UnderWay({ phase }: { phase: 'walk' | 'wait' | 'ride' }) {
   const isPractice = useIsPractice();
   const legIndex = useTripView((view) => view.legIndex) ?? 0;
   const steps = useTrip(({ trip }) => trip?.itinerary.legs.length);
-  const isAstray = useTripView(({ problem }) => !!problem && problem.kind !== 'signalLost');
+  const isAstray = useIsAstray();
   // A count of stops would contradict "You left before your stop" or "You have passed your stop".
   const isRiding = phase === 'ride' && !isAstray;
-  const { isStacked } = useSizing();
+  const { isStacked, isCramped } = useSizing();
   const practice = isPractice && (
     <>
       <PracticeSpeeds />
@@ -43,9 +44,14 @@ function UnderWay({ phase }: { phase: 'walk' | 'wait' | 'ride' }) {
     </>
   );
   const [sheet, openSheet] = useState<TripSheet | null>(null);
-  const title = t('trip.step', { phase: t(`trip.phases.${phase}`), step: legIndex + 1, steps });
+  const place = { phase: t(`trip.phases.${phase}`), step: legIndex + 1, steps };
   return (
-    <Screen quietTitle title={title} footer={<TripBar onOpen={openSheet} />}>
+    <Screen
+      quietTitle
+      title={t(isCramped ? 'trip.shortStep' : 'trip.step', place)}
+      spokenTitle={t('trip.step', place)}
+      footer={<TripBar onOpen={openSheet} />}
+    >
       {isPractice && <PracticeNotice title={t('trip.practice.notice')} />}
       {!isStacked && practice}
       <TripBanners />

@@ -6,7 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { WalkMap } from '@/components/map';
 import { Button, ButtonRow, Card, IconButton, Sheet, Text } from '@/components/ui';
 import { useTripView } from '@/stores/trip';
+import { useSizing } from '@/theme';
+import { Bearing } from './Bearing';
 import { useLeg } from './trip-parts';
+import { Warnings } from './Warnings';
 
 const MAX_ZOOM = 8;
 /** The credit must not take the map's room. Settings has it at full size. */
@@ -29,8 +32,11 @@ function LiveMap({ zoom = 1, isFull = false }: { zoom?: number; isFull?: boolean
 function FullMap() {
   const { t } = useTranslation();
   const [zoom, setZoom] = useState(1);
+  const { isStacked, isShort } = useSizing();
   return (
     <>
+      <Warnings />
+      {!isStacked && !isShort && <Bearing />}
       <LiveMap zoom={zoom} isFull />
       <ButtonRow>
         <IconButton

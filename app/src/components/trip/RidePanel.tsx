@@ -1,4 +1,4 @@
-import { counted } from '@transit/core/wording';
+import type { RideCard } from '@transit/core/guidance';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { send } from '@/services/guidance';
 import { useIsPractice } from '@/stores/trip';
 import { useSizing } from '@/theme';
 import { LineAndInstruction } from './LineAndInstruction';
-import { useCard } from './trip-parts';
+import { countedCalls, useCard } from './trip-parts';
 
 function StationCorrection() {
   const { t } = useTranslation();
@@ -43,35 +43,62 @@ function StationCorrection() {
   );
 }
 
-export function RidePanel() {
+function Exit({ name }: { name: string }) {
+  const { t } = useTranslation();
+  const lead = t('trip.ride.getOffAt');
+  return (
+    <Group spoken={`${lead} ${useStopWords().spoken(name)}`}>
+      <Text size="title" bold={false}>
+        {lead}
+      </Text>
+      <Text size="fact">{name}</Text>
+    </Group>
+  );
+}
+
+function StopCount({ exitName, isEstimated }: Pick<RideCard, 'exitName' | 'isEstimated'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const words = useStopWords();
   const { isCramped } = useSizing();
+  const stops = useCard('ride', ({ upcoming, line }) =>
+    countedCalls(Math.max(1, upcoming.length), line, language),
+  );
+  const lead = t(isEstimated ? 'trip.ride.getOffInAbout' : 'trip.ride.getOffIn');
+  const at = t('trip.ride.at', { name: exitName });
+  return (
+    <Group spoken={`${lead} ${stops}, ${words.spoken(at)}`}>
+      <Text size="title">{lead}</Text>
+      <Text size={isCramped ? 'fact' : 'instruction'}>{stops}</Text>
+      <Text size="title" bold={false}>
+        {at}
+      </Text>
+    </Group>
+  );
+}
+
+export function RidePanel() {
+  const { t } = useTranslation();
   const isPractice = useIsPractice();
-  const card = useCard('ride', ({ line, lineName, headsign, exitName, isEstimated, upcoming }) => ({
+  const card = useCard('ride', ({ line, lineName, headsign, exitName, isEstimated, alert }) => ({
     line,
     lineName,
     headsign,
     exitName,
     isEstimated,
-    stopsLeft: Math.max(1, upcoming.length),
+    // At the stop itself, "in 1 stop" would read as the one after.
+    isExitNear: alert === 'getOff' || alert === 'arriving',
   }));
   if (!card) return null;
-  const { line, lineName, headsign, exitName, isEstimated, stopsLeft } = card;
-  const lead = t(isEstimated ? 'trip.ride.getOffInAbout' : 'trip.ride.getOffIn');
-  const stops = counted(stopsLeft, line?.mode === 'metro' ? 'station' : 'stop', language);
-  const at = t('trip.ride.at', { name: exitName });
+  const { exitName, isEstimated, isExitNear, ...vehicle } = card;
   return (
     <Card>
-      <LineAndInstruction line={line} lineName={lineName} headsign={headsign}>
-        <Group spoken={`${lead} ${stops}, ${words.spoken(at)}`}>
-          <Text size="title">{lead}</Text>
-          <Text size={isCramped ? 'fact' : 'instruction'}>{stops}</Text>
-          <Text size="title" bold={false}>
-            {at}
-          </Text>
-        </Group>
+      <LineAndInstruction {...vehicle}>
+        {isExitNear ? (
+          <Exit name={exitName} />
+        ) : (
+          <StopCount exitName={exitName} isEstimated={isEstimated} />
+        )}
       </LineAndInstruction>
       {isEstimated && <Text tone="muted">{t('trip.ride.estimated')}</Text>}
       {isEstimated && !isPractice && <StationCorrection />}

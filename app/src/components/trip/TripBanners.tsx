@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@transit/core/time';
 import { spokenDuration } from '@transit/core/wording';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
@@ -9,7 +8,7 @@ import { useLanguage } from '@/i18n';
 import { systemSettings } from '@/services/device';
 import { HINDRANCES, noteHindrance, useTrip, useTripView, type Hindrance } from '@/stores/trip';
 import { EngineButton } from './EngineButton';
-import { useCard } from './trip-parts';
+import { Warnings } from './Warnings';
 
 // No banner here announces itself: the guidance has already said it aloud.
 
@@ -43,31 +42,6 @@ function Reached() {
       title={t('trip.walk.reached', { name: reached.name })}
       body={t('trip.walk.took', { duration })}
     />
-  );
-}
-
-/** "Crossing ahead", without the street and its kind: the card below has those. */
-const openingWords = (text: string) => text.split(/[:.,]/, 1)[0];
-
-function Warnings() {
-  const { t } = useTranslation();
-  const near = useCard('walk', ({ next }) => (next?.isNear ? openingWords(next.text) : null));
-  const lacksPavement = useCard('walk', (card) => card.isWithoutPavement);
-  const rideAlert = useCard('ride', (card) => card.alert);
-  const headline = useTripView((view) => view.headline) ?? '';
-  return (
-    <>
-      {!!near && <Banner large kind="warning" title={near} />}
-      {lacksPavement && <Banner kind="warning" title={t('trip.walk.noPavement')} />}
-      {rideAlert && (
-        <Banner
-          large
-          kind={rideAlert === 'getReady' ? 'warning' : 'alert'}
-          icon={BellRing}
-          title={rideAlert === 'getReady' ? t('trip.ride.getReady') : headline}
-        />
-      )}
-    </>
   );
 }
 

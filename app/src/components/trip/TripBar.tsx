@@ -11,6 +11,7 @@ import { openTab } from '@/navigation';
 import { send, trustedPosition } from '@/services/guidance';
 import { useTrip, useTripView } from '@/stores/trip';
 import { useSizing } from '@/theme';
+import { Warnings } from './Warnings';
 
 export type TripSheet = 'nearby' | 'end';
 
@@ -79,6 +80,7 @@ export function TripSheets({ open, onClose }: { open: TripSheet | null; onClose:
   return (
     <>
       <Sheet open={open === 'nearby'} title={t('trip.nearby')} onClose={onClose}>
+        <Warnings />
         <StopsAround />
       </Sheet>
       <ConfirmDialog

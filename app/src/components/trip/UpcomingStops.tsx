@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useStopWords } from '@/components/stops';
 import { Card, cn, Group, Heading, sentence, Text } from '@/components/ui';
 import { fontSizeAt, lineHeightOf, useSizing, useTheme } from '@/theme';
+import { LegsAhead } from './LegsAhead';
 import { useCard, useTripOffsets } from './trip-parts';
 import { useSteady } from './useSteady';
 
@@ -56,7 +57,8 @@ const UpcomingStop = memo(function UpcomingStop({
     const time = found && (isNext || isExit) ? cityTime(found.expectedAt, offsets) : undefined;
     return found && { name: found.name, isRequestStop: found.isRequestStop, time };
   });
-  const role = isExit ? t('trip.ride.yours') : isNext && t('trip.ride.next');
+  const yours = rail.mode === 'metro' ? 'trip.ride.yourStation' : 'trip.ride.yourStop';
+  const role = isExit ? t(yours) : isNext && t('trip.ride.next');
   const onRequest = isExit && call?.isRequestStop && t('stops.onRequest');
   const time = call?.time ? t('trip.ride.about', { time: call.time }) : '';
   const steadyTime = useSteady(time);
@@ -97,6 +99,7 @@ export function UpcomingStops() {
           />
         ))}
       </View>
+      <LegsAhead />
     </Card>
   );
 }

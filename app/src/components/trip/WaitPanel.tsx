@@ -1,6 +1,6 @@
 import type { WaitCard } from '@transit/core/guidance';
 import { MINUTE_MS, toIso } from '@transit/core/time';
-import { counted, spokenDuration, spokenLine } from '@transit/core/wording';
+import { spokenDuration, spokenLine } from '@transit/core/wording';
 import { useTranslation } from 'react-i18next';
 import { useStopWords } from '@/components/stops';
 import { Card, Group, sentence, Text } from '@/components/ui';
@@ -8,7 +8,7 @@ import { useLanguage } from '@/i18n';
 import { statusOf } from '@/services/departures';
 import { useTrip } from '@/stores/trip';
 import { LineAndInstruction } from './LineAndInstruction';
-import { useCard, useCityClock } from './trip-parts';
+import { countedCalls, useCard, useCityClock } from './trip-parts';
 import { Rule, Vehicle } from './Vehicle';
 
 function Countdown({ at, estimateMadeAt }: NonNullable<WaitCard['departure']>) {
@@ -43,7 +43,7 @@ export function WaitPanel() {
   const card = useCard('wait', (whole) => whole);
   if (!card) return null;
   const { stopName, departure, comesFirst, stopCount, exitName, line } = card;
-  const stops = counted(stopCount, line?.mode === 'metro' ? 'station' : 'stop', language);
+  const stops = countedCalls(stopCount, line, language);
   const rideTo = t('trip.wait.rideTo', { stops, name: exitName });
   const letPass =
     comesFirst && t('trip.wait.comesFirst', { line: spokenLine(comesFirst, language) });

@@ -6,6 +6,7 @@ export { RidePanel } from './RidePanel';
 export { Cautions, TripBanners } from './TripBanners';
 export { TripBar, TripSheets, type TripSheet } from './TripBar';
 export { LastWords, RiderActions, TripControls } from './TripControls';
+export { useIsAstray } from './trip-parts';
 export { UpcomingStops } from './UpcomingStops';
 export { useOpenTrip } from './useOpenTrip';
 export { useTripStarter } from './useTripStarter';

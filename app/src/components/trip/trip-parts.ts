@@ -1,9 +1,10 @@
 import type { TripView } from '@transit/core/guidance';
-import type { Leg } from '@transit/core/model';
+import type { Language, Leg, LineLabel } from '@transit/core/model';
 import { cityTime } from '@transit/core/time';
+import { counted } from '@transit/core/wording';
 import { useShallow } from 'zustand/shallow';
 import { currentCity } from '@/stores/cities';
-import { useTrip } from '@/stores/trip';
+import { useTrip, useTripView } from '@/stores/trip';
 
 type CardOf<Phase> = Extract<TripView['card'], { phase: Phase }>;
 
@@ -23,6 +24,10 @@ export function useCard<Phase extends TripView['card']['phase'], Part>(
 export const useLeg = (ahead = 0): Leg | undefined =>
   useTrip(({ trip }) => trip?.itinerary.legs[trip.view.legIndex + ahead]);
 
+/** The rider is not where the plan has them, so what it says of the way ahead would mislead. */
+export const useIsAstray = (): boolean =>
+  useTripView(({ problem }) => !!problem && problem.kind !== 'signalLost') ?? false;
+
 export const useTripOffsets = () =>
   useTrip(({ trip }) => trip?.itinerary.utcOffsets) ?? currentCity()?.utcOffsets ?? [];
 
@@ -30,3 +35,7 @@ export function useCityClock(): (atMs: number) => string {
   const offsets = useTripOffsets();
   return (atMs) => cityTime(atMs, offsets);
 }
+
+/** "3 stops", or on the metro "3 stations". */
+export const countedCalls = (count: number, line: LineLabel | null, language: Language): string =>
+  counted(count, line?.mode === 'metro' ? 'station' : 'stop', language);

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import type { Mode } from '@transit/core/model';
 import { Profiler } from 'react';
+import { Modal } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { renderScreen } from '@/__tests__/render';
 import { renderApp } from '@/__tests__/render-app';
@@ -11,11 +12,13 @@ import * as system from '@/services/device/system';
 import { send, setPracticeSpeed, startPractice, startTrip } from '@/services/guidance';
 import '@/services/guidance/__tests__/fresh-trip';
 import {
+  EXIT_EAST_M,
   heard,
   itineraryBy,
   LINE_NORTH_M,
   rider,
   settle,
+  STOP_GAP_M,
 } from '@/services/guidance/__tests__/journey';
 import { useTrip } from '@/stores/trip';
 import { useSystemLook } from '@/theme/system-look';
@@ -81,6 +84,31 @@ describe('the trip screen', () => {
     expect(screen.getByRole('heading', { name: 'Arrivals at Market' })).toBeTruthy();
   });
 
+  it('says what follows a ride, and when the trip should end', async () => {
+    await openAfter(toMidRide);
+    expect(
+      screen.getByLabelText(/^Then walk 100 metres to Library, arriving about 09:1\d$/),
+    ).toBeTruthy();
+  });
+
+  it('says where to stay on, then names the stop in place of a count', async () => {
+    await openAfter(() => toMidRide().then(() => rider.rideTo(EXIT_EAST_M - STOP_GAP_M - 100)));
+    expect(screen.getByLabelText('Get ready. Stay on at Museum.')).toBeTruthy();
+    await act(() => rider.rideTo(EXIT_EAST_M - 400));
+    expect(screen.getByLabelText('Get ready')).toBeTruthy();
+    await act(() => rider.rideTo(EXIT_EAST_M - 200));
+    expect(screen.getByLabelText('Get off at Harbour')).toBeTruthy();
+    expect(screen.queryByText('1 stop')).toBeNull();
+  });
+
+  it.each(['Open full map', 'Nearby stops'])('still warns once %s covers it', async (name) => {
+    await openAfter(() => rider.walkTo([0, 100]));
+    await press(name);
+    await act(() => rider.walkTo([0, 125]));
+    const sheet = within(screen.UNSAFE_getByType(Modal));
+    expect(sheet.getByLabelText('Crossing ahead')).toBeTruthy();
+  });
+
   it('corrects the metro station with one choice', async () => {
     await openAfter(() => rider.reachStop().then(() => send({ type: 'imOnBoard' })), 'metro');
     await press('Correct the station');
@@ -89,7 +117,13 @@ describe('the trip screen', () => {
   });
 
   it('shows a problem with the button that recovers from it', async () => {
-    await openAfter(() => toMidRide().then(() => rider.walkTo([300, LINE_NORTH_M + 60])));
+    const leftAtM = EXIT_EAST_M - 400;
+    await openAfter(async () => {
+      await toMidRide();
+      await rider.rideTo(leftAtM);
+      await rider.walkTo([leftAtM, LINE_NORTH_M + 60]);
+    });
+    expect(screen.queryByText('Get ready')).toBeNull();
     expect(screen.getAllByText(/You left before your stop/)).not.toEqual([]);
     expect(screen.queryByText('Get off in')).toBeNull();
     await press(/still on board/);
