@@ -2,11 +2,11 @@ import { DAY_MS } from '@transit/core/time';
 import type { Browser, Page } from 'playwright-core';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { SAMPLE_SPOTS } from '../server/src/sample/index.ts';
-import { findStops } from './find-stops.ts';
-import { riderStorage } from './rider-storage.ts';
 import {
+  findStops,
   launchBrowser,
   openApp,
+  riderStorage,
   startBackend,
   type AppOptions,
   type Backend,

@@ -4,15 +4,17 @@ import type { Browser } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { spokenLine, spokenName } from '@transit/core/wording';
 import { SAMPLE_SPOTS } from '../server/src/sample/index.ts';
-import { riderStorage } from './rider-storage.ts';
 import {
+  fixesAlong,
   launchBrowser,
+  nextPlans,
   openApp,
+  riderStorage,
   startBackend,
+  travel,
   type Backend,
   type RunningApp,
 } from './support/index.ts';
-import { fixesAlong, nextPlans, travel } from './travel.ts';
 
 const HOME = { kind: 'home', label: 'Home', ...SAMPLE_SPOTS.nearUniversity } as const;
 /** Any latitude or longitude in the sample town. */

@@ -1,28 +1,9 @@
 import path from 'node:path';
 import type { Language } from '@transit/core/model';
-import { buildSync, type Format } from 'esbuild';
 import { createInstance, type ResourceKey } from 'i18next';
+import { appModule, bundle } from '../support/bundle.ts';
 
-function bundle(file: string, format: Format): string {
-  const entryPoints = [path.resolve(import.meta.dirname, file)];
-  return buildSync({
-    entryPoints,
-    format,
-    bundle: true,
-    minify: true,
-    write: false,
-    logLevel: 'error',
-  }).outputFiles[0].text;
-}
-
-/** The app's modules are written for a bundler, so Node cannot import them as they are. */
-function appModule<Exports>(file: string): Exports {
-  const module = { exports: {} };
-  new Function('module', bundle(`../../app/src/${file}`, 'cjs'))(module);
-  return { ...module.exports } as Exports;
-}
-
-export const INSPECTOR_SCRIPT = bundle('in-page/index.ts', 'iife');
+export const INSPECTOR_SCRIPT = bundle(path.join(import.meta.dirname, 'in-page/index.ts'), 'iife');
 
 export const { ROUTES } = appModule<{ ROUTES: Record<string, { path: string }> }>(
   'navigation/routes.ts',

@@ -1,7 +1,12 @@
 import type { Language } from '@transit/core/model';
-import type { Browser, Locator } from 'playwright-core';
-import { riderStorage } from '../rider-storage.ts';
-import { openApp, type AppOptions, type Backend, type RunningApp } from '../support/index.ts';
+import type { Browser, Disposable, Locator, Page } from 'playwright-core';
+import {
+  openApp,
+  riderStorage,
+  type AppOptions,
+  type Backend,
+  type RunningApp,
+} from '../support/index.ts';
 import { appText, INSPECTOR_SCRIPT } from './bundles.ts';
 import { WINDOWS, type Look } from './looks.ts';
 
@@ -55,20 +60,21 @@ function stallRequests(path: string): void {
 }
 
 export async function openStage(
-  browser: Browser,
+  host: Browser | Page,
   backend: Backend,
   scene: Omit<Scene, 'screen' | 'state' | 'reach'>,
   { language, window, theme, textScale }: Look,
 ): Promise<Stage> {
   const settings = { ...scene.rider?.settings, language, theme, textScale };
-  const app = await openApp(browser, backend, {
+  const app = await openApp(host, backend, {
     path: typeof scene.path === 'function' ? await scene.path(backend) : scene.path,
     position: scene.position,
     accuracy: scene.accuracy,
     viewport: WINDOWS[window],
     storage: riderStorage({ ...scene.rider, settings }),
   });
-  const { page, context } = app;
+  const { page } = app;
+  const stalls: Disposable[] = [];
   const t: Stage['t'] = (key, values) => appText(language, key, values);
   const control = (label: string) =>
     page.locator(`[aria-describedby][aria-label^=${JSON.stringify(label)}]:visible`).first();
@@ -82,14 +88,18 @@ export async function openStage(
     see: (key, values) =>
       page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
     async fail(path) {
-      await context.route(
+      await page.route(
         ({ pathname }) => pathname.startsWith(path),
         (route) => route.abort(),
       );
     },
     async stall(path) {
-      await context.addInitScript(stallRequests, path);
+      stalls.push(await page.addInitScript(stallRequests, path));
       await page.evaluate(stallRequests, path);
+    },
+    async close() {
+      await Promise.all(stalls.map((script) => script.dispose()));
+      await app.close();
     },
   };
 }

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
-import type { Browser } from 'playwright-core';
-import { launchBrowser, startBackend, type Backend } from '../support/index.ts';
+import type { Page } from 'playwright-core';
+import { launchBrowser, newTab, startBackend, type Backend } from '../support/index.ts';
 import { ROUTES } from './bundles.ts';
 import type { Inspection } from './in-page/index.ts';
 import { nameOfLook, textRatioOf, WINDOWS, type Look } from './looks.ts';
@@ -45,7 +45,7 @@ async function photograph({ page }: Stage, look: Look, file: string, tall = fals
 
 /** Reaches a scene once, then measures it in each of these looks, which share a language. */
 async function viewScene(
-  browser: Browser,
+  tab: Page,
   sharedBackend: Backend,
   scene: Scene,
   looks: Look[],
@@ -53,7 +53,7 @@ async function viewScene(
 ): Promise<View[]> {
   const name = nameOfScene(scene);
   const backend = scene.movesClock ? await startBackend() : sharedBackend;
-  const stage = await openStage(browser, backend, scene, looks[0]);
+  const stage = await openStage(tab, backend, scene, looks[0]);
   try {
     await scene.reach(stage);
     await waitForScreen(stage, scene.screen);
@@ -85,11 +85,12 @@ export async function walkGallery(scenes: Scene[], looks: Look[], options: WalkO
   const unreached: string[] = [];
 
   async function work(): Promise<void> {
+    const tab = await newTab(browser);
     for (let job = waiting.shift(); job; job = waiting.shift()) {
       const name = `${nameOfScene(job.scene)} (${job.group[0].language})`;
       let outcome = 'not reached';
       try {
-        const seen = await viewScene(browser, backend, job.scene, job.group, options);
+        const seen = await viewScene(tab, backend, job.scene, job.group, options);
         views.push(...seen);
         const [flawed] = seen.filter(({ flaws }) => flaws.length > 0);
         outcome = flawed ? `${flawed.flaws[0].detail} (${nameOfLook(flawed.look)})` : 'no flaw';

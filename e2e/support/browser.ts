@@ -4,6 +4,19 @@ import { chromium, type Browser } from 'playwright-core';
 
 const BROWSER_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
+// Even headless, each window loads its address bar's pop-ups, which costs as much as loading the app.
+const ADDRESS_BAR = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup'];
+// Our switch replaces Playwright's, so these repeat what matters of it: no calls home, no held frames.
+const PLAYWRIGHTS = [
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const findChromium = (): string | undefined =>
   process.env.CHROME_PATH ??
   (process.env.PATH ?? '')
@@ -14,5 +27,6 @@ export const findChromium = (): string | undefined =>
 export function launchBrowser(): Promise<Browser> {
   const executablePath = findChromium();
   if (!executablePath) throw new Error('Install Chromium, or set CHROME_PATH to a Chrome.');
-  return chromium.launch({ executablePath, args: ['--disable-background-networking'] });
+  const args = [`--disable-features=${[...ADDRESS_BAR, ...PLAYWRIGHTS].join()}`];
+  return chromium.launch({ executablePath, args });
 }

@@ -1,18 +1,20 @@
 import type { Point } from '@transit/core/model';
 
-export interface Motion {
+interface Motion {
   accuracy?: number;
   speed?: number | null;
   course?: number | null;
 }
 
-export interface PhoneStart {
+interface PhoneStart {
+  /** Tells a new install from a reload. */
+  installId: string;
   nowMs: number;
   position: (Point & Motion) | null;
   storage: Record<string, string>;
 }
 
-export interface FakePhone {
+interface FakePhone {
   spoken: string[];
   setTime(nowMs: number): void;
   moveTo(position: Point & Motion): void;
@@ -32,7 +34,10 @@ export function installFakePhone(start: PhoneStart): void {
   const define = (target: object, name: string, value: unknown) =>
     Object.defineProperty(target, name, { value, configurable: true, writable: true });
 
-  if (sessionStorage.getItem('clockShiftMs') === null) {
+  if (sessionStorage.getItem('installId') !== start.installId) {
+    localStorage.clear();
+    sessionStorage.clear();
+    sessionStorage.setItem('installId', start.installId);
     for (const [key, value] of Object.entries(start.storage)) localStorage.setItem(key, value);
     sessionStorage.setItem('clockShiftMs', String(start.nowMs - Date.now()));
   }

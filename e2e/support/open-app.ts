@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import type { Point } from '@transit/core/model';
-import type { Browser, BrowserContext, Page } from 'playwright-core';
+import type { Browser, BrowserContext, Page, Request } from 'playwright-core';
+import type { Backend } from '../../server/src/__tests__/support/index.ts';
 import { SAMPLE_SPOTS } from '../../server/src/sample/index.ts';
-import type { Backend } from './backend.ts';
-import { installFakePhone, type Motion } from './fake-phone.ts';
+import { installFakePhone } from './fake-phone.ts';
 
 export interface AppOptions {
   path?: string;
@@ -12,7 +13,6 @@ export interface AppOptions {
   position?: Point | null;
   accuracy?: number;
   viewport?: { width: number; height: number };
-  locale?: string;
 }
 
 export interface RunningApp {
@@ -22,52 +22,63 @@ export interface RunningApp {
   /** Exceptions that the page did not catch. */
   errors: string[];
   spoken(): Promise<string[]>;
-  /** Sends a fix. A `time` moves the clocks of the page and the backend there first. */
-  moveTo(point: Point, motion?: Motion & { time?: number }): Promise<void>;
   close(): Promise<void>;
 }
 
-/** Opens the web build as a fresh install, on a phone that is not in the city's time zone. */
+const PHONE = { width: 390, height: 844 };
+
+/** A tab in a browser profile of its own, on a phone that is not in the city's time zone. */
+export async function newTab(browser: Browser, viewport = PHONE): Promise<Page> {
+  const context = await browser.newContext({
+    viewport,
+    locale: 'en-GB',
+    timezoneId: 'America/New_York',
+  });
+  return context.newPage();
+}
+
+/**
+ * Opens the web build as a fresh install. Given a tab instead of a browser, it leaves the tab open
+ * for the next install, which then finds the app's code already compiled.
+ */
 export async function openApp(
-  browser: Browser,
+  host: Browser | Page,
   backend: Backend,
   options: AppOptions = {},
 ): Promise<RunningApp> {
   const { position = SAMPLE_SPOTS.nearRailwayStation, accuracy, storage = {} } = options;
-  const context = await browser.newContext({
-    viewport: options.viewport ?? { width: 390, height: 844 },
-    locale: options.locale ?? 'en-GB',
-    timezoneId: 'America/New_York',
-    permissions: ['clipboard-read', 'clipboard-write'],
-  });
-  await context.addInitScript(installFakePhone, {
+  const { viewport = PHONE } = options;
+  const page = 'newContext' in host ? await newTab(host, viewport) : host;
+  const context = page.context();
+  await page.setViewportSize(viewport);
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  const fakePhone = await page.addInitScript(installFakePhone, {
+    installId: randomUUID(),
     nowMs: backend.now(),
     position: position && { ...position, accuracy },
     storage,
   });
-  const page = await context.newPage();
-  const app: RunningApp = {
+
+  const requests: RunningApp['requests'] = [];
+  const errors: string[] = [];
+  const onRequest = (request: Request) =>
+    requests.push({ method: request.method(), url: request.url(), body: request.postData() });
+  const onError = (error: Error) => errors.push(error.stack ?? error.message);
+  page.on('request', onRequest).on('pageerror', onError);
+
+  async function uninstall(): Promise<void> {
+    page.off('request', onRequest).off('pageerror', onError);
+    await Promise.all([fakePhone.dispose(), page.unrouteAll(), context.clearPermissions()]);
+    await page.goto('about:blank');
+  }
+
+  await page.goto(backend.url + (options.path ?? '/'));
+  return {
     page,
     context,
-    requests: [],
-    errors: [],
+    requests,
+    errors,
     spoken: () => page.evaluate(() => window.fakePhone.spoken),
-    async moveTo({ lat, lon }, { time, ...motion } = {}) {
-      if (time !== undefined) backend.setTime(time);
-      await page.evaluate(
-        (fix) => {
-          if (fix.time !== undefined) window.fakePhone.setTime(fix.time);
-          window.fakePhone.moveTo(fix);
-        },
-        { lat, lon, time, ...motion },
-      );
-    },
-    close: () => context.close(),
+    close: () => (page === host ? uninstall() : context.close()),
   };
-  page.on('request', (request) =>
-    app.requests.push({ method: request.method(), url: request.url(), body: request.postData() }),
-  );
-  page.on('pageerror', (error) => app.errors.push(error.stack ?? error.message));
-  await page.goto(backend.url + (options.path ?? '/'));
-  return app;
 }

@@ -2,23 +2,14 @@ import { settingsSchema } from '@transit/core/model';
 import { z } from 'zod';
 import { phoneLanguage } from '@/services/phone-language';
 import { storedState } from '@/services/storage';
+import { DEFAULT_SETTINGS } from './default-settings';
 
 const schema = settingsSchema.extend({ isOnboarded: z.boolean() });
 export type StoredSettings = z.infer<typeof schema>;
 
 export const storedSettings = storedState('transit.settings', schema, {
-  theme: 'system',
-  textScale: 1,
-  voices: {},
-  rate: 1,
-  vibration: true,
-  announceStops: true,
-  shake: true,
-  cityId: null,
+  ...DEFAULT_SETTINGS,
   language: phoneLanguage(),
-  diagnostics: false,
-  avoidSteps: false,
-  pace: 'normal',
   isOnboarded: false,
 });
 

@@ -1,5 +1,4 @@
-import { findStops } from '../../find-stops.ts';
-import type { Backend } from '../../support/index.ts';
+import { findStops, type Backend } from '../../support/index.ts';
 import type { Scene } from '../scene.ts';
 
 /** An address made from the busiest stop of this name, and one of its lines. */

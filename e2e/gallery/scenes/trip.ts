@@ -2,7 +2,7 @@ import { metresBetween, movedBy } from '@transit/core/geo';
 import type { Fix } from '@transit/core/guidance';
 import type { Itinerary, Point, RideLeg } from '@transit/core/model';
 import { pointAt } from '../../../server/src/sample/town-plan.ts';
-import { fixesAlong, nextPlans, travel } from '../../travel.ts';
+import { fixesAlong, nextPlans, travel } from '../../support/index.ts';
 import type { Scene, Stage } from '../scene.ts';
 import { reachDetails, reachOptions } from './plan.ts';
 

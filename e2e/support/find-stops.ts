@@ -1,5 +1,5 @@
 import { searchResultSchema } from '@transit/core/model';
-import type { Backend } from './support/index.ts';
+import type { Backend } from '../../server/src/__tests__/support/index.ts';
 
 /** The stops that a search finds, named in English. */
 export async function findStops(backend: Backend, words: string) {

@@ -1,6 +1,7 @@
 import { simulateTrip, type Fix } from '@transit/core/guidance';
 import type { Itinerary } from '@transit/core/model';
-import type { Backend, RunningApp } from './support/index.ts';
+import type { Backend } from '../../server/src/__tests__/support/index.ts';
+import type { RunningApp } from './open-app.ts';
 
 /** Keeps each stretch short enough for the backend's clock to stay close to the page's. */
 const FIXES_A_STRETCH = 20;

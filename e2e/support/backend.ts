@@ -1,1 +1,0 @@
-export { startBackend, type Backend } from '../../server/src/__tests__/support/index.ts';
