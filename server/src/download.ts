@@ -46,7 +46,9 @@ async function* bodyOf(url: string, limits: DownloadLimits, report?: (fraction: 
     const cause = deadline.aborted
       ? `it did not finish in ${limits.deadlineMs / SECOND_MS} s`
       : causeOf((error instanceof Error && error.cause) || error);
-    throw new InputFault(`${shownAddress(url)}: the download failed: ${cause}`);
+    // The reason can quote the whole address, and /health shows it to anyone.
+    const shown = shownAddress(url);
+    throw new InputFault(`${shown}: the download failed: ${cause.split(url).join(shown)}`);
   }
 }
 

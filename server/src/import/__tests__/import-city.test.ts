@@ -80,6 +80,13 @@ it('gives up on a download that stalls', async () => {
   ).rejects.toThrow('it did not finish in 0.1 s');
 });
 
+it('keeps the password and key of an address out of its fault', async () => {
+  const url = `${portal.url.replace('//', '//user:secret@')}/feed.zip?key=secret`;
+  await expect(downloadBytes(url, { maxMegabytes: 1, deadlineMs: 1000 })).rejects.toThrow(
+    /^(?!.*secret).*the download failed.*credentials/,
+  );
+});
+
 it('imports a city with no adapter, and sweeps away what a killed import left', async () => {
   const abandoned = path.join(dataDir, '.import-old');
   fs.mkdirSync(abandoned);
