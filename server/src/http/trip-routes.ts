@@ -9,6 +9,7 @@ import {
   type WalkRequest,
 } from '@transit/core/model';
 import { z } from 'zod';
+import { bestRows } from '../search/index.ts';
 import { cityQuery, languageQuery, positionQuery, type Routes } from './api.ts';
 import { answers } from './errors.ts';
 import { createWorkQueue } from './work-queue.ts';
@@ -38,9 +39,11 @@ export const tripRoutes: Routes = async (api, { cities, now }) => {
     },
     ({ query: { q, city, lat, lon, lang } }) => {
       const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
-      return cities
-        .toSearch(city, near)
-        .flatMap(({ search, language }) => search.find(q, { near, lang: lang ?? language }));
+      return bestRows(
+        cities
+          .toSearch(city, near)
+          .flatMap(({ search, language }) => search.score(q, { near, lang: lang ?? language })),
+      );
     },
   );
 

@@ -1,3 +1,3 @@
 export { buildSearch, spellingsOf } from './build/index.ts';
 export type { SearchData } from './data.ts';
-export { openSearch, type Search } from './open-search.ts';
+export { bestRows, openSearch, type Search } from './open-search.ts';

@@ -1,6 +1,7 @@
 import { MAX_SEARCH_LENGTH, searchResultSchema, type Point } from '@transit/core/model';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { bestRows } from '../index.ts';
 import { at, smallCity } from './small-city.ts';
 
 const search = await smallCity();
@@ -131,6 +132,13 @@ describe('the rows', () => {
   it('still have the stops when the map names nothing', async () => {
     const bare = await smallCity({ streets: [], addresses: [], places: [], neighbourhoods: [] });
     expect(bare.find('ндк 5', { lang: 'bg' })[0].stopId).toBe('tiny:E');
+  });
+
+  it("put one city's exact match ahead of another's near ones", async () => {
+    const places = [{ name: 'Billy', otherNames: [], category: 'other', ...at(0, 0) }];
+    const other = await smallCity({ streets: [], addresses: [], places, neighbourhoods: [] });
+    const rows = [search, other].flatMap((city) => city.score('billy', { lang: 'bg' }));
+    expect(bestRows(rows).map(({ name }) => name)).toEqual(['Billy', 'Billa', 'Billa', 'Billa']);
   });
 
   it('are few and well formed for any query, whatever was asked before', () => {

@@ -33,11 +33,16 @@ const listed = (...parts: (string | undefined | false)[]) =>
 const wordingOf = ({ kind, name, headingLabel, detail }: SearchResult) =>
   lettersAndDigits([kind, name, headingLabel, detail].join());
 
+export interface ScoredRow {
+  row: SearchResult;
+  score: number;
+}
+
 /** Words the chosen rows so that no two read or sound the same. */
 export function rowsOf(
   choices: Choice[],
   { data, timetable, lang }: { data: SearchData; timetable: Timetable; lang: Language },
-): SearchResult[] {
+): ScoredRow[] {
   const phrases = PHRASES[lang];
 
   function whereabouts({ isAddress, index, fit, name }: Choice): string | undefined {
@@ -103,5 +108,7 @@ export function rowsOf(
   });
   // Whatever still reads like an earlier row is as far from the same stop, and adds nothing.
   const wordings = distinct.map(wordingOf);
-  return distinct.filter((row, at) => row.kind === 'stop' || wordings.indexOf(wordings[at]) === at);
+  return distinct
+    .map((row, at) => ({ row, score: choices[at].score }))
+    .filter(({ row }, at) => row.kind === 'stop' || wordings.indexOf(wordings[at]) === at);
 }

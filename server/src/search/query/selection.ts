@@ -4,7 +4,7 @@ import FlatQueue from 'flatqueue';
 import { NONE, pointAt, STOP, type SearchData } from '../data.ts';
 import { MARGIN, type Candidate, type Ranking } from './ranking.ts';
 
-const MOST_ROWS = 20;
+export const MOST_ROWS = 20;
 const MOST_LOOKED_AT = 200;
 /** After a stop's two directions, the street or the place of that name gets its turn. */
 const ROWS_BEFORE_OTHERS = 2;
@@ -74,7 +74,10 @@ export function selectRows(data: SearchData, { candidates, bestScore }: Ranking)
       putBack.add(candidate);
       queue.push(candidate, REPEAT_LOSS - candidate.score);
     } else {
-      chosen.push(choice);
+      // With the score that it was picked by, so that scores fall from row to row.
+      chosen.push(
+        putBack.has(candidate) ? { ...choice, score: choice.score - REPEAT_LOSS } : choice,
+      );
     }
   }
   return chosen;
