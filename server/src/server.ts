@@ -46,6 +46,7 @@ export async function startServer(
     };
   } catch (error) {
     stopBackgroundWork();
-    throw new InputFault(`Cannot serve at HOST=${host} PORT=${port}: ${causeOf(error)}`);
+    const given = `HOST=${host} PORT=${port} TRUST_PROXY=${settings.trustProxy}`;
+    throw new InputFault(`Cannot serve with ${given}: ${causeOf(error)}`);
   }
 }

@@ -1,6 +1,6 @@
 import { cityDate, toIso } from '@transit/core/time';
 import type { CityData } from '../city/city-data.ts';
-import { cityFilePath, readCityFile } from '../city/city-file.ts';
+import { cityFilePath, importedCityIds, readCityFile } from '../city/city-file.ts';
 import { utcOffsetsOf } from '../city/utc-offsets.ts';
 import { InputFault } from '../faults.ts';
 import type { ReportProgress } from '../progress.ts';
@@ -32,6 +32,9 @@ export async function refreshCity(
   dataDir: string,
   progress: ReportProgress,
 ): Promise<CityData> {
+  if (!importedCityIds(dataDir).includes(cityId)) {
+    throw new InputFault(`${cityId}: there is no such city in ${dataDir}; import it first`);
+  }
   const file = cityFilePath(dataDir, cityId);
   const old = atOnce(readCityFile(file, ['info', 'timetable', 'streets', 'gazetteer']));
   const { source } = old.info;

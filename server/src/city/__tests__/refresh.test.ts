@@ -2,6 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { inScratchDir, postJson, serveOnLoopback } from '../../__tests__/support/index.ts';
 import { importCity } from '../../import/import-city.ts';
+import { refreshCity } from '../../import/refresh-city.ts';
 import { SAMPLE_SPOTS, townFeed } from '../../sample/index.ts';
 import { startServer } from '../../server.ts';
 import { readSettings } from '../../settings.ts';
@@ -11,6 +12,11 @@ function feedEnding(date) {
   const calendar = strFromU8(files['calendar.txt']).replace('20991231', date);
   return zipSync({ ...files, 'calendar.txt': strToU8(calendar) });
 }
+
+it('says so when the city to refresh was never imported', () =>
+  inScratchDir((dataDir) =>
+    expect(refreshCity('ruse', dataDir, () => {})).rejects.toThrow('ruse: there is no such city'),
+  ));
 
 it('refreshes while serving, and keeps the old city when the new feed is no good', () =>
   inScratchDir(async (dataDir) => {

@@ -38,7 +38,8 @@ const WEEKDAY_OF_DAY_ZERO = 4;
 /** Values of `exception_type`. */
 const ADDED = 1;
 const REMOVED = 2;
-const DATE = /^(\d{4})-?(\d\d)-?(\d\d)$/;
+/** Data frames write a date as a number, with ".0". */
+const DATE = /^(\d{4})-?(\d\d)-?(\d\d)(?:\.0*)?$/;
 
 // Feeds write "always" as 19700101 to 99991231.
 const EARLIEST_DAY = Date.UTC(2000, 0, 1) / DAY_MS;

@@ -13,6 +13,8 @@ interface Table<Column extends string> {
   optional?: readonly Column[];
 }
 
+const LINE_ENDS_HINT = 'save the file with LF or CRLF';
+
 const isBlank = (cells: string[]): boolean => cells.every((cell) => !cell.trim());
 
 /** Padding in front of a quoted cell hides its quotes from the parser, which splits it at commas. */
@@ -31,7 +33,7 @@ function rejoinPaddedQuotes(pieces: string[]): string[] {
 function findColumns<Column extends string>(table: Table<Column>, row: Row) {
   row.header = row.cells.map((_, column) => row.text(column).toLowerCase());
   if (row.header.some((name) => name.includes('\r'))) {
-    throw row.fault('lines end in CR alone; save the file with LF or CRLF');
+    throw row.fault(`lines end in CR alone; ${LINE_ENDS_HINT}`);
   }
   const missing = table.required.find((name) => !row.header.includes(name));
   if (missing) {
@@ -76,6 +78,7 @@ function parseLines(text: Readable, row: Row, onLine: () => void): Promise<void>
         }
         if (receivedCharacters - meta.cursor > FEED_LIMITS.rowCharacters) {
           row.line++;
+          if (row.line === 1) throw row.fault(`it has no end; ${LINE_ENDS_HINT}`);
           const limit = counted(FEED_LIMITS.rowCharacters);
           throw row.fault(`the row is over ${limit} characters, or a quotation mark is not closed`);
         }

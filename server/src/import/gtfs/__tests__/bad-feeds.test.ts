@@ -49,6 +49,7 @@ describe('a feed as people save it', () => {
     ['a broken file that is not needed', { 'fare_attributes.txt': new Uint8Array([0xff, 0x22]) }],
     ['mixed line ends', edited('stop_times.txt', /\n(?=t2)/g, '\r\n')],
     ['whole numbers as decimals', edited('stop_times.txt', /\d$/gm, '$&.0')],
+    ['dates as decimals', edited('calendar.txt', /\d{8}/g, '$&.0')],
     ['times without seconds', edited('stop_times.txt', /:00(?=,)/g, '')],
     ['a space before a quoted cell', edited('stops.txt', ',"Гарата"', ', "Гарата" ')],
     ['a space before a quoted cell with a comma', edited('stops.txt', ',"Пазара', ', "Пазара')],
@@ -74,6 +75,7 @@ describe('a bad feed', () => {
   it.each<[string, FeedFiles]>([
     ['stops.txt is missing', { 'stops.txt': undefined }],
     ['transfers.txt line 1: lines end in CR alone', edited('transfers.txt', /\n/g, '\r')],
+    ['line 1: it has no end; save the file with LF', { 'trips.txt': 'a,b\r'.repeat(50_000) }],
     ['stop_times.txt has no rows', { 'stop_times.txt': '' }],
     ['trips.txt has no rows', edited('trips.txt', /\n[^]*/, '\n')],
     [
