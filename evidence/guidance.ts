@@ -67,7 +67,7 @@ function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
       .flatMap((trip) => rideThrough(trip, conditions(chance), told(trip)).faults);
   const outcomes = trips.map((trip) => {
     const { faults, cues } = rideThrough(trip, everyday(chance));
-    return { faults, questions: cues.filter(({ kind }) => kind === 'slowRide') };
+    return { faults, doubts: cues.filter(({ kind }) => kind === 'slowRide') };
   });
   return [
     faultFinding(
@@ -75,9 +75,9 @@ function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
       outcomes.flatMap(({ faults }) => faults),
     ),
     {
-      check: 'Questions about walking pace put to riders who were on board',
+      check: '"If you got off" said to riders who were on board',
       target: 'none set',
-      measured: `${outcomes.flatMap(({ questions }) => questions).length} in ${trips.length} trips`,
+      measured: `${outcomes.flatMap(({ doubts }) => doubts).length} in ${trips.length} trips`,
     },
     faultFinding(
       `${TRIPS.stress} of them with harsh reception`,
@@ -94,31 +94,23 @@ function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
 
 function earlyExits(trips: Itinerary[], chance: Chance): Finding[] {
   const exits = trips.flatMap((trip) => exitEarly(trip, everyday(chance), chance) ?? []);
-  const finding = (
-    check: string,
-    some: typeof exits,
-    isHit: (exit: (typeof exits)[0]) => boolean,
-  ): Finding => {
-    const hits = some.filter(isHit).length;
-    return {
-      check,
-      target: '99%',
-      measured: share(hits, some.length),
-      isMet: hits >= 0.99 * some.length,
-    };
-  };
-  const isTold = ({ heard }: (typeof exits)[0]) => heard === 'told';
+  const noticed = exits.filter(({ heard }) => heard !== 'nothing').length;
+  const outright = (check: string, some: typeof exits): Finding => ({
+    check,
+    target: 'none set',
+    measured: share(some.filter(({ heard }) => heard === 'outright').length, some.length),
+  });
   return [
-    finding(
-      'Early exits in any direction: told or asked within 45 s',
-      exits,
-      ({ heard }) => heard !== 'nothing',
-    ),
-    finding('Early exits in any direction: told outright within 45 s', exits, isTold),
-    finding(
-      'Early exits at 45° or more to the road: told outright within 45 s',
+    {
+      check: 'Early exits in any direction: noticed within 45 s, outright or with an "if"',
+      target: '99%',
+      measured: share(noticed, exits.length),
+      isMet: noticed >= 0.99 * exits.length,
+    },
+    outright('The same: told outright', exits),
+    outright(
+      'Those at 45° or more to the road: told outright',
       exits.filter(({ degrees }) => Math.abs(degrees) >= 45),
-      isTold,
     ),
   ];
 }

@@ -54,7 +54,7 @@ const TRAITS: Record<CueKind, Traits> = {
   getReady: { ...ACT_NOW, vibration: 'getReady' },
   getOff: { ...ACT_NOW, vibration: 'getOff' },
   arriving: { ...ACT_NOW, lifeSeconds: 20, vibration: 'getOff' },
-  slowRide: PLAIN,
+  slowRide: TROUBLE,
   earlyExit: TROUBLE,
   missedStop: { ...ACT_NOW, vibration: 'problem' },
   wrongWay: TROUBLE,
@@ -75,7 +75,7 @@ export interface CueOptions {
 
 /** Each get-off alert has an id of its own; other notifications replace the last of their kind. */
 export const notificationId = (kind: CueKind, legIndex: number): string =>
-  kind === 'getReady' || kind === 'getOff' ? `${kind}:${legIndex}` : kind;
+  kind === 'getReady' || kind === 'getOff' || kind === 'estimate' ? `${kind}:${legIndex}` : kind;
 
 const firstSentence = (text: string) => /^.+?(?=[.:;,](?: |$))/.exec(text)?.[0] ?? text;
 

@@ -1,12 +1,14 @@
+import { metresBetween } from '../geo/index.ts';
 import { SECOND_MS } from '../time/index.ts';
 import { catchUp } from './catch-up.ts';
-import { hasProblem, say, secondsSince, type Draft } from './draft.ts';
+import { clearProblem, hasProblem, say, secondsSince, type Draft } from './draft.ts';
 import type { Fix } from './events.ts';
 import { signalLostMessage } from './instruction.ts';
-import { isLastLeg, isMetro, legAt, plannedMs, rideAt } from './legs.ts';
+import { exitCall, isLastLeg, isMetro, legAt, plannedMs, rideAt } from './legs.ts';
 import { beginLeg, finishLeg, stageOf, type Stage } from './phases.ts';
 import { askBackend, startingPoint } from './problems.ts';
-import { announceByRunningTimes, announceRide, reassureRide } from './ride/announce-ride.ts';
+import { announceRide, ARRIVING_M, reassureRide } from './ride/announce-ride.ts';
+import { announceUnseenRide, announceUnseenTrain } from './ride/announce-unseen.ts';
 import { followMetro, followMetroByTime } from './ride/follow-metro.ts';
 import {
   followHaltAtExit,
@@ -39,8 +41,14 @@ const STILL_ABOARD_SECONDS = { walk: 150, wait: 60, ride: 0 };
 const REACHED_CARD_SECONDS = 12;
 
 /** After a missed stop, the trip goes on from wherever the rider next walks. */
-function followCarriedRider(draft: Draft, stage: Stage): void {
+function followCarriedRider(draft: Draft, stage: Stage, sample: Sample): void {
   const { progress } = draft;
+  // A turning loop that the feed does not draw passes the stop and then comes round to it.
+  const isBackAtStop =
+    stage.type === 'ride' &&
+    progress.motion.fastSince === null &&
+    metresBetween(sample, exitCall(stage.leg)) <= ARRIVING_M;
+  if (isBackAtStop) return clearProblem(draft);
   if (!keepsWalkingPace(progress.motion, 30)) return;
   if (stage.type !== 'ride') beginLeg(draft, progress.legIndex);
   else if (!isLastLeg(draft)) finishLeg(draft, { isSurelyOff: true });
@@ -50,7 +58,7 @@ function followCarriedRider(draft: Draft, stage: Stage): void {
 
 function follow(draft: Draft, sample: Sample): void {
   const stage = stageOf(draft);
-  if (hasProblem(draft, 'missedStop')) followCarriedRider(draft, stage);
+  if (hasProblem(draft, 'missedStop')) followCarriedRider(draft, stage, sample);
   else if (stage.type === 'walk') followWalk(draft, stage, sample);
   else if (stage.type === 'wait') followWait(draft, stage, sample);
   else if (isMetro(stage.leg)) followMetro(draft, stage, sample);
@@ -158,10 +166,11 @@ export function settle(draft: Draft): void {
   const { last } = progress.motion;
   const isFresh =
     last !== null && secondsSince(draft, last.time) <= LIMITS[stage.type].freshSeconds;
-  const isBlind = stage.type === 'ride' && (isEstimated(draft, stage) || !isFresh);
-  if (isFresh && !isBlind) announcePlace(draft, stage, last);
+  const isUnderground = stage.type === 'ride' && isEstimated(draft, stage);
+  if (isFresh && !isUnderground) announcePlace(draft, stage, last);
   if (stage.type === 'wait') announceWait(draft, stage);
   if (stage.type !== 'ride' || hasProblem(draft, 'missedStop')) return;
-  if (isBlind) announceByRunningTimes(draft, stage);
-  else reassureRide(draft, stage);
+  if (isUnderground) return announceUnseenTrain(draft, stage);
+  announceUnseenRide(draft, stage);
+  if (isFresh) reassureRide(draft, stage);
 }

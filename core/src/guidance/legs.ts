@@ -27,6 +27,10 @@ export const isMetroChange = (state: GuidanceState, index: number): boolean =>
   isMetro(legAt(state, index - 1)) &&
   isMetro(legAt(state, index + 1));
 
+/** The leg ends underground, where the next train is taken. */
+export const isBeforeTrain = (state: GuidanceState, index: number): boolean =>
+  isMetro(legAt(state, index + 1)) || isMetroChange(state, index + 1);
+
 const STATION_WALK_M = 60;
 
 /** The leg is a metro ride, or a walk to one so short that it may give no fix. */

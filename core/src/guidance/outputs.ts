@@ -23,13 +23,13 @@ export type CueKind =
   | 'getReady'
   | 'getOff'
   | 'arriving'
-  /** The ride goes at walking pace, which is a jam unless the rider says otherwise. */
+  /** An early exit that may as well be a jam, so it is said with an "if". */
   | 'slowRide'
   | 'earlyExit'
   | 'missedStop'
   | 'wrongWay'
   | 'metro'
-  /** On the surface with no fixes, the timetable puts the stop near. */
+  /** With no fixes, the timetable puts the stop near: on the surface, or for a rider on the next train. */
   | 'estimate'
   | 'newPlan'
   | 'noConnection'

@@ -102,9 +102,10 @@ function beginWait(draft: Draft, waiting: Waiting, { preface, after, isEstimated
   const { legIndex, clock } = draft.progress;
   const planned = listedTrip(draft, legIndex, leg.tripId) ?? plannedDeparture(leg);
   const descentMs = after === 'walk' && !isEstimated ? DESCENT_MS : 0;
-  const readyAt = phase.since + (isMetro(leg) ? descentMs : -JUST_DUE_MS);
+  // Alerts for too early a train come early, and those for too late a one come too late.
+  const readyAt = phase.since - (isMetro(leg) ? 0 : JUST_DUE_MS);
   const isLost = !isOutOfDate(leg, clock.now) && (planned.isCancelled || planned.at < readyAt);
-  const next = departureFrom(draft, legIndex, isMetro(leg) ? readyAt : clock.now);
+  const next = departureFrom(draft, legIndex, isMetro(leg) ? phase.since + descentMs : clock.now);
   phase.hasBeenAtStop = after !== undefined;
   const isPlannedNext = !isLost && planned.at >= readyAt && (!next || planned.at < next.at);
   // Trains are minutes apart, and the next is simply the one to take.
@@ -163,7 +164,6 @@ export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }
     nearestNextM: metresBetween(boardingCall(leg), leg.calls[1]!),
     closestExitM: exitM + SAME_STOP_M,
     atExitSince: null,
-
     haltedCall: null,
     askedCall: null,
     isSurelyAboard: false,

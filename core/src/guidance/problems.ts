@@ -38,11 +38,12 @@ export function problemMessage(state: GuidanceState, problem: Problem, isSpoken:
     case 'missedVehicle':
       return missedVehicleMessage(state, problem);
     case 'earlyExit':
-      return (words) =>
-        sentences(
-          words.earlyExit(words.distance(problem.metres)),
-          isSpoken && words.earlyExitChoices,
-        );
+      return (words) => {
+        const exit = words.earlyExit(words.distance(problem.metres));
+        return problem.cause === 'unsure'
+          ? sentences(words.slowRide(exit), isSpoken && words.slowRideChoices)
+          : sentences(exit, isSpoken && words.earlyExitChoices);
+      };
     case 'missedStop':
       return (words) =>
         sentences(
@@ -70,7 +71,6 @@ export function raise(
   const { progress } = draft;
   const problem: Problem = {
     kind,
-
     cause: facts.cause ?? null,
     metres: facts.metres ?? 0,
     legIndex: facts.legIndex ?? progress.legIndex,
@@ -78,7 +78,8 @@ export function raise(
   progress.problem = problem;
   const ride = rideAt(draft, problem.legIndex);
   const isAboutExit = kind === 'earlyExit' || kind === 'missedStop';
-  say(draft, kind, problemMessage(draft, problem, true), {
+  const cueKind = problem.cause === 'unsure' ? 'slowRide' : kind;
+  say(draft, cueKind, problemMessage(draft, problem, true), {
     stopId: ride && isAboutExit ? exitCall(ride).stopId : undefined,
     title: (words) => words.problemTitle,
   });

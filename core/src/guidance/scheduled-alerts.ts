@@ -1,12 +1,12 @@
 import { WALKING_SPEED } from '../model/index.ts';
 import { SECOND_MS } from '../time/index.ts';
 import { SHOWN_WORDS } from '../wording/index.ts';
-import { notificationId } from './draft.ts';
+import { notificationId, type Message } from './draft.ts';
 import { expectsFixes } from './follow.ts';
 import { isMetro, isMetroChange, legAt, plannedMs, rideAt } from './legs.ts';
-import type { ScheduledAlert } from './outputs.ts';
+import type { CueKind, ScheduledAlert } from './outputs.ts';
 import { stageOf } from './phases.ts';
-import { exitWindow, isStillToCome, timedAlerts } from './ride/running-times.ts';
+import { exitWindow, isStillToCome, nextTrainAlert, timedAlerts } from './ride/running-times.ts';
 import type { GuidanceState, RidePhase } from './state.ts';
 import { departureFrom } from './wait/departures.ts';
 import { assumedBoardingAt } from './wait/follow-wait.ts';
@@ -60,18 +60,23 @@ function metroAlerts(state: GuidanceState): ScheduledAlert[] {
     if (!ride || !isMetro(ride)) break;
     const riding =
       legIndex === progress.legIndex && progress.phase.type === 'ride' ? progress.phase : null;
-    for (const { kind, at, message } of timedAlerts(ride, anchor)) {
-      if (riding && !isStillToCome(riding, kind)) continue;
+    const leave = (cue: CueKind, kind: ScheduledAlert['kind'], at: number, message: Message) => {
       const earliestAt = (progress.motion.last?.time ?? 0) + HEAD_START_MS;
       alerts.push({
-        id: notificationId(kind, legIndex),
+        id: notificationId(cue, legIndex),
         kind,
         channel: 'alert',
         at: Math.ceil(Math.max(at, earliestAt) / STEP_MS.alert) * STEP_MS.alert,
         title: words.listenTitle,
         text: message(words),
       });
+    };
+    for (const { kind, at, message } of timedAlerts(ride, anchor)) {
+      if (!riding || isStillToCome(riding, kind)) leave(kind, kind, at, message);
     }
+    const later = nextTrainAlert(state, legIndex, anchor);
+    if (later && later.at > (riding?.alertAt ?? 0))
+      leave('estimate', 'getReady', later.at, later.message);
 
     const change = isMetroChange(state, legIndex + 1) ? legAt(state, legIndex + 1) : undefined;
     const next = legIndex + (change ? 2 : 1);

@@ -121,7 +121,6 @@ const ridePhaseSchema = z.object({
   nearestNextM: metres,
   closestExitM: metres,
   atExitSince: time.nullable(),
-
   /** Since the vehicle last moved at its own speed: the call where it halted, and so opened its doors. */
   haltedCall: index.nullable(),
   /** The last such call after which the rider was asked about walking pace. */
@@ -133,7 +132,7 @@ export type RidePhase = z.infer<typeof ridePhaseSchema>;
 
 const problemSchema = z.object({
   kind: z.enum(['offRoute', 'missedVehicle', 'earlyExit', 'missedStop', 'wrongWay']),
-  cause: z.enum(['backwards', 'cancelled']).nullable(),
+  cause: z.enum(['backwards', 'cancelled', 'unsure']).nullable(),
   /** The leg that it is about, which for a missed stop can be an earlier one. */
   legIndex: index,
   /**

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { SECOND_MS } from '../../time/index.ts';
+import { SECOND_MS, toIso } from '../../time/index.ts';
 import { scheduledAlerts } from '../index.ts';
 import { at, eastboundRide, itineraryOf, NOON, walkLeg } from './support/itineraries.ts';
 import { Rider } from './support/rider.ts';
@@ -42,6 +42,44 @@ describe('the metro', () => {
       'Your station is about to come up: Fir. The station before yours is Elm. Listen for the station name.',
     ]);
     expect(rider.tick(600).cues.filter(({ text }) => /get off/i.test(text))).toEqual([]);
+  });
+
+  describe('with another train 6 minutes behind', () => {
+    const laterDepartures = [toIso(LEAVES_AT + 360 * SECOND_MS)];
+    const down = (legs = [toStation, { ...train, laterDepartures }, fromStation], now = NOON) =>
+      new Rider(itineraryOf(...legs), at(0, -200), {}, now).walk(at(0, -15));
+
+    it('warns again, with an "if", when the rider has not come up from the first', () => {
+      const rider = tickTo(down(), 360 + 449);
+      expect(rider.heard('estimate')).toEqual([
+        'If you took the next train: your station is about to come up: Fir. The station before yours is Elm. Listen for the station name.',
+      ]);
+      expect(scheduledAlerts(down().state).at(-1)).toMatchObject({
+        id: rider.cues.at(-1)?.notification?.id,
+        at: LEAVES_AT + 780 * SECOND_MS,
+      });
+    });
+
+    it('does not, once the rider has come up or has said which train they took', () => {
+      expect(
+        tickTo(down(), 560).appear(at(5000)).walk(at(5000, 30)).tick(400).heard('estimate'),
+      ).toEqual([]);
+      expect(tickTo(down(), 0).send({ type: 'imOnBoard' }).tick(900).heard('estimate')).toEqual([]);
+    });
+
+    it('takes a rider who goes down at the last moment to be on the planned one', () => {
+      expect(
+        tickTo(down(undefined, LEAVES_AT - 160 * SECOND_MS), 449).heard('getOff'),
+      ).toHaveLength(1);
+    });
+  });
+
+  it('does not call a station a station twice', () => {
+    const rider = new Rider(
+      itineraryOf({ ...toStation, toName: 'metrostantsia Obelya' }, train),
+      at(0, -200),
+    );
+    expect(rider.heard('walk')[0]).toMatch(/^Walk 200 metres to metrostantsia Obelya/);
   });
 
   it('does not leave while the fixes still show the rider at the station', () => {

@@ -79,6 +79,39 @@ describe('stops and alerts', () => {
     expect(rider.kinds).toEqual(['signalLost', 'signalBack', 'getOff']);
   });
 
+  it('gives the alert in a short gap that would hide the whole approach', () => {
+    const rider = aboard([eastboundRide([0, 600, 720])])
+      .ride(at(600))
+      .stand(10)
+      .go(6, at(618));
+    expect(rider.heard('getOff')).toEqual([]);
+    expect(rider.tick(12).heard('getOff')).toEqual(['Get off at the next stop: Cedar.']);
+  });
+
+  it('gives no alert in a gap that began at a halt, or before the stop before', () => {
+    const ride = eastboundRide([0, 600, 720]);
+    expect(aboard([ride]).ride(at(600)).stand(10).tick(100).heard('getOff')).toEqual([]);
+    expect(aboard([ride]).ride(at(590)).tick(100).heard('getOff')).toEqual([]);
+  });
+
+  it('names the change that a walk leads to', () => {
+    const tram = rideLeg([at(2000, -300), at(2000, -900)], { mode: 'tram' });
+    expect(aboard([bus, lastWalk, tram]).ride(at(1800)).heard('getOff')).toEqual([
+      'Get off at the next stop: Elm. A walk of 300 metres follows, to change to tram 94.',
+    ]);
+  });
+
+  it('says one thing at a time on a short ride of one stop', () => {
+    expect(
+      aboard([eastboundRide([0, 170])])
+        .ride(at(90))
+        .cues.map(({ text }) => text),
+    ).toEqual([
+      'You are on bus 94. Yours is the next stop: Birch.',
+      'Get off at the next stop: Birch.',
+    ]);
+  });
+
   it('warns of a crossing a few steps from the stop, with no speeds to go by', () => {
     const walk = walkLeg([at(2000, -5), at(2300, -5)], [{ kind: 'crossing', atM: 25 }]);
     const rider = Object.assign(aboard([bus, walk]), { quirks: { speed: null, course: null } });
@@ -183,6 +216,26 @@ describe('roads that are not straight', () => {
   });
 });
 
+describe('a turning loop before the stop', () => {
+  const loop = [at(0), at(600), at(600, 10), at(500, 10)];
+
+  it('finds the rider at the stop after a gap, though they walk the way that the bus came in', () => {
+    const ride = rideLeg([at(0), at(500, 10)], { shape: loop });
+    const rider = aboard([ride, walkLeg([at(500, 10), at(800, 10)])])
+      .ride(at(600))
+      .tick(22);
+    expect(
+      rider.appear(at(500, 5), 1, { speed: 1.3, course: 90 }).walk(at(800, 5)).view.status,
+    ).toBe('arrived');
+    expect(rider.heard('earlyExit', 'slowRide')).toEqual([]);
+  });
+
+  it('takes back a missed stop when the vehicle comes round to it', () => {
+    const rider = aboard().ride(at(2150), at(2000)).forget().stand(10);
+    expect(rider.kinds).toEqual(['arriving', 'walk']);
+  });
+});
+
 describe('leaving early', () => {
   const offEarly = () => aboard().ride(at(1600)).stand(5).walk(at(1600, -45));
 
@@ -282,6 +335,14 @@ describe('being carried off', () => {
     expect(rider.heard('getOff', 'missedStop')).toEqual([
       expect.stringMatching(/^You have passed/),
     ]);
+  });
+
+  it('takes no stray fix after the stop for a ride past it', () => {
+    const rider = Object.assign(aboard().ride(at(2000)).stand(12), {
+      quirks: { speed: null, course: null },
+    });
+    rider.appear(at(2000, -10), 8).appear(at(2120, -10), 8).appear(at(2120, -16), 5);
+    expect(rider.heard('missedStop')).toEqual([]);
   });
 
   it('finds the rider on the next vehicle when a gap has hidden the change', () => {

@@ -8,7 +8,7 @@ import {
   type Draft,
   type Message,
 } from '../draft.ts';
-import { exitCall, isMetro } from '../legs.ts';
+import { exitCall } from '../legs.ts';
 import { surestM } from '../sensing/track.ts';
 import type { RidePhase, Sample } from '../state.ts';
 import {
@@ -20,23 +20,23 @@ import {
   type Riding,
 } from './ride-messages.ts';
 import { metresToCall, rideRouteOf } from './ride-route.ts';
-import {
-  callLeftBy,
-  exitExpectedAt,
-  exitWindow,
-  isStillToCome,
-  timedAlerts,
-} from './running-times.ts';
+import { isStillToCome } from './running-times.ts';
 
 const STOP_NAME_M = 150;
 const GET_OFF_M = 300;
 export const ARRIVING_M = 50;
 const ARRIVING_SPEED = 3;
 const SILENCE_SECONDS = 180;
-/** On the surface, an outage this long is no longer a bridge or a bad street. */
-const BLIND_SECONDS = 75;
+/** About as long as the get-off alert takes to say. */
+const ALERT_SECONDS = 8;
 
-function alert(
+/** After an early exit, nothing takes the rider to be on board. */
+const ifAboard = (draft: Draft, message: Message): Message =>
+  hasProblem(draft, 'earlyExit')
+    ? (words) => `${words.ifOnBoard} ${withoutCapital(message(words))}`
+    : message;
+
+export function alert(
   draft: Draft,
   { leg, phase }: Riding,
   kind: NonNullable<RidePhase['alert']>,
@@ -45,14 +45,18 @@ function alert(
 ): void {
   phase.alert = kind;
   phase.alertAt = draft.progress.clock.now;
-  const ifAboard: Message = (words) => `${words.ifOnBoard} ${withoutCapital(message(words))}`;
-  say(draft, kind, hasProblem(draft, 'earlyExit') ? ifAboard : message, {
+  say(draft, kind, ifAboard(draft, message), {
     stopId: exitCall(leg).stopId,
     title,
   });
 }
 
-function nameStop(draft: Draft, riding: Riding, message: Message, options?: CueOptions): boolean {
+export function nameStop(
+  draft: Draft,
+  riding: Riding,
+  message: Message,
+  options?: CueOptions,
+): boolean {
   const { leg, phase } = riding;
   const next = phase.leftCall + 1;
   if (phase.namedCall >= next) return false;
@@ -122,61 +126,19 @@ export function announceRide(draft: Draft, riding: Riding, sample: Sample): void
     if (phase.alert !== 'arriving') {
       alert(draft, riding, 'arriving', arrivingMessage(draft, leg));
     }
-  } else if (toNextM <= STOP_NAME_M) {
+  } else if (toNextM <= STOP_NAME_M && secondsSince(draft, phase.alertAt) >= ALERT_SECONDS) {
     nameStop(draft, riding, (words) => words.yourStopNear(exitName(leg, words)));
   }
 }
 
-/** With no fixes: the metro's alerts, and on the surface one warning that promises nothing. */
-export function announceByRunningTimes(draft: Draft, riding: Riding): void {
-  const { leg, phase } = riding;
-  const { now } = draft.progress.clock;
-  const due = timedAlerts(leg, phase.anchor).filter(({ at }) => at <= now);
-  const latest = due[due.length - 1];
-
-  if (!isMetro(leg)) {
-    const isBlind = secondsSince(draft, phase.anchor.at) >= BLIND_SECONDS;
-    if (
-      isBlind &&
-      latest?.kind === 'getOff' &&
-      !phase.hasToldEstimate &&
-      isStillToCome(phase, 'getOff')
-    ) {
-      phase.hasToldEstimate = true;
-      say(draft, 'estimate', (words) => words.stopEstimate(exitName(leg, words)), {
-        title: (words) => words.getReadyTitle,
-      });
-    }
-    return;
-  }
-
-  phase.leftCall = Math.max(phase.leftCall, callLeftBy(leg, phase.anchor, now));
-  if (now > exitWindow(leg, phase.anchor).latestAt && isStillToCome(phase, 'getOff')) {
-    // The phone slept through the ride, and the scheduled notifications gave the alerts.
-    phase.alert = 'getOff';
-    phase.alertAt = now;
-  } else if (latest && isStillToCome(phase, latest.kind)) {
-    alert(draft, riding, latest.kind, latest.message, (words) => words.listenTitle);
-  } else if (phase.alert === null && secondsSince(draft, draft.progress.spokeAt) >= 10) {
-    const { name } = leg.calls[phase.leftCall + 1]!;
-    nameStop(draft, riding, (words) => words.nextStationAbout(words.name(name)));
-  }
-  const isDue = now >= exitExpectedAt(leg, phase.anchor) && phase.alert === 'getOff';
-  if (isDue && !phase.hasToldEstimate && secondsSince(draft, phase.alertAt) >= 20) {
-    phase.hasToldEstimate = true;
-    say(draft, 'metro', (words) => words.stationDue(exitName(leg, words)));
-  }
-}
-
 export function reassureRide(draft: Draft, riding: Riding): void {
-  const { progress } = draft;
-  if (progress.problem || secondsSince(draft, progress.spokeAt) < SILENCE_SECONDS) return;
+  const { problem, spokeAt } = draft.progress;
+  if ((problem && problem.cause !== 'unsure') || secondsSince(draft, spokeAt) < SILENCE_SECONDS)
+    return;
   const { leg, phase } = riding;
-  say(draft, 'reassure', (words) =>
-    sentences(
-      stopsLeft(riding) > 1
-        ? words.stillRiding(countedStops(leg, stopsLeft(riding), words))
-        : words.yoursIsNext(words.distance(rideRouteOf(leg).exitM - phase.passedM)),
-    ),
-  );
+  const message: Message = (words) =>
+    stopsLeft(riding) > 1
+      ? words.stillRiding(countedStops(leg, stopsLeft(riding), words))
+      : words.yoursIsNext(words.distance(rideRouteOf(leg).exitM - phase.passedM));
+  say(draft, 'reassure', ifAboard(draft, message));
 }

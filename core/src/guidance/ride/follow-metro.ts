@@ -2,12 +2,11 @@ import { interpolated, metresBetween } from '../../geo/index.ts';
 import { SECOND_MS } from '../../time/index.ts';
 import { sentences } from '../../wording/index.ts';
 import { say, secondsSince, type Draft } from '../draft.ts';
-import { exitCall, isMetro, isMetroChange, legAt } from '../legs.ts';
+import { exitCall, isBeforeTrain } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
 import { slowSeconds } from '../sensing/motion.ts';
 import { NO_TRACK, surestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
-
 import { advance, followRide, isOnNextWalk } from './follow-ride.ts';
 import { keepsWalkingPace } from './on-foot.ts';
 import { rideLengthMessage, stopsLeft, type Riding } from './ride-messages.ts';
@@ -83,9 +82,7 @@ export function followMetro(draft: Draft, riding: Riding, sample: Sample): void 
 /** Before another train no fix will come, so the running time alone ends the ride. */
 export function followMetroByTime(draft: Draft, riding: Riding): void {
   const { leg, phase } = riding;
-  const next = draft.progress.legIndex + 1;
-  if (!isEstimated(draft, riding)) return;
-  if (!isMetro(legAt(draft, next)) && !isMetroChange(draft, next)) return;
+  if (!isEstimated(draft, riding) || !isBeforeTrain(draft, draft.progress.legIndex)) return;
   const { earliestAt, latestAt } = exitWindow(leg, phase.anchor);
   const isJustAlerted = phase.alert !== null && secondsSince(draft, phase.alertAt) < 30;
   if (draft.progress.clock.now >= latestAt && !isJustAlerted) {

@@ -103,15 +103,15 @@ function hasGotOff(draft: Draft, riding: Riding, sample: Sample): boolean {
   if (
     isPastExit &&
     slowSeconds(motion) >= 30 &&
+    phase.passedM >= rideRouteOf(leg).exitM - AT_EXIT_M &&
     (isLastLeg(draft) || isOnNextWalk(draft, sample))
   ) {
-    return phase.passedM >= rideRouteOf(leg).exitM - AT_EXIT_M;
+    return true;
   }
   if (distanceM <= EARLY_EXIT_M && stopsLeft(riding) === 1 && hasWalkedAway(motion, riding, 15)) {
     return !isLastLeg(draft) || phase.closestExitM <= ARRIVING_M;
   }
   // The stop may have come and gone in a gap in the fixes.
-
   const isOffLine = (phase.track.offM ?? OFF_LINE_M) > phase.usualOffM + 20 + 2 * sample.accuracy;
   return (
     (recentOutageSeconds(motion, 60) > 0 || hasProblem(draft, 'earlyExit')) &&
@@ -123,7 +123,6 @@ function hasGotOff(draft: Draft, riding: Riding, sample: Sample): boolean {
 
 export function followRide(draft: Draft, riding: Riding, sample: Sample): void {
   const { leg, phase } = riding;
-
   phase.track = trackedOnRide(leg, phase.track, sample, draft.progress.motion, phase.leftCall);
   if (phase.track.offM !== null) advance(draft, riding, sample);
   noteVehicle(draft, riding, sample);

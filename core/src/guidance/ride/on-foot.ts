@@ -1,4 +1,10 @@
-import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
+import {
+  bearingBetween,
+  intervalAt,
+  metresBetween,
+  turnBetween,
+  type MeasuredPath,
+} from '../../geo/index.ts';
 import { secondsBetween, slowSeconds, trailBefore, WALKING_LIMIT } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
@@ -8,8 +14,10 @@ import { OFF_LINE_M, rideRouteOf } from './ride-route.ts';
 // A bus at a light drifts, and a bus in a jam creeps at walking pace. What neither does is go
 // sideways or backwards, so that is the surest evidence for a rider on foot.
 
-const NET_MOVEMENT_M = 20;
-export const GOOD_FIX_M = 30;
+export const ON_FOOT_SECONDS = 30;
+export const NET_MOVEMENT_M = 20;
+/** The worst fix that can show a rider walking. */
+export const ON_FOOT_FIX_M = 30;
 const SLOWEST_WALK = 0.5;
 const RECENT_SECONDS = 24;
 /** Fixes that run further off the drawn line than this show that it is not the road. */
@@ -18,6 +26,8 @@ const LINE_IS_ROAD_M = { shaped: 30, chord: 15 };
 const ROAD_MEMORY_SECONDS = 75;
 /** Metres a second away from the road's direction, which a vehicle's readings do not keep up. */
 const STRAYING_SPEED = 0.5;
+/** How many times its accuracy a standing vehicle's fix may drift, once in thousands of trips. */
+const DRIFT = { atStop: 3.2, elsewhere: 3.8 };
 
 export const mean = (values: number[]) =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -54,6 +64,12 @@ function strayingSpeed(trail: Sample[], last: Sample, roadBearings: number[]): n
   return Math.hypot(part(Math.sin), Math.min(0, part(Math.cos)));
 }
 
+/** Every way that the road runs between two places along it. */
+function bearingsBetween({ points, atM }: MeasuredPath, fromM: number, toM: number): number[] {
+  const bends = points.slice(intervalAt(atM, fromM), intervalAt(atM, toM) + 2);
+  return bends.slice(1).map((point, index) => bearingBetween(bends[index]!, point));
+}
+
 /** Net movement, without whatever the last fix alone leapt. */
 function steadyMovementM(trail: Sample[], last: Sample): number {
   const first = trail[0]!;
@@ -71,7 +87,7 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
   if (movedM < NET_MOVEMENT_M) return false;
   const accuracyM = mean(trail.map(({ accuracy }) => accuracy));
   const pace = paceOf(trail, last);
-  if (Math.max(accuracyM, last.accuracy) > GOOD_FIX_M || pace === 'standing') return false;
+  if (Math.max(accuracyM, last.accuracy) > ON_FOOT_FIX_M || pace === 'standing') return false;
 
   const { path, hasShape } = rideRouteOf(leg);
   const alongM = likeliestM(phase.track);
@@ -85,9 +101,7 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
     if (!hasTurnedOff || slowSeconds(motion) > ROAD_MEMORY_SECONDS) return false;
   }
 
-  const roads = [-movedM, -movedM / 2, -5, 5, 15].map((metres) =>
-    bearingAlong(path, alongM + metres),
-  );
+  const roads = bearingsBetween(path, alongM - movedM, alongM + Math.max(15, 1.5 * accuracyM));
   const isBackwards = roads.some((road) => Math.abs(turnBetween(road, heading)) > 90);
   // A phone that overstates its accuracy gives itself away while the vehicle is moving.
   const noiseM = Math.max(accuracyM, 1.9 * phase.usualOffM);
@@ -99,19 +113,15 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
   const straying = strayingSpeed(trail, last, roads);
   // Doors open at stops, so less evidence is needed there.
   const isFromStop = phase.haltedCall !== null;
-  if (straying === null)
-    return awayM >= Math.max(NET_MOVEMENT_M, (isFromStop ? 2.6 : 3.5) * noiseM);
-  const isPlain = isFromStop && pace === 'walking' && straying >= STRAYING_SPEED;
-  return (
-    awayM >=
-    (isPlain ? Math.max(10, noiseM) : Math.max(NET_MOVEMENT_M, (isFromStop ? 3 : 4) * noiseM))
-  );
+  const isPlain = isFromStop && pace === 'walking' && (straying ?? 0) >= STRAYING_SPEED;
+  if (isPlain) return awayM >= Math.max(NET_MOVEMENT_M / 2, noiseM);
+  return awayM >= Math.max(NET_MOVEMENT_M, (isFromStop ? DRIFT.atStop : DRIFT.elsewhere) * noiseM);
 }
 
 /** Steady walking pace, in any direction. */
 export function keepsWalkingPace(motion: Motion, seconds: number): boolean {
   const { last } = motion;
-  if (!last || last.accuracy > GOOD_FIX_M || slowSeconds(motion) < seconds) return false;
+  if (!last || last.accuracy > ON_FOOT_FIX_M || slowSeconds(motion) < seconds) return false;
   const all = slowTrail(motion, last);
   const trail = all.slice(all.indexOf(trailBefore(all, last, seconds) ?? all[0]!));
   const pace = paceOf(trail, last);

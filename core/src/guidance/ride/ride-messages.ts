@@ -18,6 +18,15 @@ export const stopsLeft = ({ leg, phase }: Riding): number => leg.calls.length - 
 
 export const exitName = (ride: RideLeg, words: CueWords): string => words.name(exitCall(ride).name);
 
+const NAMES_A_STATION = /^(метростанция|metrostantsia) /iu;
+
+/** A stop or station of a ride, with the word for it unless its name has one. */
+export function stopCalled(ride: RideLeg, name: string, words: CueWords): string {
+  const said = words.name(name);
+  if (!isMetro(ride)) return words.place('stop', said);
+  return NAMES_A_STATION.test(said) ? said : words.place('station', said);
+}
+
 export const lineAndHeading = (ride: RideLeg, words: CueWords): string =>
   ride.headsign
     ? words.lineTowards(words.line(ride.line), words.name(ride.headsign))
@@ -44,17 +53,18 @@ export function rideLengthMessage(riding: Riding, isEstimated: boolean): Message
     const stops = countedStops(leg, stopsLeft(riding), words);
     const name = exitName(leg, words);
     if (isEstimated) return sentences(words.stationsAbout(name, stops), stationBefore(leg, words));
-    return isMetro(leg) ? words.metroCount(stops, name) : words.getOffIn(stops, name);
+    if (isMetro(leg)) return words.metroCount(stops, name);
+    return stopsLeft(riding) === 1 ? words.getOffFirst(name) : words.getOffIn(stops, name);
   };
 }
 
 function whatFollows(state: GuidanceState, words: CueWords): string | undefined {
   const { legIndex } = state.progress;
   const next = legAt(state, legIndex + 1);
-  if (next?.type === 'walk' && next.distanceM > SAME_KERB_M) {
-    return words.thenWalk(words.distance(next.distanceM));
-  }
   const ride = rideAt(state, legIndex + 1) ?? rideAt(state, legIndex + 2);
+  if (next?.type === 'walk' && next.distanceM > SAME_KERB_M) {
+    return words.thenWalk(words.distance(next.distanceM), ride ? words.line(ride.line) : null);
+  }
   return ride && words.thenChange(words.line(ride.line));
 }
 

@@ -114,7 +114,9 @@ export function trackedOnRide(
 ): Track {
   const { path, callM, isChord } = rideRouteOf(ride);
   const withinM = OFF_LINE_M + sample.accuracy / 2;
-  const candidates = candidatesOn(path, sample, motion, withinM, 10 + sample.accuracy).filter(
+  // At walking pace the course may be the rider's own, who has stepped off.
+  const course = motion.fastSince === null ? null : motion.course;
+  const candidates = candidatesOn(path, sample, course, withinM, 10 + sample.accuracy).filter(
     ({ alongM }) => !isChord[intervalAt(callM, alongM)],
   );
 

@@ -1,10 +1,11 @@
 import { intervalAt } from '../../geo/index.ts';
 import type { RideLeg } from '../../model/index.ts';
 import { MINUTE_MS, SECOND_MS } from '../../time/index.ts';
-import { sentences, spokenDuration } from '../../wording/index.ts';
+import { sentences, spokenDuration, withoutCapital } from '../../wording/index.ts';
 import { secondsSince, type Message } from '../draft.ts';
-import { isMetro } from '../legs.ts';
+import { isBeforeTrain, isMetro, rideAt } from '../legs.ts';
 import type { GuidanceState, RidePhase } from '../state.ts';
+import { departureFrom } from '../wait/departures.ts';
 import { exitName, stationBefore, stationNearMessage, type Riding } from './ride-messages.ts';
 import { rideRouteOf } from './ride-route.ts';
 
@@ -15,6 +16,7 @@ export const RUNNING_ERROR = 0.1;
 /** Time to gather oneself, which also covers a timetable rounded to the minute. */
 const NOTICE_MS = 35 * SECOND_MS;
 const DWELL_MS = 20 * SECOND_MS;
+const COMING_UP_MS = MINUTE_MS;
 export const SIGHTING_SECONDS = 20;
 
 /** On a train that the fixes are not following, so that its place comes from running times. */
@@ -66,6 +68,26 @@ export function timedAlerts(ride: RideLeg, anchor: Anchor): TimedAlert[] {
   return ride.calls.length > 2
     ? [{ kind: 'getReady', at: getReadyAt, message: getReady }, getOff]
     : [getOff];
+}
+
+/**
+ * A rider who was only assumed to be on a train, and has not come up since, may be on the next.
+ * Before a change of trains nobody comes up, so there the silence says nothing.
+ */
+export function nextTrainAlert(
+  state: GuidanceState,
+  legIndex: number,
+  anchor: Anchor,
+): { at: number; until: number; message: Message } | null {
+  const ride = rideAt(state, legIndex)!;
+  const next = anchor.isAssumed && departureFrom(state, legIndex, anchor.at + MINUTE_MS);
+  if (!next || isBeforeTrain(state, legIndex)) return null;
+  const { earliestAt, latestAt } = exitWindow(ride, { ...anchor, at: next.at });
+  return {
+    at: Math.max(earliestAt - NOTICE_MS, exitExpectedAt(ride, anchor) + COMING_UP_MS),
+    until: latestAt,
+    message: (words) => `${words.ifNextTrain} ${withoutCapital(stationNearMessage(ride)(words))}`,
+  };
 }
 
 const ALERT_ORDER = [null, 'getReady', 'getOff', 'arriving'];

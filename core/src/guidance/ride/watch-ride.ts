@@ -2,33 +2,27 @@ import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../
 import type { RideLeg } from '../../model/index.ts';
 import { SECOND_MS } from '../../time/index.ts';
 import { clearProblem, hasProblem, say, type Draft } from '../draft.ts';
-import { exitCall, isMetro } from '../legs.ts';
+import { exitCall } from '../legs.ts';
 import { askBackend, raise } from '../problems.ts';
-import { recentOutageSeconds } from '../sensing/motion.ts';
+import { isBeingCarried, recentOutageSeconds } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
-import { walkedStretch, type Stretch } from './even-pace.ts';
-import { EARLY_EXIT_M } from './follow-ride.ts';
-import { hasWalkedAway } from './on-foot.ts';
-import { stopsLeft, type Riding } from './ride-messages.ts';
+import type { Riding } from './ride-messages.ts';
 import { rideRouteOf, sidewaysM } from './ride-route.ts';
 import { isStillToCome } from './running-times.ts';
+import { takeBackExit, watchForExit } from './watch-exit.ts';
 
 const MISSED_STOP_M = 100;
 const PASSED_BY_M = 60;
 export const BACKWARDS_M = 300;
 const OFF_LINE_SECONDS = 30;
-const ON_FOOT_SECONDS = 30;
-/** This near their stop a rider is at the door, and may be let off in a queue. */
-const NEAR_END_M = 500;
-const BY_STOP_M = 20;
-const GOOD_FIX_M = 50;
+/** The worst fix that can show a vehicle going astray. */
+const IN_VEHICLE_FIX_M = 50;
 const TOP_VEHICLE_SPEED = 25;
 
 export const isCarriedPast = ({ progress }: Draft, ride: RideLeg, sample: Sample): boolean =>
-  progress.motion.isRiding &&
-  progress.motion.jumpedAt !== sample.time &&
-  sample.accuracy <= GOOD_FIX_M &&
+  isBeingCarried(progress.motion) &&
+  sample.accuracy <= IN_VEHICLE_FIX_M &&
   metresBetween(sample, exitCall(ride)) > MISSED_STOP_M;
 
 export function reportMissedStop(draft: Draft, legIndex: number, ride: RideLeg): void {
@@ -83,7 +77,7 @@ function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
     const isOffLine = sample.time - (phase.offSince ?? Infinity) >= OFF_LINE_SECONDS * SECOND_MS;
     if (
       motion.isRiding &&
-      sample.accuracy <= GOOD_FIX_M &&
+      sample.accuracy <= IN_VEHICLE_FIX_M &&
       (isOffLine || (backM >= BACKWARDS_M && isHeadingBack(riding, motion)))
     ) {
       raise(draft, 'wrongWay', { metres: alongM });
@@ -101,45 +95,9 @@ function watchDirection(draft: Draft, riding: Riding, sample: Sample): void {
   say(draft, 'onRoute', (words) => words.backOnLine);
 }
 
-/** The stretch leads away from a stop where the vehicle halted, and so opened its doors. */
-function leadsFromStop({ leg, phase }: Riding, { from }: Stretch, sample: Sample): boolean {
-  if (phase.haltedCall === null || phase.haltedCall === 0) return false;
-  const call = leg.calls[phase.haltedCall]!;
-  const fromM = metresBetween(call, from);
-  const isLeaving = metresBetween(call, sample) - fromM >= metresBetween(from, sample) / 2;
-  return isLeaving && fromM <= BY_STOP_M + from.accuracy;
-}
-
-function watchForExit(draft: Draft, riding: Riding, sample: Sample): void {
-  const { leg, phase } = riding;
-  const { motion } = draft.progress;
-  const metres = metresBetween(sample, exitCall(leg));
-  if (metres <= EARLY_EXIT_M || phase.isSurelyAboard || isMetro(leg)) return;
-  if (hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) return raise(draft, 'earlyExit', { metres });
-
-  // A vehicle that creeps evenly looks the same as a walker. So the exit is declared only where a
-  // rider is likeliest to get off by mistake, and elsewhere the rider is asked.
-  const stretch = walkedStretch(motion);
-  if (!stretch) return;
-  const isFromStop = leadsFromStop(riding, stretch, sample);
-  const isNearEnd = stopsLeft(riding) === 1 || metres <= NEAR_END_M;
-  const isEvenNearEnd = stretch.isEven && isNearEnd;
-  const call = phase.haltedCall ?? phase.leftCall;
-  if (isFromStop && isEvenNearEnd) {
-    raise(draft, 'earlyExit', { metres });
-  } else if ((isFromStop || isEvenNearEnd) && phase.askedCall !== call) {
-    phase.askedCall = call;
-    say(draft, 'slowRide', (words) => words.slowRide(words.distance(metres)));
-  }
-}
-
 export function watchRide(draft: Draft, riding: Riding, sample: Sample): void {
   if (hasProblem(draft, 'missedStop')) return;
-  if (hasProblem(draft, 'earlyExit')) {
-    if (!draft.progress.motion.isRiding) return;
-    clearProblem(draft);
-    say(draft, 'onRoute', (words) => words.stillOnBoard);
-  }
+  takeBackExit(draft);
   if (hasPassedExit(draft, riding, sample)) {
     reportMissedStop(draft, draft.progress.legIndex, riding.leg);
     return;

@@ -5,6 +5,7 @@ import type { Motion, Sample } from '../state.ts';
 
 /** Metres a second. Anything faster is not a person on foot. */
 export const WALKING_LIMIT = 2.5;
+const VEHICLE_SPEED = 3.5;
 const TOP_SPEED = 50;
 const ASSUMED_ACCURACY_M = 12;
 const GAP_SECONDS = 10;
@@ -172,7 +173,7 @@ function believed(motion: Motion, raw: Sample): Motion {
   const fastSince = isFast ? (motion.fastSince ?? sample.time) : null;
   const isRiding =
     fastSince !== null &&
-    ((reading ?? 0) > 3.5 ||
+    ((reading ?? 0) > VEHICLE_SPEED ||
       sample.time - fastSince > (BASE_SECONDS + TRAIL_STEP_SECONDS) * SECOND_MS ||
       (base !== undefined && leastSpeed(base, sample, 5) > WALKING_LIMIT));
 
@@ -192,6 +193,23 @@ function believed(motion: Motion, raw: Sample): Motion {
     slowSince: isFast ? null : (motion.slowSince ?? sample.time),
     isRiding,
   };
+}
+
+/** Vehicle speed that is not one displaced fix, or a false place that then stands still. */
+export function isBeingCarried({
+  isRiding,
+  last,
+  beforeLast,
+  fastSince,
+  jumpedAt,
+}: Motion): boolean {
+  if (!isRiding || !last || jumpedAt === last.time) return false;
+  if (last.speed !== null) return true;
+  return (
+    fastSince !== last.time &&
+    beforeLast !== null &&
+    leastSpeed(beforeLast, last, 0) > VEHICLE_SPEED
+  );
 }
 
 /** How long the fixes have shown nothing above walking pace. */

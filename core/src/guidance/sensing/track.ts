@@ -36,7 +36,7 @@ export const misfitOf = (offM: number, spreadM: number): number =>
 export function candidatesOn(
   path: MeasuredPath,
   sample: Sample,
-  { course }: Motion,
+  course: number | null,
   withinM: number,
   spreadM: number,
 ): Candidate[] {

@@ -3,7 +3,7 @@ import { cityTime, MINUTE_MS } from '../../time/index.ts';
 import { sentences, spokenDuration, type CueWords } from '../../wording/index.ts';
 import type { Message } from '../draft.ts';
 import { boardingCall, isMetro, rideAt } from '../legs.ts';
-import { lineAndHeading } from '../ride/ride-messages.ts';
+import { lineAndHeading, stopCalled } from '../ride/ride-messages.ts';
 import type { Departure, GuidanceState, Problem, WaitPhase } from '../state.ts';
 import { connectionAfter, departureFrom, lineBefore } from './departures.ts';
 
@@ -20,7 +20,8 @@ const CLOCK_TIME_FROM_MINUTES = 10;
 export function whenText(state: GuidanceState, at: number, words: CueWords): string {
   const minutes = (at - state.progress.clock.now) / MINUTE_MS;
   if (minutes < 0.5) return words.now;
-  const inTime = words.inTime(spokenDuration(minutes, words.lang));
+  // Rounded down, as on the screens: a rider who is told too much time is late.
+  const inTime = words.inTime(spokenDuration(Math.floor(minutes), words.lang));
   const offsets = state.plan.itinerary.utcOffsets;
   if (!offsets?.length || minutes < CLOCK_TIME_FROM_MINUTES) return inTime;
   const atClock = words.atClock(cityTime(at, offsets));
@@ -42,7 +43,7 @@ export function departureText(
 }
 
 export const boardingPlace = (ride: RideLeg, words: CueWords): string =>
-  words.place(isMetro(ride) ? 'station' : 'stop', words.name(boardingCall(ride).name));
+  stopCalled(ride, boardingCall(ride).name, words);
 
 /** `opening` is how the rider comes to be there: by a walk that has just ended, or not. */
 export function waitMessage(

@@ -13,6 +13,7 @@ import {
 } from '../../wording/index.ts';
 import type { Message } from '../draft.ts';
 import { isMetro, isMetroChange, legAt, rideAt } from '../legs.ts';
+import { stopCalled } from '../ride/ride-messages.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { GuidanceState } from '../state.ts';
 import { remainingWalkM, wayOn, type Walking } from './walk-place.ts';
@@ -23,8 +24,7 @@ const TOO_CLOSE_TO_MEASURE_M = 7.5;
 
 export function walkTarget(state: GuidanceState, { leg }: Walking, words: CueWords): string {
   const ride = rideAt(state, state.progress.legIndex + 1);
-  const kind = isMetro(ride) ? 'station' : ride ? 'stop' : 'place';
-  return words.place(kind, words.name(leg.toName));
+  return ride ? stopCalled(ride, leg.toName, words) : words.name(leg.toName);
 }
 
 const withName = <T extends { name?: string }>(thing: T, words: CueWords): T => ({

@@ -22,7 +22,7 @@ export function trackedOnWalk(leg: WalkLeg, track: Track, sample: Sample, motion
   const candidates = candidatesOn(
     path,
     sample,
-    motion,
+    motion.course,
     offRouteLimitM(sample),
     Math.max(5, sample.accuracy),
   );

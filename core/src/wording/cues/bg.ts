@@ -15,7 +15,7 @@ const buttons: Phrasebook['buttons'] = {
 const quoted = (button: keyof typeof buttons) => `„${buttons[button]}“`;
 
 const DIRECTIONS = { ahead: 'пред вас', behind: 'зад вас', left: 'вляво', right: 'вдясно' };
-const PLACES = { stop: 'спирка ', station: 'станция ', place: '' };
+const PLACES = { stop: 'спирка ', station: 'станция ' };
 
 export const bulgarian: Phrasebook = {
   buttons,
@@ -38,7 +38,7 @@ export const bulgarian: Phrasebook = {
   noPavementAhead: 'Предстои участък без тротоар',
   featureAhead: (feature) => feature,
   inDistance: (distance) => `след ${distance}`,
-  afterPoint: { crossing: 'отвъд пресичането', turn: 'отвъд завоя' },
+  afterPoint: { crossing: 'отвъд по-близкото пресичане', turn: 'отвъд по-близкия завой' },
   first: (action) => `Първо ${action}`,
   next: (action) => `После ${action}`,
   theCrossing: 'е пресичането',
@@ -85,6 +85,7 @@ export const bulgarian: Phrasebook = {
 
   onBoard: (line) => `Пътувате с ${line}.`,
   getOffIn: (stops, name) => `Вашата спирка, ${name}, е след ${stops}.`,
+  getOffFirst: (name) => `Вашата спирка е следващата: ${name}.`,
   getOffInTitle: (stops) => `Слезте след ${stops}`,
   nextStop: (name) => `Следваща спирка: ${name}.`,
   yourStopNear: (name) => `Наближавате вашата спирка, ${name}.`,
@@ -99,15 +100,17 @@ export const bulgarian: Phrasebook = {
   getOffHere: (name) => `Слезте на тази спирка: ${name}.`,
   ifOnBoard: 'Ако още сте в превозното средство:',
   requestStop: 'Спирката е по желание, дайте знак на водача.',
-  thenWalk: (distance) => `Следват ${distance} пеша.`,
+  thenWalk: (distance, line) =>
+    `Следват ${distance} пеша${line ? ` и прекачване на ${line}` : ''}.`,
   thenChange: (line) => `Там се прекачвате на ${line}.`,
   arriving: (name) => `Пристигате на ${name}. Слезте, когато вратите се отворят.`,
   arrivingTitle: 'Слезте, когато вратите се отворят',
   crossingAtStop: 'Точно до спирката има пресичане.',
   stillRiding: (stops) => `Не слизайте. Имате още ${stops}.`,
   yoursIsNext: (distance) => `Още не слизайте. Вашата спирка е след ${distance}.`,
-  slowRide: (distance) =>
-    `Движите се със скоростта на пешеходец, на ${distance} преди вашата спирка. Ако вече сте слезли, натиснете ${quoted('imOff')}.`,
+  slowRide: (earlyExit) =>
+    `Движите се със скоростта на пешеходец. Ако вече не пътувате: ${earlyExit}`,
+  slowRideChoices: `В такъв случай натиснете ${quoted('walkToStop')} или ${quoted('takeNextVehicle')}.`,
   earlyExit: (distance) => `Слязохте преди вашата спирка; тя е на ${distance}.`,
   earlyExitChoices: `Натиснете ${quoted('walkToStop')}, ${quoted('takeNextVehicle')} или ${quoted('stillOnBoard')}.`,
   stillOnBoard: 'Пътуването продължава. Известията за спирките са включени.',
@@ -128,11 +131,12 @@ export const bulgarian: Phrasebook = {
   stationsAbout: (name, stations) => `Вашата станция, ${name}, е след около ${stations}.`,
   stationNear: (name) => `Вашата станция вероятно наближава: ${name}.`,
   listenForStation: 'Слушайте за името на станцията.',
+  ifNextTrain: 'Ако сте взели следващия влак:',
   stationDue: (name) =>
     `Горе-долу сега трябва да стигнете до ${name}. Слушайте за името на станцията. На перона натиснете ${quoted('imOff')}.`,
   stationSet: (name) => `Броенето продължава от ${name}.`,
   stopEstimate: (name) =>
-    `Още няма сигнал. По разписание вашата спирка, ${name}, наближава. Слушайте за името ѝ или попитайте водача.`,
+    `Няма сигнал. По разписание вашата спирка, ${name}, наближава. Слушайте за името ѝ или попитайте водача.`,
 
   signalLost: {
     walk: 'Няма сигнал за местоположение. Предупрежденията за пресичания и завои са спрени.',

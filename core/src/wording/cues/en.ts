@@ -21,7 +21,7 @@ const DIRECTIONS = {
 export const english: Phrasebook = {
   buttons,
   unnamedLine: 'your line',
-  place: (kind, name) => (kind === 'place' ? name : `the ${kind} ${name}`),
+  place: (kind, name) => `the ${kind} ${name}`,
   lineTowards: (line, headsign) => `${line} towards ${headsign}`,
   inTime: (duration) => `in ${duration}`,
   atClock: (time) => `at ${time}`,
@@ -38,7 +38,7 @@ export const english: Phrasebook = {
   noPavementAhead: 'No pavement ahead',
   featureAhead: (feature) => `${feature} ahead`,
   inDistance: (distance) => `in ${distance}`,
-  afterPoint: { crossing: 'beyond the crossing', turn: 'beyond the turn' },
+  afterPoint: { crossing: 'beyond the nearer crossing', turn: 'beyond the nearer turn' },
   first: (action) => `First ${action}`,
   next: (action) => `Then ${action}`,
   theCrossing: 'the crossing',
@@ -85,6 +85,7 @@ export const english: Phrasebook = {
 
   onBoard: (line) => `You are on ${line}.`,
   getOffIn: (stops, name) => `Your stop, ${name}, is in ${stops}.`,
+  getOffFirst: (name) => `Yours is the next stop: ${name}.`,
   getOffInTitle: (stops) => `Get off in ${stops}`,
   nextStop: (name) => `Next stop: ${name}.`,
   yourStopNear: (name) => `Coming up to your stop, ${name}.`,
@@ -99,15 +100,16 @@ export const english: Phrasebook = {
   getOffHere: (name) => `Get off at this stop: ${name}.`,
   ifOnBoard: 'If you are still on board:',
   requestStop: 'It is a request stop, so signal the driver.',
-  thenWalk: (distance) => `A walk of ${distance} follows.`,
+  thenWalk: (distance, line) =>
+    `A walk of ${distance} follows${line ? `, to change to ${line}` : ''}.`,
   thenChange: (line) => `There you change to ${line}.`,
   arriving: (name) => `Arriving at ${name}. Get off when the doors open.`,
   arrivingTitle: 'Get off when the doors open',
   crossingAtStop: 'There is a crossing right by the stop.',
   stillRiding: (stops) => `Stay on board. ${stops} to go.`,
   yoursIsNext: (distance) => `Stay on board. Your stop is ${distance} ahead.`,
-  slowRide: (distance) =>
-    `You are moving at walking pace, ${distance} before your stop. If you are no longer on board, tap ${buttons.imOff}.`,
+  slowRide: (earlyExit) => `You are moving at walking pace. If you got off: ${earlyExit}`,
+  slowRideChoices: `In that case, tap ${buttons.walkToStop} or ${buttons.takeNextVehicle}.`,
   earlyExit: (distance) => `You left before your stop; it is ${distance} away.`,
   earlyExitChoices: `Tap ${buttons.walkToStop}, ${buttons.takeNextVehicle}, or ${buttons.stillOnBoard}.`,
   stillOnBoard: 'You are on board. Stop alerts continue.',
@@ -127,11 +129,12 @@ export const english: Phrasebook = {
   stationsAbout: (name, stations) => `Your station, ${name}, is in about ${stations}.`,
   stationNear: (name) => `Your station is about to come up: ${name}.`,
   listenForStation: 'Listen for the station name.',
+  ifNextTrain: 'If you took the next train:',
   stationDue: (name) =>
     `You should reach ${name} about now. Listen for the station name. On the platform, tap ${buttons.imOff}.`,
   stationSet: (name) => `Counting from ${name}.`,
   stopEstimate: (name) =>
-    `Still no location. By the timetable your stop, ${name}, is about to come up. Listen for its name, or ask the driver.`,
+    `No location signal. By the timetable your stop, ${name}, is about to come up. Listen for its name, or ask the driver.`,
 
   signalLost: {
     walk: 'Location signal lost. Crossing and turn warnings are on hold.',

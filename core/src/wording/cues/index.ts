@@ -6,7 +6,7 @@ import { bulgarian } from './bg.ts';
 import { english } from './en.ts';
 import type { Phrasebook } from './phrasebook.ts';
 
-export type { PlaceKind, RelativeDirection, RiderAction } from './phrasebook.ts';
+export type { RelativeDirection, RiderAction } from './phrasebook.ts';
 
 /** A phrasebook, with names in the form for the voice or for the screen. */
 export interface CueWords extends Phrasebook {

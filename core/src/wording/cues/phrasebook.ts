@@ -1,7 +1,6 @@
 import type { StreetSide } from '../../model/index.ts';
 
 export type RelativeDirection = 'ahead' | 'right' | 'behind' | 'left';
-export type PlaceKind = 'stop' | 'station' | 'place';
 
 /** The buttons that guidance offers, and names aloud. */
 export type RiderAction =
@@ -21,7 +20,7 @@ export type RiderAction =
 export interface Phrasebook {
   buttons: Record<RiderAction, string>;
   unnamedLine: string;
-  place(kind: PlaceKind, name: string): string;
+  place(kind: 'stop' | 'station', name: string): string;
   lineTowards(line: string, headsign: string): string;
   inTime(duration: string): string;
   atClock(time: string): string;
@@ -82,6 +81,7 @@ export interface Phrasebook {
 
   onBoard(line: string): string;
   getOffIn(stops: string, name: string): string;
+  getOffFirst(name: string): string;
   getOffInTitle(stops: string): string;
   nextStop(name: string): string;
   yourStopNear(name: string): string;
@@ -95,14 +95,15 @@ export interface Phrasebook {
   getOffHere(name: string): string;
   ifOnBoard: string;
   requestStop: string;
-  thenWalk(distance: string): string;
+  thenWalk(distance: string, line: string | null): string;
   thenChange(line: string): string;
   arriving(name: string): string;
   arrivingTitle: string;
   crossingAtStop: string;
   stillRiding(stops: string): string;
   yoursIsNext(distance: string): string;
-  slowRide(distance: string): string;
+  slowRide(earlyExit: string): string;
+  slowRideChoices: string;
   earlyExit(distance: string): string;
   earlyExitChoices: string;
   stillOnBoard: string;
@@ -122,6 +123,7 @@ export interface Phrasebook {
   stationsAbout(name: string, stations: string): string;
   stationNear(name: string): string;
   listenForStation: string;
+  ifNextTrain: string;
   stationDue(name: string): string;
   stationSet(name: string): string;
   stopEstimate(name: string): string;

@@ -1,0 +1,73 @@
+import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
+import { clearProblem, say, type Draft } from '../draft.ts';
+import { exitCall, isMetro } from '../legs.ts';
+import { raise } from '../problems.ts';
+import { slowSeconds } from '../sensing/motion.ts';
+import { likeliestM } from '../sensing/track.ts';
+import type { Motion, Sample } from '../state.ts';
+import { walkedStretch, type Stretch } from './even-pace.ts';
+import { EARLY_EXIT_M } from './follow-ride.ts';
+import { hasWalkedAway, ON_FOOT_SECONDS } from './on-foot.ts';
+import { stopsLeft, type Riding } from './ride-messages.ts';
+import { rideRouteOf } from './ride-route.ts';
+
+// A vehicle that creeps evenly gives the same fixes as a walker in its lane. So a rider is told
+// that they have left only where no vehicle could be, and otherwise hears it with an "if".
+
+/** This near their stop a rider is at the door, and may be let off in a queue. */
+const NEAR_END_M = 500;
+const BY_STOP_M = 20;
+const OFF_ROAD = { degrees: 25, watchSeconds: 40 };
+/** How far from the line a pavement is: at least, and in errors of the vehicle's own fixes. */
+const PAVEMENT = { metres: 4, errors: 8 };
+
+/** The stretch leads away from a stop where the vehicle halted, and so opened its doors. */
+function leadsFromStop({ leg, phase }: Riding, { from }: Stretch, sample: Sample): boolean {
+  if (phase.haltedCall === null || phase.haltedCall === 0) return false;
+  const call = leg.calls[phase.haltedCall]!;
+  const fromM = metresBetween(call, from);
+  const isLeaving = metresBetween(call, sample) - fromM >= metresBetween(from, sample) / 2;
+  return isLeaving && fromM <= BY_STOP_M + from.accuracy;
+}
+
+/** The stretch leads off the road, so a few more fixes may remove the doubt. */
+function isWorthWatching({ leg, phase }: Riding, { from }: Stretch, sample: Sample): boolean {
+  const road = bearingAlong(rideRouteOf(leg).path, likeliestM(phase.track));
+  return Math.abs(turnBetween(road, bearingBetween(from, sample))) > OFF_ROAD.degrees;
+}
+
+const isBesideRoad = ({ phase }: Riding, { jitterM }: Motion): boolean =>
+  phase.track.offM !== null &&
+  phase.track.offM >=
+    Math.max(PAVEMENT.metres, PAVEMENT.errors * Math.max(phase.usualOffM, jitterM));
+
+export function takeBackExit(draft: Draft): void {
+  const { problem, motion } = draft.progress;
+  if (problem?.kind !== 'earlyExit' || !motion.isRiding) return;
+  clearProblem(draft);
+  if (problem.cause !== 'unsure') say(draft, 'onRoute', (words) => words.stillOnBoard);
+}
+
+export function watchForExit(draft: Draft, riding: Riding, sample: Sample): void {
+  const { leg, phase } = riding;
+  const { motion, problem } = draft.progress;
+  const metres = metresBetween(sample, exitCall(leg));
+  const isTold = problem?.kind === 'earlyExit' && problem.cause !== 'unsure';
+  if (isTold || metres <= EARLY_EXIT_M || phase.isSurelyAboard || isMetro(leg)) return;
+
+  const stretch = walkedStretch(motion);
+  const isOnPavement = stretch?.isEven && isBesideRoad(riding, motion);
+  if (isOnPavement || hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) {
+    return raise(draft, 'earlyExit', { metres });
+  }
+
+  const call = phase.haltedCall ?? phase.leftCall;
+  if (!stretch || problem || phase.askedCall === call) return;
+  if (isWorthWatching(riding, stretch, sample) && slowSeconds(motion) < OFF_ROAD.watchSeconds)
+    return;
+  const isNearEnd = stopsLeft(riding) === 1 || metres <= NEAR_END_M;
+  if (leadsFromStop(riding, stretch, sample) || (stretch.isEven && isNearEnd)) {
+    phase.askedCall = call;
+    raise(draft, 'earlyExit', { metres, cause: 'unsure' });
+  }
+}
