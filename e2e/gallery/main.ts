@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { ALL_LOOKS, HARSHEST_LOOKS, nameOfLook } from './looks.ts';
 import { contactSheet, listFlaws, summarise } from './report.ts';
-import { nameOfScene } from './scene.ts';
+import { namesOf } from './scene.ts';
 import { SCENES } from './scenes/index.ts';
 import { screensWithNoScene, walkGallery } from './walk.ts';
 
@@ -20,7 +20,7 @@ function readArguments() {
       new RegExp(values.only ?? ''),
       new RegExp(values.looks ?? ''),
     ];
-    const scenes = SCENES.filter((scene) => scenePattern.test(nameOfScene(scene)));
+    const scenes = SCENES.filter((scene) => namesOf(scene).some((name) => scenePattern.test(name)));
     const looks =
       values.looks === 'harshest'
         ? HARSHEST_LOOKS

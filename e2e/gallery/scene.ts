@@ -31,16 +31,18 @@ export interface Scene extends Pick<AppOptions, 'position' | 'accuracy'> {
   /** A key of the app's `ROUTES`. */
   screen: string;
   state: string;
+  /** Earlier states of the same screen, which `reach` has viewed as it passes through them. */
+  passing?: string[];
   path?: string | ((backend: Backend) => Promise<string>);
   rider?: Parameters<typeof riderStorage>[0];
   /** The scene moves the backend's clock, so it gets a backend to itself. */
   movesClock?: boolean;
   /** Ends by waiting for the state to show. */
-  reach(stage: Stage): Promise<unknown>;
+  reach(stage: Stage, view: (state: string) => Promise<void>): Promise<unknown>;
 }
 
-export const nameOfScene = ({ screen, state }: Pick<Scene, 'screen' | 'state'>): string =>
-  `${screen}.${state}`;
+export const namesOf = ({ screen, passing = [], state }: Scene): string[] =>
+  [...passing, state].map((each) => `${screen}.${each}`);
 
 /** Runs in the page. The app gives up on a request by its timeout, which would end a loading state. */
 function stallRequests(path: string): void {

@@ -5,7 +5,7 @@ import { launchBrowser, newTab, startBackend, type Backend } from '../support/in
 import { ROUTES } from './bundles.ts';
 import type { Inspection } from './in-page/index.ts';
 import { nameOfLook, textRatioOf, WINDOWS, type Look } from './looks.ts';
-import { addInspector, nameOfScene, openStage, wear, type Scene, type Stage } from './scene.ts';
+import { addInspector, openStage, wear, type Scene, type Stage } from './scene.ts';
 
 export interface View extends Inspection {
   scene: string;
@@ -51,14 +51,14 @@ async function viewScene(
   looks: Look[],
   { out, tall }: WalkOptions = {},
 ): Promise<View[]> {
-  const name = nameOfScene(scene);
   const backend = scene.movesClock ? await startBackend() : sharedBackend;
   const stage = await openStage(tab, backend, scene, looks[0]);
-  try {
-    await scene.reach(stage);
+  const views: View[] = [];
+
+  async function view(state: string): Promise<void> {
+    const name = `${scene.screen}.${state}`;
     await waitForScreen(stage, scene.screen);
-    await addInspector(stage);
-    const views: View[] = [];
+    if (views.length === 0) await addInspector(stage);
     for (const look of looks) {
       await wear(stage, look);
       const inspection = await stage.page.evaluate(
@@ -68,6 +68,11 @@ async function viewScene(
       views.push({ ...inspection, scene: name, look });
       if (out) await photograph(stage, look, path.join(out, pictureOf(name, look)), tall);
     }
+  }
+
+  try {
+    await scene.reach(stage, view);
+    await view(scene.state);
     if (stage.errors.length > 0) throw new Error(stage.errors[0]);
     return views;
   } finally {
@@ -87,7 +92,7 @@ export async function walkGallery(scenes: Scene[], looks: Look[], options: WalkO
   async function work(): Promise<void> {
     const tab = await newTab(browser);
     for (let job = waiting.shift(); job; job = waiting.shift()) {
-      const name = `${nameOfScene(job.scene)} (${job.group[0].language})`;
+      const name = `${job.scene.screen}.${job.scene.state} (${job.group[0].language})`;
       let outcome = 'not reached';
       try {
         const seen = await viewScene(tab, backend, job.scene, job.group, options);

@@ -17,6 +17,8 @@ interface PhoneStart {
 interface FakePhone {
   spoken: string[];
   setTime(nowMs: number): void;
+  /** Stops the clock until it is next set. */
+  holdTime(): void;
   moveTo(position: Point & Motion): void;
 }
 
@@ -44,7 +46,8 @@ export function installFakePhone(start: PhoneStart): void {
 
   const RealDate = Date;
   let shiftMs = Number(sessionStorage.getItem('clockShiftMs'));
-  const now = () => RealDate.now() + shiftMs;
+  let heldMs: number | undefined;
+  const now = () => heldMs ?? RealDate.now() + shiftMs;
   window.Date = new Proxy(RealDate, {
     construct: (target, args, made) =>
       Reflect.construct(target, args.length ? args : [now()], made),
@@ -96,7 +99,9 @@ export function installFakePhone(start: PhoneStart): void {
 
   window.fakePhone = {
     spoken,
+    holdTime: () => void (heldMs = now()),
     setTime(nowMs) {
+      heldMs = undefined;
       shiftMs = nowMs - RealDate.now();
       sessionStorage.setItem('clockShiftMs', String(shiftMs));
     },

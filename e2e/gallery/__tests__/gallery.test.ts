@@ -2,9 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { ROUTES } from '../bundles.ts';
 import { ALL_LOOKS, HARSHEST_LOOKS } from '../looks.ts';
 import { listFlaws } from '../report.ts';
-import { nameOfScene } from '../scene.ts';
+import { namesOf } from '../scene.ts';
 import { SCENES } from '../scenes/index.ts';
 import { screensWithNoScene, walkGallery } from '../walk.ts';
+
+const NAMES = SCENES.flatMap(namesOf);
 
 describe('the gallery', () => {
   it('has a scene for every registered screen', () => {
@@ -17,12 +19,13 @@ describe('the gallery', () => {
 
   it('has 54 looks, and no two scenes of one name', () => {
     expect(ALL_LOOKS).toHaveLength(54);
-    expect(new Set(SCENES.map(nameOfScene)).size).toBe(SCENES.length);
+    expect(new Set(NAMES).size).toBe(NAMES.length);
   });
 
   it('finds no flaw in any scene in the harshest looks', { timeout: 600_000 }, async () => {
     const { views, unreached } = await walkGallery(SCENES, HARSHEST_LOOKS);
     expect([...unreached, ...listFlaws(views)]).toEqual([]);
-    expect(views).toHaveLength(SCENES.length * HARSHEST_LOOKS.length);
+    const wanted = NAMES.flatMap((name) => HARSHEST_LOOKS.map(() => name));
+    expect(views.map(({ scene }) => scene).sort()).toEqual(wanted.sort());
   });
 });

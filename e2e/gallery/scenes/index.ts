@@ -4,4 +4,5 @@ import { RIDER_SCENES } from './rider.ts';
 import { STOP_SCENES } from './stops.ts';
 import { TRIP_SCENES } from './trip.ts';
 
-export const SCENES: Scene[] = [...PLAN_SCENES, ...TRIP_SCENES, ...STOP_SCENES, ...RIDER_SCENES];
+// Trips take longest, so they start first.
+export const SCENES: Scene[] = [...TRIP_SCENES, ...PLAN_SCENES, ...STOP_SCENES, ...RIDER_SCENES];

@@ -115,7 +115,7 @@ export const PLAN_SCENES: Scene[] = [
     path: '/options',
     reach: ({ see }) => see('options.nothing'),
   },
-  { screen: 'Options', state: 'cards', reach: reachOptions },
+  { screen: 'Options', state: 'cards', reach: (stage) => reachOptions(stage) },
   {
     screen: 'Details',
     state: 'timeline',
