@@ -7,7 +7,7 @@ import { useStopWords } from '@/components/stops';
 import { Card, Group, sentence, Icon, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useCard } from './trip-parts';
-import { Rule } from './Vehicle';
+import { Rule } from './Rule';
 
 const TICK_SIZE = 56;
 

@@ -8,7 +8,8 @@ import { Group, Icon, Inline, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useCard, useCityClock, useLeg } from './trip-parts';
 import { useSteady } from './useSteady';
-import { Rule, Vehicle } from './Vehicle';
+import { Rule } from './Rule';
+import { Vehicle } from './Vehicle';
 
 function ThenRide({ ride }: { ride: RideLeg }) {
   const { t } = useTranslation();

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useStopWords } from '@/components/stops';
 import { Text } from '@/components/ui';
 import { useSizing } from '@/theme';
-import { Rule, Vehicle } from './Vehicle';
+import { Rule } from './Rule';
+import { Vehicle } from './Vehicle';
 
 interface Props extends Pick<RideCard, 'line' | 'lineName' | 'headsign'> {
   children: ReactNode;

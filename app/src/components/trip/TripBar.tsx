@@ -2,18 +2,14 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Signpost from 'lucide-react-native/icons/signpost';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { NearbyStops } from '@/components/stops';
-import { ActionBar, ConfirmDialog, Sheet } from '@/components/ui';
-import { openTab } from '@/navigation';
-import { send, trustedPosition } from '@/services/guidance';
-import { useTrip, useTripView } from '@/stores/trip';
+import { ActionBar } from '@/components/ui';
+import { send } from '@/services/guidance';
+import { useTripView } from '@/stores/trip';
 import { useSizing } from '@/theme';
-import { Warnings } from './Warnings';
-
-export type TripSheet = 'nearby' | 'end';
+import type { TripSheet } from './TripSheets';
 
 /** No further than the bar's own padding, so that nothing leaves the screen. */
 const RISE = 8;
@@ -54,51 +50,5 @@ export function TripBar({ onOpen }: { onOpen: (sheet: TripSheet) => void }) {
         ]}
       />
     </Animated.View>
-  );
-}
-
-/** Around where the rider was when the sheet opened: a list that moved could not be read. */
-function StopsAround() {
-  const [position, setPosition] = useState(placeOfRider);
-  useEffect(() => {
-    if (position) return undefined;
-    return useTrip.subscribe(() => setPosition(placeOfRider()));
-  }, [position]);
-  return <NearbyStops position={position} />;
-}
-
-function placeOfRider() {
-  const view = useTrip.getState().trip?.view;
-  if (!view) return undefined;
-  const nextStop = view.card.phase === 'ride' ? view.card.upcoming[0] : undefined;
-  return trustedPosition(view) ?? nextStop ?? view.position ?? undefined;
-}
-
-/** Apart from the bar, which is mounted afresh when it moves between pinned and scrolling. */
-export function TripSheets({ open, onClose }: { open: TripSheet | null; onClose: () => void }) {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Sheet open={open === 'nearby'} title={t('trip.nearby')} onClose={onClose}>
-        <Warnings />
-        <StopsAround />
-      </Sheet>
-      <ConfirmDialog
-        open={open === 'end'}
-        title={t('trip.endQuestion')}
-        body={t('trip.endBody')}
-        confirm={{
-          variant: 'danger',
-          label: t('trip.endConfirm'),
-          hint: t('trip.endConfirmHint'),
-          onPress() {
-            openTab('Plan');
-            send({ type: 'end' });
-          },
-        }}
-        cancel={{ label: t('trip.keepGoing'), hint: t('trip.keepGoingHint') }}
-        onClose={onClose}
-      />
-    </>
   );
 }

@@ -4,8 +4,6 @@ import { View } from 'react-native';
 import { LineBadge } from '@/components/transit';
 import { Group, Inline } from '@/components/ui';
 
-export const Rule = () => <View className="border-t-card border-divider" />;
-
 interface VehicleProps {
   line: LineLabel | null | undefined;
   spoken: string;

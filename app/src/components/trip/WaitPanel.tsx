@@ -9,7 +9,8 @@ import { statusOf } from '@/services/departures';
 import { useTrip } from '@/stores/trip';
 import { LineAndInstruction } from './LineAndInstruction';
 import { countedCalls, useCard, useCityClock } from './trip-parts';
-import { Rule, Vehicle } from './Vehicle';
+import { Rule } from './Rule';
+import { Vehicle } from './Vehicle';
 
 function Countdown({ at, estimateMadeAt }: NonNullable<WaitCard['departure']>) {
   const { t } = useTranslation();

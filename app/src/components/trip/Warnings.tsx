@@ -1,8 +1,11 @@
+import { shortDistance } from '@transit/core/wording';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui';
+import { View } from 'react-native';
+import { Banner, Group, sentence } from '@/components/ui';
+import { useLanguage } from '@/i18n';
 import { useTripView } from '@/stores/trip';
 import { useCard, useIsAstray } from './trip-parts';
 
@@ -13,19 +16,27 @@ const openingWords = (text: string) => text.split(/[:.,]/, 1)[0] ?? text;
 
 function PointAhead() {
   const { t } = useTranslation();
-  const point = useCard('walk', ({ next }) =>
-    next?.isNear ? { text: next.text, turn: next.kind === 'turn' ? next.turn : null } : null,
-  );
+  const language = useLanguage();
+  const point = useCard('walk', ({ next }) => (next?.isNear ? next : null));
   if (!point) return null;
-  const { text, turn } = point;
+  const title = openingWords(point.text);
+  const turn = point.kind === 'turn' ? point.turn : null;
+  const way = turn && t(`trip.walk.turns.${turn}`);
+  // Without its own distance it would be read with the whole walk's, which stands right below.
+  const distance = shortDistance(point.distanceM, language);
   return (
-    <Banner
-      large
-      kind="warning"
-      icon={turn ? TURN_ICONS[/left/i.test(turn) ? 'left' : 'right'] : undefined}
-      title={openingWords(text)}
-      body={turn ? t(`trip.walk.turns.${turn}`) : undefined}
-    />
+    // The label leaves the distance out, so that it holds still under a screen reader.
+    <Group spoken={sentence(title, way)}>
+      <View aria-hidden>
+        <Banner
+          large
+          kind="warning"
+          icon={turn ? TURN_ICONS[/left/i.test(turn) ? 'left' : 'right'] : undefined}
+          title={title}
+          body={t(way ? 'trip.walk.wayIn' : 'trip.walk.inDistance', { way, distance })}
+        />
+      </View>
+    </Group>
   );
 }
 
@@ -37,8 +48,15 @@ function StopAhead() {
     upcoming.length === 2 && !isEstimated ? upcoming[0]?.name : undefined,
   );
   const headline = useTripView((view) => view.headline) ?? '';
-  if (!alert) return null;
-  if (alert !== 'getReady') return <Banner large kind="alert" icon={BellRing} title={headline} />;
+  const hasPassed = useTripView(({ problem }) => problem?.kind === 'missedStop');
+  const isAstray = useIsAstray();
+  if (!alert || hasPassed) return null;
+  if (alert !== 'getReady') {
+    // An early exit may be a mistake, so it never takes this alert away.
+    const body = isAstray ? t('trip.ride.ifOnBoard') : undefined;
+    return <Banner large kind="alert" icon={BellRing} title={headline} body={body} />;
+  }
+  if (isAstray) return null;
   return (
     <Banner
       large
@@ -55,11 +73,12 @@ export function Warnings() {
   const { t } = useTranslation();
   const lacksPavement = useCard('walk', (card) => card.isWithoutPavement);
   const isActive = useTripView((view) => view.status === 'active');
-  if (useIsAstray() || !isActive) return null;
+  const isAstray = useIsAstray();
+  if (!isActive) return null;
   return (
     <>
-      <PointAhead />
-      {lacksPavement && <Banner kind="warning" title={t('trip.walk.noPavement')} />}
+      {!isAstray && <PointAhead />}
+      {!isAstray && lacksPavement && <Banner kind="warning" title={t('trip.walk.noPavement')} />}
       <StopAhead />
     </>
   );

@@ -62,6 +62,7 @@ export const trip: typeof en = {
       right: 'Спирката е от дясната страна на улицата.',
     },
     inDistance: 'След {{distance}}',
+    wayIn: '{{way}}, след {{distance}}',
     noPavement: 'Тук няма тротоар',
     reached: 'Стигнахте до {{name}}',
     took: 'Вървяхте {{duration}}.',
@@ -91,6 +92,7 @@ export const trip: typeof en = {
   ride: {
     getReady: 'Пригответе се',
     stayOn: 'Не слизайте на {{name}}.',
+    ifOnBoard: 'Ако още пътувате.',
     getOffAt: 'Слезте на',
     getOffIn: 'Слезте след',
     getOffInAbout: 'Слезте след около',

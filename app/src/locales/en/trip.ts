@@ -60,6 +60,7 @@ export const trip = {
       right: 'The stop is on the right side of the street.',
     },
     inDistance: 'In {{distance}}',
+    wayIn: '{{way}}, in {{distance}}',
     noPavement: 'No pavement here',
     reached: 'You have reached {{name}}',
     took: 'The walk took {{duration}}.',
@@ -89,6 +90,7 @@ export const trip = {
   ride: {
     getReady: 'Get ready',
     stayOn: 'Stay on at {{name}}.',
+    ifOnBoard: 'If you are still on board.',
     getOffAt: 'Get off at',
     getOffIn: 'Get off in',
     getOffInAbout: 'Get off in about',

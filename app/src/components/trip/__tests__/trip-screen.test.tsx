@@ -64,6 +64,15 @@ describe('the trip screen', () => {
     expect(screen.getByTestId('walk-map', { includeHiddenElements: true })).toBeTruthy();
   });
 
+  it('gives a turn’s side and its own distance in the warning', async () => {
+    const itinerary = itineraryBy();
+    Object.assign(itinerary.legs[0]?.steps[0] ?? {}, { kind: 'turn', turn: 'slightLeft' });
+    await startTrip(itinerary);
+    await rider.walkTo([0, 125]);
+    renderScreen(<parts.TripBanners />);
+    expect(screen.getByLabelText('Turn ahead, Slightly left')).toHaveTextContent(/left, in 25.m$/);
+  });
+
   it('closes a walk with a card that needs no tap, and counts down to the vehicle', async () => {
     await openAfter(() => rider.walkTo([0, LINE_NORTH_M - 5]));
     expect(screen.getByLabelText(/^You have reached Linden/)).toBeTruthy();
@@ -128,6 +137,17 @@ describe('the trip screen', () => {
     expect(screen.queryByText('Get off in')).toBeNull();
     await press(/still on board/);
     expect(screen.getByText('Get off in')).toBeTruthy();
+  });
+
+  it('still shows the get-off alert to a rider who may only be in a jam', async () => {
+    await openAfter(async () => {
+      await toMidRide();
+      await rider.rideTo(EXIT_EAST_M - STOP_GAP_M);
+      await rider.stand(15);
+      await rider.walkTo([EXIT_EAST_M - 280, LINE_NORTH_M]);
+    });
+    expect(screen.getByRole('button', { name: /still on board/ })).toBeTruthy();
+    expect(screen.getByLabelText(/^Get off at the next stop. If you are still on/)).toBeTruthy();
   });
 
   it('says that alerts are off while paused, and asks before it ends', async () => {

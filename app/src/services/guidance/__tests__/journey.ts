@@ -9,11 +9,11 @@ import { phone } from '@/services/device/__tests__/phone';
 /** Metres east and north of where the trip starts. */
 export type Spot = [east: number, north: number];
 
-export const START_MS = Date.parse('2027-02-10T07:00:00Z');
+const START_MS = Date.parse('2027-02-10T07:00:00Z');
 export const CROSSING_NORTH_M = 150;
 export const LINE_NORTH_M = 300;
 export const STOP_GAP_M = 600;
-export const STOPS = ['Linden', 'Market', 'Theatre', 'Museum', 'Harbour'];
+const STOPS = ['Linden', 'Market', 'Theatre', 'Museum', 'Harbour'];
 export const EXIT_EAST_M = STOP_GAP_M * (STOPS.length - 1);
 
 const DEPARTS_S = 300;
