@@ -8,7 +8,7 @@ import { recentOutageSeconds, slowSeconds } from './sensing/motion.ts';
 import { likeliestM, NO_TRACK } from './sensing/track.ts';
 import type { Sample } from './state.ts';
 import { showsBoarding } from './wait/follow-wait.ts';
-import { isOnWalk } from './walk/walk-place.ts';
+import { isOnWalk, remainingWalkM } from './walk/walk-place.ts';
 
 // Legs can go by unseen: in a gap, while the app was dead, or between stops a few steps apart.
 
@@ -31,8 +31,13 @@ function isOffLeg(stage: Stage, sample: Sample): boolean {
 function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
   const { motion, legIndex, clock, justLeft } = draft.progress;
   const isThoughtCarried = hasProblem(draft, 'missedStop');
-  const couldHaveChanged = recentOutageSeconds(motion, 180) > 0 && isOffLeg(stage, sample);
-  if (stage.type !== 'walk' && !couldHaveChanged && !isThoughtCarried) return;
+  const wasUnseen = recentOutageSeconds(motion, 180) > 0;
+  const couldHaveChanged =
+    stage.type === 'walk'
+      ? // A rider who may not be off yet has not walked to the next vehicle, though it shares this road.
+        justLeft === null || wasUnseen || remainingWalkM(stage) <= 2 * AT_STOP_M
+      : wasUnseen && isOffLeg(stage, sample);
+  if (!couldHaveChanged && !isThoughtCarried) return;
   const isAwaitingIt = isThoughtCarried && stage.type === 'wait';
   const rideIndex = isAwaitingIt ? legIndex : rideIndexFrom(draft, legIndex + 1);
   const ride = rideAt(draft, rideIndex);
@@ -41,6 +46,9 @@ function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
   const mayStillBeAboard = stage.type === 'ride' || justLeft !== null;
   const earlyMs = Date.parse(ride.departAt) - clock.now;
   if (mayStillBeAboard && earlyMs > 2 * MINUTE_MS && earlyMs < 60 * MINUTE_MS) return;
+  const leftRide = justLeft && rideAt(draft, justLeft.legIndex);
+  // From a red light just short of the stop, the vehicle is only moving up to it.
+  if (leftRide && metresBetween(sample, exitCall(leftRide)) <= AT_STOP_M + sample.accuracy) return;
 
   const track = trackedOnRide(ride, NO_TRACK, sample, motion);
   if (!showsBoarding(ride, track, motion) || (track.offM ?? 0) > 20 + 2 * sample.accuracy) return;

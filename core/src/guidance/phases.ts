@@ -144,7 +144,7 @@ interface Boarding {
 
 export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }: Boarding): void {
   const { progress } = draft;
-  const { callM, exitM } = rideRouteOf(leg);
+  const { callM, exitM, hasShape } = rideRouteOf(leg);
   const { now } = progress.clock;
   const sample = track && progress.motion.last;
   const phase: RidePhase = {
@@ -158,7 +158,8 @@ export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }
     anchor: { at: assumedAt ?? now, runMs: 0, isAssumed: assumedAt !== undefined },
     hasToldEstimate: false,
     sighting: sample ? { since: sample.time, fromM: 0, at: sample.time, isTracked: true } : null,
-    usualOffM: track?.offM ?? 0,
+    // On a known road, one fix says little of the next.
+    usualOffM: (hasShape ? 0.5 : 1) * (track?.offM ?? 0),
     vehicleCourse: progress.motion.course,
     offSince: null,
     nearestNextM: metresBetween(boardingCall(leg), leg.calls[1]!),

@@ -141,6 +141,16 @@ describe('stops and alerts', () => {
     expect(rider.go(5, at(2000)).stand(10).heard('walk', 'offRoute')).toHaveLength(1);
   });
 
+  it('does not take the last metres to the stop for the next vehicle, which comes the same way', () => {
+    const back = walkLeg([at(2000, -5), at(1800, -5)]);
+    const tram = eastboundRide([1800, 2600], { mode: 'tram' });
+    const rider = aboard([bus, back, tram]).ride(at(1982)).stand(20).forget().go(5, at(2000));
+    expect(rider.view.card.phase).toBe('walk');
+    expect(rider.ride(at(2150)).heard('board', 'missedStop')).toEqual([
+      expect.stringMatching(/^You have passed your stop/),
+    ]);
+  });
+
   it('says nothing of the way until the rider moves away from the stop', () => {
     const onward = walkLeg([at(2000, -5), at(2300, -5)]);
     const rider = aboard([bus, onward]).ride(at(1980)).stand(20).go(1, at(2000)).stand(5);

@@ -40,6 +40,10 @@ describe.each([
     expect(rider.send({ type: 'walkToStop' }).routeRequest).toMatchObject({ type: 'walk' });
   });
 
+  it('is noticed when the fixes stop part of the way', () => {
+    expect(from(1000).walk(at(1026)).tick(18).kinds).toEqual(['slowRide']);
+  });
+
   it('is noticed when it is very slow', () => {
     expect(from(1000).go(0.6, at(1027)).kinds).toEqual(['slowRide']);
   });

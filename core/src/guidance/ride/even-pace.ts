@@ -11,7 +11,7 @@ const POSSIBLE_PACE = { ...USUAL_PACE, slowest: 0.5 };
 /** Further than a queue moves up in one go. */
 const STRETCH_M = 31;
 /** The least that is watched. Positions hide a short halt that speed readings show. */
-const STRETCH_SECONDS = { readings: 21, positions: 33 };
+const STRETCH_SECONDS = { seen: 12, readings: 21, positions: 33 };
 const SPEED_SCATTER = 0.4;
 const STANDING_SPEED = 0.35;
 /** In multiples of the accuracy: how far a standing fix drifts, and a walker falls short of the readings. */
@@ -34,11 +34,6 @@ const speedsOf = (trail: Sample[]) => trail.flatMap(({ speed }) => speed || []);
 const showsHalt = (trail: Sample[], pace: number): boolean =>
   speedsOf(trail).some((speed) => speed < Math.min(STANDING_SPEED, pace / 3));
 
-function lastSeconds(trail: Sample[], last: Sample, seconds: number): Sample[] | null {
-  const from = trailBefore(trail, last, seconds);
-  return from ? trail.slice(trail.indexOf(from)) : null;
-}
-
 /** No few seconds of it were covered much faster or slower than the whole. */
 function movesEvenly(trail: Sample[], last: Sample): boolean {
   const pace = speedBetween(trail[0]!, last);
@@ -51,27 +46,18 @@ function movesEvenly(trail: Sample[], last: Sample): boolean {
   );
 }
 
-function stretchByReadings(all: Sample[], last: Sample, pace: number): Stretch | null {
-  const seconds = Math.max(STRETCH_SECONDS.readings, STRETCH_M / pace);
-  const trail = lastSeconds(all, last, Math.min(seconds, STRETCH_SECONDS.positions));
-  if (!trail || !isWithin(POSSIBLE_PACE, pace)) return null;
+function stretchByReadings(trail: Sample[], last: Sample, pace: number): Stretch | null {
   const from = trail[0]!;
   const speeds = speedsOf(trail);
   const scatter = Math.sqrt(mean(speeds.map((speed) => (speed - pace) ** 2)));
   const shortM = pace * secondsBetween(from, last) - metresBetween(from, last);
-  if (
-    showsHalt(trail, pace) ||
-    scatter > SPEED_SCATTER ||
-    shortM > ERRORS.shortfall * last.accuracy
-  )
-    return null;
+  const isSteady = scatter <= SPEED_SCATTER && shortM <= ERRORS.shortfall * last.accuracy;
+  if (!isSteady || !isWithin(POSSIBLE_PACE, pace) || showsHalt(trail, pace)) return null;
   const isFullyRead = speeds.length >= 0.85 * trail.length && isWithin(USUAL_PACE, pace);
   return { from, isEven: isFullyRead || movesEvenly(trail, last) };
 }
 
-function stretchByPositions(all: Sample[], last: Sample): Stretch | null {
-  const trail = lastSeconds(all, last, STRETCH_SECONDS.positions);
-  if (!trail) return null;
+function stretchByPositions(trail: Sample[], last: Sample): Stretch | null {
   const from = trail[0]!;
   const [metres, pace] = [metresBetween(from, last), speedBetween(from, last)];
   const isBeyondDrift = metres >= Math.max(NET_MOVEMENT_M, ERRORS.drift * last.accuracy);
@@ -83,15 +69,25 @@ function stretchByPositions(all: Sample[], last: Sample): Stretch | null {
   return keepsUp ? { from, isEven: metres >= STRETCH_M && movesEvenly(trail, last) } : null;
 }
 
-/** The last half minute or so, if it was covered at walking pace with no sign of a halt or a spurt. */
-export function walkedStretch(motion: Motion): Stretch | null {
+/**
+ * The last half minute or so, if it was covered at walking pace with no sign of a halt or a spurt.
+ * The seconds since the last fix count towards it, so that a gap does not keep a walker waiting.
+ */
+export function walkedStretch(motion: Motion, unseenSeconds: number): Stretch | null {
   const { last } = motion;
-  if (!last || last.accuracy > ON_FOOT_FIX_M || slowSeconds(motion) < ON_FOOT_SECONDS) return null;
+  if (!last || last.accuracy > ON_FOOT_FIX_M) return null;
+  if (slowSeconds(motion) + unseenSeconds < ON_FOOT_SECONDS) return null;
   const all = slowTrail(motion, last);
-  const recent = lastSeconds(all, last, STRETCH_SECONDS.readings);
+  const lastSeconds = (seconds: number) => {
+    const from = trailBefore(all, last, Math.max(STRETCH_SECONDS.seen, seconds - unseenSeconds));
+    return from ? all.slice(all.indexOf(from)) : null;
+  };
+
+  const recent = lastSeconds(STRETCH_SECONDS.readings);
   if (!recent) return null;
   const speeds = speedsOf(recent);
-  return speeds.length >= Math.max(3, 0.4 * recent.length)
-    ? stretchByReadings(all, last, mean(speeds))
-    : stretchByPositions(all, last);
+  const pace = speeds.length >= Math.max(3, 0.4 * recent.length) ? mean(speeds) : null;
+  const seconds = pace ? Math.max(STRETCH_SECONDS.readings, STRETCH_M / pace) : Infinity;
+  const trail = lastSeconds(Math.min(seconds, STRETCH_SECONDS.positions));
+  return trail && (pace ? stretchByReadings(trail, last, pace) : stretchByPositions(trail, last));
 }

@@ -1,8 +1,7 @@
 import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../geo/index.ts';
-import { clearProblem, say, type Draft } from '../draft.ts';
+import { clearProblem, say, secondsSince, type Draft } from '../draft.ts';
 import { exitCall, isMetro } from '../legs.ts';
 import { raise } from '../problems.ts';
-import { slowSeconds } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
 import { walkedStretch, type Stretch } from './even-pace.ts';
@@ -55,15 +54,20 @@ export function watchForExit(draft: Draft, riding: Riding, sample: Sample): void
   const isTold = problem?.kind === 'earlyExit' && problem.cause !== 'unsure';
   if (isTold || metres <= EARLY_EXIT_M || phase.isSurelyAboard || isMetro(leg)) return;
 
-  const stretch = walkedStretch(motion);
-  const isOnPavement = stretch?.isEven && isBesideRoad(riding, motion);
+  const unseenSeconds = secondsSince(draft, sample.time);
+  const stretch = walkedStretch(motion, unseenSeconds);
+  const isOnPavement =
+    stretch?.isEven && unseenSeconds < ON_FOOT_SECONDS / 3 && isBesideRoad(riding, motion);
   if (isOnPavement || hasWalkedAway(motion, riding, ON_FOOT_SECONDS)) {
     return raise(draft, 'earlyExit', { metres });
   }
 
   const call = phase.haltedCall ?? phase.leftCall;
   if (!stretch || problem || phase.askedCall === call) return;
-  if (isWorthWatching(riding, stretch, sample) && slowSeconds(motion) < OFF_ROAD.watchSeconds)
+  if (
+    isWorthWatching(riding, stretch, sample) &&
+    secondsSince(draft, motion.slowSince) < OFF_ROAD.watchSeconds
+  )
     return;
   const isNearEnd = stopsLeft(riding) === 1 || metres <= NEAR_END_M;
   if (leadsFromStop(riding, stretch, sample) || (stretch.isEven && isNearEnd)) {
