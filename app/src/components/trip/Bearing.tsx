@@ -11,7 +11,7 @@ import { View } from 'react-native';
 import { useStopWords } from '@/components/stops';
 import { Group, Icon, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
-import { useCard } from './trip-parts';
+import { useCard, useIsAstray } from './trip-parts';
 import { useSteady } from './useSteady';
 
 const ARROWS: Record<RelativeDirection, LucideIcon> = {
@@ -33,7 +33,8 @@ export function Bearing() {
   }));
   const { distanceM = 0, direction, street } = card ?? {};
   const way = direction ? t(`trip.walk.directions.${direction}`) : undefined;
-  const along = street ? t('trip.walk.along', { street }) : undefined;
+  const isAstray = useIsAstray();
+  const along = street && !isAstray ? t('trip.walk.along', { street }) : undefined;
   // The distance may lag a little. The direction must not.
   const distance = useSteady(spokenDistance(distanceM, language));
   const spoken = sentence(distance, way, useStopWords().spoken(along));

@@ -15,13 +15,15 @@ import { Warnings } from './Warnings';
 function Problem() {
   const problem = useTripView((view) => view.problem);
   if (!problem) return null;
+  // With no signal the button ends the leg, which is for later: it must not look like the cure.
+  const hasCure = problem.kind !== 'signalLost';
   return (
     <Banner kind="alert" title={problem.message}>
       {problem.actions.map((action, index) => (
         <EngineButton
           key={action.type}
           {...action}
-          isPrimary={index === 0}
+          isPrimary={hasCure && index === 0}
           busy={index === 0 && problem.isRecovering}
         />
       ))}

@@ -6,7 +6,7 @@ import { useLanguage } from '@/i18n';
 import { useSizing } from '@/theme';
 import { Bearing } from './Bearing';
 import { LegsAhead } from './LegsAhead';
-import { useCard, useLeg } from './trip-parts';
+import { useCard, useIsAstray, useLeg } from './trip-parts';
 import { useSteady } from './useSteady';
 
 function NextStep({ text }: { text: string }) {
@@ -30,6 +30,7 @@ export function WalkPanel() {
   // Large text leaves room for little, so the instruction comes first.
   const { isStacked } = useSizing();
   const ride = useLeg(1);
+  const isAstray = useIsAstray();
   const card = useCard('walk', ({ targetName, streetSide, next }) => ({
     targetName,
     streetSide,
@@ -47,7 +48,7 @@ export function WalkPanel() {
         <Text size="title">{targetName}</Text>
       </Group>
       {!isStacked && <Bearing />}
-      {nextText && <NextStep key={nextText} text={nextText} />}
+      {nextText && !isAstray && <NextStep key={nextText} text={nextText} />}
       {streetSide !== 'unknown' && <Text>{t(`trip.walk.sides.${streetSide}`)}</Text>}
       <LegsAhead />
     </Card>

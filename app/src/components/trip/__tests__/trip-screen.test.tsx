@@ -7,6 +7,7 @@ import { renderScreen } from '@/__tests__/render';
 import { renderApp } from '@/__tests__/render-app';
 import { Button } from '@/components/ui';
 import { TripScreen } from '@/screens/TripScreen';
+import { standIn } from '@/services/backend/__tests__/stand-in';
 import { phone } from '@/services/device/__tests__/phone';
 import * as system from '@/services/device/system';
 import { send, setPracticeSpeed, startPractice, startTrip } from '@/services/guidance';
@@ -137,6 +138,13 @@ describe('the trip screen', () => {
     expect(screen.queryByText('Get off in')).toBeNull();
     await press(/still on board/);
     expect(screen.getByText('Get off in')).toBeTruthy();
+  });
+
+  it('says nothing of the path ahead to a rider who has left it', async () => {
+    standIn.mode = 'error';
+    await openAfter(() => rider.walkTo([0, 125]).then(() => rider.walkTo([50, 125])));
+    expect(screen.getAllByText(/You have left the route/)).not.toEqual([]);
+    expect(labels().filter((label) => label.includes('Crossing ahead'))).toEqual([]);
   });
 
   it('still shows the get-off alert to a rider who may only be in a jam', async () => {
