@@ -1,7 +1,14 @@
 import { metresBetween } from '../../geo/index.ts';
 import { secondsBetween, slowSeconds, trailBefore } from '../sensing/motion.ts';
 import type { Motion, Sample } from '../state.ts';
-import { mean, NET_MOVEMENT_M, ON_FOOT_FIX_M, ON_FOOT_SECONDS, slowTrail } from './on-foot.ts';
+import {
+  mean,
+  NET_MOVEMENT_M,
+  ON_FOOT_FIX_M,
+  ON_FOOT_SECONDS,
+  scatterAbout,
+  slowTrail,
+} from './on-foot.ts';
 
 // Along the road, only the rhythm tells a walker from a queue: a queue moves up by a few vehicle
 // lengths and halts, and a walker keeps going.
@@ -49,9 +56,9 @@ function movesEvenly(trail: Sample[], last: Sample): boolean {
 function stretchByReadings(trail: Sample[], last: Sample, pace: number): Stretch | null {
   const from = trail[0]!;
   const speeds = speedsOf(trail);
-  const scatter = Math.sqrt(mean(speeds.map((speed) => (speed - pace) ** 2)));
   const shortM = pace * secondsBetween(from, last) - metresBetween(from, last);
-  const isSteady = scatter <= SPEED_SCATTER && shortM <= ERRORS.shortfall * last.accuracy;
+  const isSteady =
+    scatterAbout(pace, speeds) <= SPEED_SCATTER && shortM <= ERRORS.shortfall * last.accuracy;
   if (!isSteady || !isWithin(POSSIBLE_PACE, pace) || showsHalt(trail, pace)) return null;
   const isFullyRead = speeds.length >= 0.85 * trail.length && isWithin(USUAL_PACE, pace);
   return { from, isEven: isFullyRead || movesEvenly(trail, last) };

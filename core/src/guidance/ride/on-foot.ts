@@ -25,12 +25,15 @@ const LINE_IS_ROAD_M = { shaped: 30, chord: 15 };
 /** With no shape, the last course says which way the road runs only for this long. */
 const ROAD_MEMORY_SECONDS = 75;
 /** Metres a second away from the road's direction, which a vehicle's readings do not keep up. */
-const STRAYING_SPEED = 0.5;
+const STRAYING_SPEED = 0.4;
 /** How many times its accuracy a standing vehicle's fix may drift, once in thousands of trips. */
 const DRIFT = { atStop: 3.2, elsewhere: 3.8 };
 
 export const mean = (values: number[]) =>
   values.reduce((sum, value) => sum + value, 0) / values.length;
+
+export const scatterAbout = (centre: number, values: number[]) =>
+  Math.sqrt(mean(values.map((value) => (value - centre) ** 2)));
 
 export const slowTrail = ({ trail, slowSince }: Motion, last: Sample): Sample[] => [
   ...trail.filter(({ time }) => time >= (slowSince ?? Infinity) && time < last.time),
@@ -50,7 +53,7 @@ function paceOf(trail: Sample[], last: Sample): 'walking' | 'standing' | 'unknow
   return readings.length >= 2 && walking.length <= 0.4 * readings.length ? 'standing' : 'unknown';
 }
 
-/** How fast the readings lead sideways from a road or back along it, at whichever bend fits best. */
+/** How fast the readings surely lead sideways from a road or back along it, at whichever bend fits best. */
 function strayingSpeed(trail: Sample[], last: Sample, roadBearings: number[]): number | null {
   const readings = readingsOf(trail, last).filter(({ course }) => course !== null);
   if (readings.length < 4) return null;
@@ -59,9 +62,11 @@ function strayingSpeed(trail: Sample[], last: Sample, roadBearings: number[]): n
       .map((road) => turnBetween(road, course!))
       .reduce((a, b) => (Math.abs(b) < Math.abs(a) ? b : a)),
   );
-  const part = (wave: (radians: number) => number) =>
-    mean(readings.map(({ speed }, index) => speed * wave((angles[index]! * Math.PI) / 180)));
-  return Math.hypot(part(Math.sin), Math.min(0, part(Math.cos)));
+  const parts = (wave: (radians: number) => number) =>
+    readings.map(({ speed }, index) => speed * wave((angles[index]! * Math.PI) / 180));
+  const sideways = parts(Math.sin);
+  const doubt = (2 * scatterAbout(mean(sideways), sideways)) / Math.sqrt(readings.length - 1);
+  return Math.hypot(mean(sideways), Math.min(0, mean(parts(Math.cos)))) - doubt;
 }
 
 /** Every way that the road runs between two places along it. */
@@ -84,7 +89,8 @@ export function hasWalkedAway(motion: Motion, { leg, phase }: Riding, seconds: n
   if (!last || slowSeconds(motion) < seconds) return false;
   const trail = slowTrail(motion, last);
   const movedM = steadyMovementM(trail, last);
-  if (movedM < NET_MOVEMENT_M) return false;
+  const hasLeapt = metresBetween(trail[0]!, last) - movedM > last.accuracy;
+  if (movedM < NET_MOVEMENT_M || hasLeapt) return false;
   const accuracyM = mean(trail.map(({ accuracy }) => accuracy));
   const pace = paceOf(trail, last);
   if (Math.max(accuracyM, last.accuracy) > ON_FOOT_FIX_M || pace === 'standing') return false;

@@ -17,8 +17,8 @@ import { rideRouteOf } from './ride-route.ts';
 const NEAR_END_M = 500;
 const BY_STOP_M = 20;
 const OFF_ROAD = { degrees: 25, watchSeconds: 40 };
-/** How far from the line a pavement is: at least, and in errors of the vehicle's own fixes. */
-const PAVEMENT = { metres: 4, errors: 8 };
+/** How far from the line a pavement is, and by how many errors of the vehicle's own fixes it must stand out. */
+const PAVEMENT = { nearestM: 4, furthestM: 10, errors: 8 };
 
 /** The stretch leads away from a stop where the vehicle halted, and so opened its doors. */
 function leadsFromStop({ leg, phase }: Riding, { from }: Stretch, sample: Sample): boolean {
@@ -35,10 +35,12 @@ function isWorthWatching({ leg, phase }: Riding, { from }: Stretch, sample: Samp
   return Math.abs(turnBetween(road, bearingBetween(from, sample))) > OFF_ROAD.degrees;
 }
 
-const isBesideRoad = ({ phase }: Riding, { jitterM }: Motion): boolean =>
-  phase.track.offM !== null &&
-  phase.track.offM >=
-    Math.max(PAVEMENT.metres, PAVEMENT.errors * Math.max(phase.usualOffM, jitterM));
+function isBesideRoad({ leg, phase }: Riding, { jitterM }: Motion): boolean {
+  const offM = phase.track.offM ?? 0;
+  // Further from a straight line between stops, it is the road that has bent.
+  if (rideRouteOf(leg).isChord[phase.leftCall] && offM > PAVEMENT.furthestM) return false;
+  return offM >= Math.max(PAVEMENT.nearestM, PAVEMENT.errors * Math.max(phase.usualOffM, jitterM));
+}
 
 export function takeBackExit(draft: Draft): void {
   const { problem, motion } = draft.progress;
