@@ -9,9 +9,8 @@ import Signpost from 'lucide-react-native/icons/signpost';
 import Star from 'lucide-react-native/icons/star';
 import { memo, use, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { cn, Control, Icon, Text } from '@/components/ui';
+import { Box, cn, Control, Icon, Text } from '@/components/ui';
 import { useIsTripRunning } from '@/stores/trip';
 import { fontSizeAt, textWidth, useSizing } from '@/theme';
 import { navigationRef } from './navigate';
@@ -73,14 +72,14 @@ const Bar = memo(function Bar({ openIndex, onPress }: BarProps) {
   const hasIcons = !hasTrip || (isOneRow && (!isShort || isIconBeside));
 
   return (
-    <View
+    <Box
       role="navigation"
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       className="border-t-card border-divider bg-surface"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {hasTrip && <BackToTrip />}
-      <View role="tablist" aria-label={t('tabs.name')} className="flex-row flex-wrap">
+      <Box role="tablist" aria-label={t('tabs.name')} className="flex-row flex-wrap">
         {TABS.map((tab, index) => {
           const isOn = openIndex === index;
           return (
@@ -99,7 +98,7 @@ const Bar = memo(function Bar({ openIndex, onPress }: BarProps) {
                 isOn && 'bg-selected',
               )}
             >
-              {isOn && <View className="absolute inset-x-0 top-0 h-1 bg-accent" />}
+              {isOn && <Box className="absolute inset-x-0 top-0 h-1 bg-accent" />}
               {hasIcons && (
                 <Icon icon={ICONS[tab]} tone={isOn ? 'accent' : 'muted'} size={glyphSize} />
               )}
@@ -109,8 +108,8 @@ const Bar = memo(function Bar({ openIndex, onPress }: BarProps) {
             </Control>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 

@@ -130,6 +130,7 @@ export function ReminderScreen({ route }: ScreenProps<'Reminder'>) {
   }
   const name = sentence(stop.name, stop.headingLabel);
   const source = measured === null ? 'walkUnknown' : 'walkMeasured';
+  const spare = t('reminders.spare', { count: SPARE_MINUTES });
   return (
     <Screen title={t('reminders.title')}>
       <StorageNotice />
@@ -150,8 +151,7 @@ export function ReminderScreen({ route }: ScreenProps<'Reminder'>) {
           }
         />
         <Text tone="muted">
-          {typed === undefined && `${t(`reminders.${source}`)} `}
-          {t('reminders.spare', { count: SPARE_MINUTES })}
+          {typed === undefined ? `${t(`reminders.${source}`)} ${spare}` : spare}
         </Text>
       </Card>
       <Departures stop={stop} city={city} walkMinutes={walkMinutes} />

@@ -3,10 +3,10 @@ import { cityDate, cityTime, shiftDate } from '@transit/core/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RequestFailure } from '@/components/backend';
 import { BesideBadge, DayPicker, HourRow, useStopWords } from '@/components/stops';
 import {
+  Box,
   EmptyState,
   Heading,
   ListScreen,
@@ -97,13 +97,13 @@ export function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
       )}
       <RequestFailure query={request} offlineBody={isFromCopy ? t('stop.fromCopy') : undefined} />
       {date && offsets && !!departures?.length && (
-        <View className="pt-2">
+        <Box className="pt-2">
           <Heading>{formatDay(date, language)}</Heading>
           <Text tone="muted">
             {`${t('timetable.departures', { count: departures.length })} ${towards || ''}`.trim()}
           </Text>
           {date === today && <NextDepartures departures={departures} offsets={offsets} />}
-        </View>
+        </Box>
       )}
     </>
   );

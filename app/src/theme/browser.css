@@ -1,5 +1,30 @@
 /* Rules that only a browser needs. A phone draws its own keyboard focus. */
 
+/* The kit's elements, with React Native's defaults. Having no specificity, they yield to any class. */
+:where(.box, .letters) {
+  flex-shrink: 0;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.box) {
+  display: flex;
+  flex-direction: column;
+  align-content: flex-start;
+  align-items: stretch;
+}
+
+:where(.letters) {
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.target) {
+  position: relative;
+  touch-action: manipulation;
+}
+
 :focus {
   outline: none;
 }

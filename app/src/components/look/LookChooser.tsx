@@ -1,9 +1,8 @@
 import { TEXT_SCALE_RANGE, themeChoiceSchema } from '@transit/core/model';
 import { spokenLine } from '@transit/core/wording';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { LineBadge } from '@/components/transit';
-import { Card, ChoiceGroup, Group, Inline, sentence, Stepper, Text } from '@/components/ui';
+import { Box, Card, ChoiceGroup, Group, Inline, sentence, Stepper, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { useSizing } from '@/theme';
@@ -29,10 +28,10 @@ function Preview() {
       <Text tone="muted">{t('look.preview')}</Text>
       <Inline>
         <LineBadge line={PREVIEW_LINE} decorative />
-        <View className="max-w-full shrink">
+        <Box className="max-w-full shrink">
           <Text bold>{line}</Text>
           <Text tone="muted">{heading}</Text>
-        </View>
+        </Box>
       </Inline>
       <Text size="fact">{`${lead} ${stops}`}</Text>
     </Group>
@@ -46,7 +45,7 @@ export function LookChooser() {
   const theme = useSettings((settings) => settings.theme);
   const textScale = useSettings((settings) => settings.textScale);
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Card>
         <Stepper
           label={t('look.textSize')}
@@ -75,6 +74,6 @@ export function LookChooser() {
           sample: <ThemeSample choice={value} />,
         }))}
       />
-    </View>
+    </Box>
   );
 }

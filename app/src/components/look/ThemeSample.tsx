@@ -1,6 +1,6 @@
 import type { ThemeChoice } from '@transit/core/model';
-import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { Box } from '@/components/ui';
 import { COLORS, useSizing, useTheme } from '@/theme';
 
 /** A thumbnail of a theme: its ground, a line of text and a line of accent. System is half dark. */
@@ -10,7 +10,7 @@ export function ThemeSample({ choice }: { choice: ThemeChoice }) {
   const shown = COLORS[choice === 'system' ? 'light' : choice];
   const thickness = choice === 'highContrast' ? 5 : 3;
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Svg width={iconSize * 2} height={(iconSize * 4) / 3} viewBox="0 0 48 32">
         <Rect x={1} y={1} width={46} height={30} rx={6} fill={shown.surface} />
         {choice === 'system' ? (
@@ -39,6 +39,6 @@ export function ThemeSample({ choice }: { choice: ThemeChoice }) {
           strokeWidth={2}
         />
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -4,9 +4,8 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BesideBadge, useStopWords } from '@/components/stops';
-import { announce, Banner, cn, Control, Icon, Rows, sentence, Text } from '@/components/ui';
+import { announce, Banner, Box, cn, Control, Icon, Rows, sentence, Text } from '@/components/ui';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 import { expectedMs, statusOf } from '@/services/departures';
 import {
@@ -68,7 +67,7 @@ export function DepartureChoice({
     else announce(t('reminders.isSet', { time }));
   }
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <Rows>
         <Control
           role="switch"
@@ -82,12 +81,12 @@ export function DepartureChoice({
           <BesideBadge line={arrival.line}>
             <Text bold>{words.towards(arrival.headsign)}</Text>
             <Text tone="muted">{departs}</Text>
-            <View className="flex-row flex-wrap items-center gap-x-2 pt-1">
+            <Box className="flex-row flex-wrap items-center gap-x-2 pt-1">
               <Icon icon={reminder ? CircleCheck : AlarmClock} tone="accent" />
               <Text bold tone={advice === 'tooLate' ? 'muted' : 'accent'}>
                 {t(`reminders.${advice}`, { time })}
               </Text>
-            </View>
+            </Box>
           </BesideBadge>
         </Control>
       </Rows>
@@ -98,6 +97,6 @@ export function DepartureChoice({
           action={refusal === 'notAllowed' ? openSettings : undefined}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -4,9 +4,8 @@ import Equal from 'lucide-react-native/icons/equal';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { LineBadge } from '@/components/transit';
-import { Banner, Group, Icon, Text } from '@/components/ui';
+import { Banner, Box, Group, Icon, Text } from '@/components/ui';
 import { useSizing } from '@/theme';
 import { ridesOf } from './itinerary-words';
 import { useItineraryWords } from './useItineraryWords';
@@ -15,18 +14,18 @@ import { useItineraryWords } from './useItineraryWords';
 function LegStrip({ legs }: { legs: Leg[] }) {
   const { iconSize } = useSizing();
   return (
-    <View className="flex-row flex-wrap items-center gap-1">
+    <Box className="flex-row flex-wrap items-center gap-1">
       {legs.map((leg, index) => (
-        <View key={index} className="max-w-full flex-row flex-wrap items-center gap-1">
+        <Box key={index} className="max-w-full flex-row flex-wrap items-center gap-1">
           {index > 0 && <Icon icon={ChevronRight} tone="muted" size={iconSize * 0.75} />}
           {leg.type === 'ride' && leg.line ? (
             <LineBadge line={leg.line} decorative />
           ) : (
             <Icon icon={Footprints} tone="muted" />
           )}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -54,26 +53,26 @@ export const ItinerarySummary = memo(function ItinerarySummary({
   ];
   return (
     <Group spoken={facts.filter(Boolean).join('. ')} className="gap-2">
-      <View className={isStacked ? undefined : 'flex-row items-baseline justify-between gap-3'}>
+      <Box className={isStacked ? undefined : 'flex-row items-baseline justify-between gap-3'}>
         <Text size="title" className="shrink">
           {shown.title}
         </Text>
         <Text size="fact">{shown.duration(durationMin)}</Text>
-      </View>
+      </Box>
       {!!shown.sameAs && (
-        <View className="max-w-full flex-row items-center gap-1.5 self-start rounded-lg bg-selected px-2 py-0.5">
+        <Box className="max-w-full flex-row items-center gap-1.5 self-start rounded-lg bg-selected px-2 py-0.5">
           {!isStacked && <Icon icon={Equal} tone="accent" size={18} />}
           <Text bold tone="accent" className="shrink">
             {shown.sameAs}
           </Text>
-        </View>
+        </Box>
       )}
       <LegStrip legs={isStacked && rides.length > 0 ? rides : legs} />
-      <View className={isStacked ? 'gap-2' : 'gap-0.5'}>
+      <Box className={isStacked ? 'gap-2' : 'gap-0.5'}>
         <Text bold>{shown.times}</Text>
         <Text>{shown.effort}</Text>
         {!!shown.boarding && <Text tone="muted">{shown.boarding}</Text>}
-      </View>
+      </Box>
       {isAfterLongWait && <Banner kind="info" title={t('options.longWait')} />}
       {hasNoPavement && <Banner kind="warning" title={shown.pavement(legs)} />}
     </Group>

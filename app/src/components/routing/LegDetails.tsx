@@ -2,9 +2,8 @@ import type { RideLeg, WalkLeg } from '@transit/core/model';
 import { counted, spokenLine } from '@transit/core/wording';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { LineBadge } from '@/components/transit';
-import { Banner, Disclosure, Group, Icon, Inline, sentence, Text } from '@/components/ui';
+import { Banner, Box, Disclosure, Group, Icon, Inline, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { minutesOf, type ItineraryWords } from './itinerary-words';
 import type { Wording } from './useItineraryWords';
@@ -61,10 +60,10 @@ export function RideDetails({ leg, shown, spoken }: Wording & { leg: RideLeg }) 
       <Group spoken={sentence(lineName, heading(spoken), length(spoken))} className="gap-1">
         <Inline>
           {line && <LineBadge line={line} decorative />}
-          <View className="max-w-full shrink">
+          <Box className="max-w-full shrink">
             <Text bold>{lineName}</Text>
             {!!headsign && <Text>{heading(shown)}</Text>}
-          </View>
+          </Box>
         </Inline>
         <Text tone="muted">{length(shown)}</Text>
       </Group>

@@ -4,9 +4,8 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Signpost from 'lucide-react-native/icons/signpost';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BadgeRow } from '@/components/transit';
-import { PressableRow, sentence, Text } from '@/components/ui';
+import { Box, PressableRow, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 
 const ICONS = { stop: Signpost, address: MapPin, place: Landmark };
@@ -29,10 +28,10 @@ export function ResultRow({ result, ...action }: ResultRowProps) {
   );
   return (
     <PressableRow {...action} card icon={ICONS[kind]} label={label}>
-      <View>
+      <Box>
         <Text bold>{name}</Text>
         <Text tone="muted">{about}</Text>
-      </View>
+      </Box>
       <BadgeRow lines={lines} decorative />
     </PressableRow>
   );

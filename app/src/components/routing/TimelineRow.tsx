@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import { Box } from '@/components/ui';
 import { fontSizeAt, lineHeightOf, useSizing, useTheme, type ColorToken } from '@/theme';
 
 /** A walk is dotted and a ride is solid, so the two differ with no colour. */
@@ -39,8 +39,8 @@ export function TimelineRow({ above, below, mark, children }: TimelineRowProps) 
     />
   );
   return (
-    <View className={isCramped ? 'flex-row gap-1.5' : 'flex-row gap-3'}>
-      <View aria-hidden style={{ width: WIDTH }}>
+    <Box className={isCramped ? 'flex-row gap-1.5' : 'flex-row gap-3'}>
+      <Box aria-hidden className="relative" style={{ width: WIDTH }}>
         <Svg width={WIDTH} height="100%" style={{ position: 'absolute' }}>
           {above && mark && rail(above, 0, markY)}
           {below && rail(below, markY, '100%')}
@@ -58,8 +58,8 @@ export function TimelineRow({ above, below, mark, children }: TimelineRowProps) 
             <Rect x={1} y={markY - 9} width={18} height={18} rx={3} fill={colors.text} />
           )}
         </Svg>
-      </View>
-      <View className={below ? 'flex-1 gap-2 pb-4' : 'flex-1 gap-2'}>{children}</View>
-    </View>
+      </Box>
+      <Box className={below ? 'flex-1 gap-2 pb-4' : 'flex-1 gap-2'}>{children}</Box>
+    </Box>
   );
 }

@@ -3,8 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { announce, Button, Text } from '@/components/ui';
+import { announce, Box, Button, Text } from '@/components/ui';
 import { deleteSaved, findSaved, useSaved, type SaveOutcome } from '@/stores/saved';
 import { sayOutcome } from './say-outcome';
 
@@ -26,7 +25,7 @@ export function SaveButton({ type, refId, name, onSave }: SaveButtonProps) {
     else sayOutcome(outcome, name);
   }
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Button
         variant={item ? 'secondary' : 'primary'}
         icon={item ? Check : Star}
@@ -36,6 +35,6 @@ export function SaveButton({ type, refId, name, onSave }: SaveButtonProps) {
         onPress={() => void toggle()}
       />
       {isFull && <Text tone="danger">{t('saved.outcome.full')}</Text>}
-    </View>
+    </Box>
   );
 }

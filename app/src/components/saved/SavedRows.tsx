@@ -6,11 +6,10 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BesideBadge } from '@/components/stops/BesideBadge';
 import { useStopWords } from '@/components/stops/useStopWords';
 import { BadgeRow } from '@/components/transit';
-import { Button, IconButton, PressableRow, Rows, sentence, Text } from '@/components/ui';
+import { Box, Button, IconButton, PressableRow, Rows, sentence, Text } from '@/components/ui';
 import { planTripTo } from '@/hooks/plan-trip-to';
 import { useLine, useStop } from '@/hooks/useWithCopy';
 import { useLanguage } from '@/i18n';
@@ -38,18 +37,18 @@ function EditableRow({ id, name, ...row }: EditableRowProps) {
   };
   return (
     <Rows>
-      <View className={isStacked ? undefined : 'flex-row items-center'}>
-        <View className={isStacked ? undefined : 'flex-1'}>
+      <Box className={isStacked ? undefined : 'flex-row items-center'}>
+        <Box className={isStacked ? undefined : 'flex-1'}>
           <PressableRow {...row} />
-        </View>
-        <View className={isStacked ? 'px-card pb-3' : 'py-2 pr-3'}>
+        </Box>
+        <Box className={isStacked ? 'px-card pb-3' : 'py-2 pr-3'}>
           {isStacked ? (
             <Button {...edit} variant="secondary" label={t('saved.edit')} spoken={spoken} />
           ) : (
             <IconButton {...edit} label={spoken} />
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Rows>
   );
 }
@@ -76,10 +75,10 @@ export function SavedPlaceRow({ place }: { place: Place }) {
       hint={t('saved.placeHint')}
       onPress={() => planTripTo({ name: label, ...doorOf(place) })}
     >
-      <View>
+      <Box>
         <Text bold>{label}</Text>
         {!!detail && <Text tone="muted">{detail}</Text>}
-      </View>
+      </Box>
     </EditableRow>
   );
 }
@@ -101,10 +100,10 @@ export function SavedStopRow({ item: { id, refId, label, headingLabel } }: { ite
       hint={t('stops.openHint')}
       onPress={() => navigation.push('StopDetail', { stopId: refId })}
     >
-      <View>
+      <Box>
         <Text bold>{label}</Text>
         {!!detail && <Text tone="muted">{detail}</Text>}
-      </View>
+      </Box>
       {isGone && <Gone />}
       {stop && <BadgeRow lines={stop.lines} decorative />}
     </EditableRow>
@@ -119,10 +118,10 @@ export function SavedLineRow({ item: { id, refId, label, ...item } }: { item: Sa
   const badge = line ?? item.line;
   const lineName = badge && spokenLine(badge, language);
   const words = (
-    <View>
+    <Box>
       <Text bold>{label}</Text>
       {isGone && <Gone />}
-    </View>
+    </Box>
   );
   return (
     <EditableRow

@@ -1,8 +1,7 @@
 import type { LineLabel } from '@transit/core/model';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { LineBadge } from '@/components/transit';
-import { Inline } from '@/components/ui';
+import { Box, Inline } from '@/components/ui';
 import { useSizing } from '@/theme';
 
 /** Wide enough for most badges, so that the words of neighbouring rows line up. */
@@ -13,13 +12,13 @@ export function BesideBadge({ line, children }: { line: LineLabel; children: Rea
   const { scale, isStacked } = useSizing();
   return (
     <Inline>
-      <View
+      <Box
         className="max-w-full items-center"
         style={{ minWidth: isStacked ? 0 : BADGE_COLUMN * scale }}
       >
         <LineBadge line={line} decorative />
-      </View>
-      <View className={isStacked ? 'w-full' : 'flex-1'}>{children}</View>
+      </Box>
+      <Box className={isStacked ? 'w-full' : 'flex-1'}>{children}</Box>
     </Inline>
   );
 }

@@ -3,8 +3,7 @@ import { cityTime, MINUTE_MS } from '@transit/core/time';
 import { spokenDuration } from '@transit/core/wording';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Icon, PressableRow, sentence, Text } from '@/components/ui';
+import { Box, Icon, PressableRow, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { expectedMs, statusOf, type Direction } from '@/services/departures';
 import { BesideBadge } from './BesideBadge';
@@ -57,13 +56,13 @@ export function DirectionRow({ direction, nowMs, offsets, onOpen }: DirectionRow
       <BesideBadge line={line}>
         {!!headsign && <Text bold>{words.towards(headsign)}</Text>}
         {times.map(({ status, lead, rest }, index) => (
-          <View key={index} className="flex-row flex-wrap items-center gap-x-2">
+          <Box key={index} className="flex-row flex-wrap items-center gap-x-2">
             <Text bold size={index === 0 ? 'title' : 'body'} tone={TONES[status]}>
               {lead}
             </Text>
             {status === 'live' && <Icon icon={Radio} tone="accent" />}
             <Text tone="muted">{rest}</Text>
-          </View>
+          </Box>
         ))}
       </BesideBadge>
     </PressableRow>

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, Group, sentence, Text } from '@/components/ui';
+import { Box, Card, Group, sentence, Text } from '@/components/ui';
 import type { TimetableHour } from '@/services/departures';
 import { useStopWords } from './useStopWords';
 
@@ -39,12 +38,12 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
       </Text>
       <Group spoken={spoken.join('; ')} className="gap-1">
         {directions.map(({ headsign, towards, times }) => (
-          <View key={headsign}>
+          <Box key={headsign}>
             {!!towards && <Text tone="muted">{towards}</Text>}
             <Text size="title" bold={false} className="tabular-nums">
               {times.join(WIDE_SPACE)}
             </Text>
-          </View>
+          </Box>
         ))}
       </Group>
     </Card>

@@ -1,8 +1,7 @@
 import type { Point } from '@transit/core/model';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { RequestFailure } from '@/components/backend';
-import { Loading, Text } from '@/components/ui';
+import { Box, Loading, Text } from '@/components/ui';
 import { useFailure } from '@/hooks/useFailure';
 import { useNearbyStops } from '@/hooks/useStopData';
 import { StopRow } from './StopRow';
@@ -18,13 +17,13 @@ export function NearbyStops({ position, onOpen }: NearbyStopsProps) {
   const query = useNearbyStops(position);
   const failure = useFailure(query);
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <RequestFailure query={query} />
       {!query.data && !failure && <Loading label={position ? undefined : t('stops.locating')} />}
       {query.data?.length === 0 && <Text>{t('stops.noneNearby')}</Text>}
       {query.data?.map((stop) => (
         <StopRow key={stop.id} stop={stop} onOpen={onOpen && (() => onOpen(stop.id))} />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,8 @@
 import type { LineLabel, StreetSide } from '@transit/core/model';
 import { shortDistance, spokenDistance } from '@transit/core/wording';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BadgeRow } from '@/components/transit';
-import { Card, Group, PressableRow, sentence, Text } from '@/components/ui';
+import { Box, Card, Group, PressableRow, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useStopWords } from './useStopWords';
 
@@ -26,7 +25,7 @@ export function StopRow({ stop, onOpen }: { stop: StopSummary; onOpen?: () => vo
     sentence(headingLabel, detail) || (stop.code && t('stops.code', { code: stop.code }));
   const side = streetSide !== 'unknown' && t(`stops.side.${streetSide}`);
   const way = (distance: typeof shortDistance) =>
-    distanceM !== undefined && sentence(distance(distanceM, language), side);
+    distanceM === undefined ? undefined : sentence(distance(distanceM, language), side);
   const label = sentence(
     words.spoken(name),
     words.spoken(heading),
@@ -35,14 +34,14 @@ export function StopRow({ stop, onOpen }: { stop: StopSummary; onOpen?: () => vo
   );
 
   const content = (
-    <View className="gap-2">
-      <View>
+    <Box className="gap-2">
+      <Box>
         <Text size="title">{name}</Text>
         {!!heading && <Text tone="muted">{heading}</Text>}
         {distanceM !== undefined && <Text>{way(shortDistance)}</Text>}
-      </View>
+      </Box>
       <BadgeRow lines={lines} decorative />
-    </View>
+    </Box>
   );
   return onOpen ? (
     <PressableRow card label={label} hint={t('stops.openHint')} onPress={onOpen}>

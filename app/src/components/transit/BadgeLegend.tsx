@@ -1,8 +1,7 @@
 import { SHAPE_OF_MODE, type Mode } from '@transit/core/model';
 import { modeWord } from '@transit/core/wording';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Group, Inline, Rows, Section, sentence, Text } from '@/components/ui';
+import { Box, Group, Inline, Rows, Section, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useSizing } from '@/theme';
 import { LineBadge } from './LineBadge';
@@ -28,13 +27,13 @@ export function BadgeLegend() {
           return (
             <Group key={line.mode} spoken={sentence(mode, shape)} className="px-card py-2.5">
               <Inline>
-                <View className="items-center" style={{ minWidth: isStacked ? 0 : 56 * scale }}>
+                <Box className="items-center" style={{ minWidth: isStacked ? 0 : 56 * scale }}>
                   <LineBadge line={line} decorative />
-                </View>
-                <View className="max-w-full shrink">
+                </Box>
+                <Box className="max-w-full shrink">
                   <Text bold>{mode}</Text>
                   <Text tone="muted">{shape}</Text>
-                </View>
+                </Box>
               </Inline>
             </Group>
           );

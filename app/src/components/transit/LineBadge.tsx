@@ -1,9 +1,8 @@
 import { SHAPE_OF_MODE, type LineLabel } from '@transit/core/model';
 import { spokenLine } from '@transit/core/wording';
 import { memo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
-import { Group, sentence } from '@/components/ui';
+import { Box, Group, sentence } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { FONTS, useSizing, useTheme } from '@/theme';
 import { badgeGeometry } from './badge-geometry';
@@ -51,9 +50,9 @@ export const LineBadge = memo(function LineBadge({ line, large, decorative }: Li
     </Svg>
   );
   return decorative ? (
-    <View aria-hidden className="max-w-full">
+    <Box aria-hidden className="max-w-full">
       {drawing}
-    </View>
+    </Box>
   ) : (
     <Group spoken={spokenLine(line, language)} className="max-w-full">
       {drawing}
@@ -67,7 +66,7 @@ export function BadgeRow({ lines, decorative }: { lines: LineLabel[]; decorative
   const language = useLanguage();
   if (lines.length === 0) return null;
   const badges = lines.map((line) => <LineBadge key={line.id} line={line} decorative />);
-  if (decorative) return <View className={ROW}>{badges}</View>;
+  if (decorative) return <Box className={ROW}>{badges}</Box>;
   return (
     <Group spoken={sentence(...lines.map((line) => spokenLine(line, language)))} className={ROW}>
       {badges}

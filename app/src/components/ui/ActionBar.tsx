@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontSizeAt, textWidth, useSizing } from '@/theme';
 import { BUTTON_TONES, buttonClasses, type ButtonProps } from './Button';
 import { cn } from './cn';
 import { Control, type Action } from './Control';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -42,7 +42,7 @@ export function ActionBar({ actions }: { actions: BarAction[] }) {
   const { fontSize, layout } = arrange(labels, wantedSize, room, isShort);
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {actions.map(({ label, spoken, icon, variant = 'secondary', ...action }, index) => (
         <Control
           // By place, so that focus stays on Pause when it becomes Resume.
@@ -65,6 +65,6 @@ export function ActionBar({ actions }: { actions: BarAction[] }) {
           </Text>
         </Control>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -5,11 +5,11 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { fontSizeAt, lineHeightOf, useSizing } from '@/theme';
 import { Button, type ButtonProps } from './Button';
 import { Group } from './Card';
 import { cn } from './cn';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { announce as announceText } from './platform';
 import { Text } from './Text';
@@ -65,20 +65,20 @@ export function Banner({
   }, [announce, spoken]);
 
   return (
-    <View className={bannerClasses({ kind })}>
+    <Box className={bannerClasses({ kind })}>
       <Group spoken={spoken} className={isCramped ? 'gap-1' : 'flex-row items-start gap-2.5'}>
-        <View className="justify-center" style={{ minHeight: isCramped ? 0 : firstLine }}>
+        <Box className="justify-center" style={{ minHeight: isCramped ? 0 : firstLine }}>
           <Icon icon={icon ?? KINDS[kind].icon} tone={tone} />
-        </View>
-        <View className={cn('gap-0.5', !isCramped && 'flex-1')}>
+        </Box>
+        <Box className={cn('gap-0.5', !isCramped && 'flex-1')}>
           <Text bold size={size} tone={tone}>
             {title}
           </Text>
           {!!body && <Text tone={tone}>{body}</Text>}
-        </View>
+        </Box>
       </Group>
       {children}
       {action && <Button variant="secondary" {...action} />}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { cva } from 'class-variance-authority';
 import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { fontSizeAt, textWidth, useSizing } from '@/theme';
 import { cn } from './cn';
 import { Control, type Action } from './Control';
+import { Box } from './elements';
 import { unbrokenRuns } from './hyphenation';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
@@ -91,11 +91,11 @@ export function IconButton({ icon, iconSize, variant, className, ...control }: I
 /** Buttons share a line while their labels fit on it, and fill whichever line they are on. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {Children.map(
         children,
-        (button) => button && <View className="max-w-full grow">{button}</View>,
+        (button) => button && <Box className="max-w-full grow">{button}</Box>,
       )}
-    </View>
+    </Box>
   );
 }

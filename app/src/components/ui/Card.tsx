@@ -1,7 +1,7 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSizing } from '@/theme';
 import { cn } from './cn';
+import { Box } from './elements';
 import { spokenAs } from './platform';
 import { Heading } from './Text';
 
@@ -13,40 +13,40 @@ interface BoxProps {
 export const CARD_CLASSES = 'rounded-xl border-card border-divider bg-surface';
 
 export function Card({ children, className }: BoxProps) {
-  return <View className={cn(CARD_CLASSES, 'gap-3 p-card', className)}>{children}</View>;
+  return <Box className={cn(CARD_CLASSES, 'gap-3 p-card', className)}>{children}</Box>;
 }
 
 /** A card whose children run edge to edge, with a line between each two. */
 export function Rows({ children }: { children: ReactNode }) {
   return (
-    <View className={cn(CARD_CLASSES, 'overflow-hidden')}>
+    <Box className={cn(CARD_CLASSES, 'overflow-hidden')}>
       {Children.toArray(children).map((row, index) => (
-        <View
+        <Box
           key={isValidElement(row) ? row.key : index}
           className={index > 0 ? 'border-t-card border-divider' : undefined}
         >
           {row}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
 /** One stop for a screen reader, read as one sentence. It must hold no controls. */
 export function Group({ spoken, children, className }: BoxProps & { spoken: string }) {
   return (
-    <View {...spokenAs(spoken)} className={className}>
+    <Box {...spokenAs(spoken)} className={className}>
       {children}
-    </View>
+    </Box>
   );
 }
 
 export function Section({ title, children }: { title: string; children: ReactNode }) {
   return (
-    <View className="gap-2 pt-2">
+    <Box className="gap-2 pt-2">
       <Heading>{title}</Heading>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -54,10 +54,8 @@ export function Section({ title, children }: { title: string; children: ReactNod
 export function Inline({ children, className }: BoxProps) {
   const { isStacked } = useSizing();
   return (
-    <View
-      className={cn(isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3', className)}
-    >
+    <Box className={cn(isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3', className)}>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -3,13 +3,14 @@ import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Language } from '@transit/core/model';
 import { Rows, Section } from './Card';
 import { cn } from './cn';
 import { Control, type Action, type Labelled } from './Control';
+import { Box } from './elements';
 import { Icon } from './Icon';
-import { ROW_CLASSES, RowBody, sentence } from './PressableRow';
+import { ROW_CLASSES, RowBody } from './PressableRow';
+import { sentence } from './sentence';
 import { Text } from './Text';
 
 interface Choice<Value> extends Labelled {
@@ -31,7 +32,7 @@ interface ChoiceGroupProps<Value> {
 export function ChoiceGroup<Value>({ label, options, value, onChange }: ChoiceGroupProps<Value>) {
   return (
     <Section title={label}>
-      <View role="radiogroup" aria-label={label}>
+      <Box role="radiogroup" aria-label={label}>
         <Rows>
           {options.map((option) => {
             const isOn = option.value === value;
@@ -53,18 +54,18 @@ export function ChoiceGroup<Value>({ label, options, value, onChange }: ChoiceGr
                   }
                   trailing={option.sample}
                 >
-                  <View>
+                  <Box>
                     <Text bold={isOn} tone={isOn ? 'accent' : 'text'} language={option.language}>
                       {option.label}
                     </Text>
                     {!!option.detail && <Text tone="muted">{option.detail}</Text>}
-                  </View>
+                  </Box>
                 </RowBody>
               </Control>
             );
           })}
         </Rows>
-      </View>
+      </Box>
     </Section>
   );
 }
@@ -100,12 +101,12 @@ export function Chip({ label, spoken, icon, selected, ...action }: ChipProps) {
 /** With a `label`, the chips inside are one set of choices. */
 export function ChipRow({ label, children }: { label?: string; children: ReactNode }) {
   return (
-    <View
+    <Box
       role={label ? 'radiogroup' : undefined}
       aria-label={label}
       className="flex-row flex-wrap gap-2"
     >
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSizing } from '@/theme';
 import { cn } from './cn';
 import { Control, type Labelled } from './Control';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -13,7 +13,7 @@ export function Disclosure({ label, hint, children }: Labelled & { children: Rea
   const { isCramped } = useSizing();
   const [isOpen, setOpen] = useState(false);
   return (
-    <View>
+    <Box>
       <Control
         role="button"
         label={label}
@@ -30,7 +30,7 @@ export function Disclosure({ label, hint, children }: Labelled & { children: Rea
         </Text>
         <Icon icon={isOpen ? ChevronUp : ChevronDown} tone="accent" />
       </Control>
-      {isOpen && <View className="gap-2 pt-1">{children}</View>}
-    </View>
+      {isOpen && <Box className="gap-2 pt-1">{children}</Box>}
+    </Box>
   );
 }

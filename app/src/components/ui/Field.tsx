@@ -1,13 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { FONTS, fontSizeAt, useSizing, useTheme } from '@/theme';
 import { cn } from './cn';
 import { Control, type Action, type Labelled } from './Control';
+import { Box } from './elements';
 import { Icon } from './Icon';
-import { announce, controlProps } from './platform';
-import { sentence } from './PressableRow';
+import { announce, hintedAs } from './platform';
+import { sentence } from './sentence';
 import { Text } from './Text';
 
 export const FIELD_CLASSES =
@@ -32,24 +33,24 @@ export function FieldFrame({
   }, [error]);
 
   return (
-    <View className="gap-1">
-      <View aria-hidden>
+    <Box className="gap-1">
+      <Box aria-hidden>
         <Text bold>{label}</Text>
-      </View>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">{children}</View>
+      </Box>
+      <Box className="flex-row items-start gap-2">
+        <Box className="flex-1">{children}</Box>
         {!isCramped && trailing}
-      </View>
+      </Box>
       {!!error && (
-        <View className={cn('gap-2', !isCramped && 'flex-row')}>
+        <Box className={cn('gap-2', !isCramped && 'flex-row')}>
           <Icon icon={CircleAlert} tone="danger" />
           <Text bold tone="danger" className="shrink">
             {error}
           </Text>
-        </View>
+        </Box>
       )}
-      {isCramped && trailing && <View className="pt-1">{trailing}</View>}
-    </View>
+      {isCramped && trailing && <Box className="pt-1">{trailing}</Box>}
+    </Box>
   );
 }
 
@@ -63,7 +64,7 @@ export function Field({ label, hint, error, trailing, ...input }: FieldProps) {
   return (
     <FieldFrame label={label} error={error} trailing={trailing}>
       <TextInput
-        {...controlProps({ hint: error ? `${error} ${hint}` : hint })}
+        {...hintedAs(error ? `${error} ${hint}` : hint)}
         aria-label={label}
         aria-invalid={!!error}
         allowFontScaling={false}
@@ -109,10 +110,10 @@ export function PickerField(props: PickerFieldProps) {
         className={cn(FIELD_CLASSES, 'flex-row items-center gap-2')}
       >
         {!isCramped && <Icon icon={icon} tone={value ? 'accent' : 'muted'} />}
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text tone={value ? 'text' : 'muted'}>{value ?? placeholder}</Text>
           {!!detail && <Text tone="muted">{detail}</Text>}
-        </View>
+        </Box>
       </Control>
     </FieldFrame>
   );

@@ -3,11 +3,12 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, View, type LayoutChangeEvent } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSizing } from '@/theme';
 import { PressReport } from './Control';
-import { HeaderBand } from './HeaderBand';
+import { Box, type OnLayout } from './elements';
+import { HeaderBand, USUAL_BAND_HEIGHT } from './HeaderBand';
 import { nameWindow } from './platform';
 import { useScreenFocus } from './useScreenFocus';
 
@@ -27,7 +28,7 @@ export interface FrameProps {
 /** What is not pinned, for the scrolling area to show before and after its content. */
 interface Unpinned {
   top: ReactElement | null;
-  bottom: ReactElement;
+  bottom: ReactElement | null;
 }
 
 const PINNED_SHARE = 1 / 3;
@@ -40,16 +41,17 @@ export function Column({ children, className }: { children: ReactNode; className
   const { left, right } = useSafeAreaInsets();
   const margin = Math.max((width - columnWidth) / 2, left, right) + gutter;
   return (
-    <View style={{ paddingHorizontal: margin }} className={className}>
+    <Box style={{ paddingLeft: margin, paddingRight: margin }} className={className}>
       {children}
-    </View>
+    </Box>
   );
 }
 
+/** A right guess spares the screen a second drawing. */
 function useHeight(guess: number) {
   const [height, setHeight] = useState(guess);
   // A screen behind another measures as nothing, which says nothing about its bars.
-  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+  const measure: OnLayout = ({ nativeEvent: { layout } }) => {
     if (layout.height > 0) setHeight(Math.ceil(layout.height));
   };
   return [height, measure] as const;
@@ -66,7 +68,7 @@ export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => Re
   const { titleRef, reportPress } = useScreenFocus(!focusesField);
   useFocusEffect(useCallback(() => nameWindow(`${title} – ${t('common.appName')}`), [title, t]));
 
-  const [headerHeight, measureHeader] = useHeight(0);
+  const [headerHeight, measureHeader] = useHeight(USUAL_BAND_HEIGHT);
   const [footerHeight, measureFooter] = useHeight(0);
   const homeBarHeight = tabBarHeight === undefined ? insets.bottom : 0;
   const spare =
@@ -97,25 +99,25 @@ export function Frame(props: FrameProps & { children: (unpinned: Unpinned) => Re
     />
   );
   const bottomBar = (
-    <View style={{ paddingBottom: homeBarHeight }} className={footer ? 'bg-surface' : undefined}>
+    <Box style={{ paddingBottom: homeBarHeight }} className={footer ? 'bg-surface' : undefined}>
       {!!footer && (
-        <View onLayout={measureFooter} className="border-t-card border-divider">
+        <Box onLayout={measureFooter} className="border-t-card border-divider">
           <Column className="gap-2 py-2">{footer}</Column>
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 
   return (
     <PressReport value={reportPress}>
-      <View role="main" className="flex-1 bg-background">
-        <View style={{ height: insets.top }} className="bg-header" />
+      <Box role="main" className="flex-1 bg-background">
+        <Box style={{ height: insets.top }} className="bg-header" />
         {pinsHeader && header}
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          {children({ top: pinsHeader ? null : header, bottom: pinsFooter ? <View /> : bottomBar })}
+          {children({ top: pinsHeader ? null : header, bottom: pinsFooter ? null : bottomBar })}
           {pinsFooter && bottomBar}
         </KeyboardAvoidingView>
-      </View>
+      </Box>
     </PressReport>
   );
 }

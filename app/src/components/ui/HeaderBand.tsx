@@ -1,10 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { Ref } from 'react';
-import { View, type LayoutChangeEvent, type Text as NativeText } from 'react-native';
+import type { Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontSizeAt, textWidth, useSizing } from '@/theme';
 import { cn } from './cn';
 import { Control, type Action } from './Control';
+import { Box, type OnLayout } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -15,9 +16,11 @@ interface HeaderBandProps {
   titleRef: Ref<NativeText>;
   /** Back, or Close. */
   exit?: Action & { icon: LucideIcon };
-  onLayout?: (event: LayoutChangeEvent) => void;
+  onLayout?: OnLayout;
 }
 
+/** With a title of one line, at the usual text size. */
+export const USUAL_BAND_HEIGHT = 56;
 const MAX_QUIET_SIZE = 28;
 
 export function HeaderBand({
@@ -38,7 +41,7 @@ export function HeaderBand({
     exit && isCramped && !isQuiet && textWidth(title, fontSize) > room - exitWidth;
 
   return (
-    <View
+    <Box
       onLayout={onLayout}
       style={{ paddingLeft: left + 4, paddingRight: right + 4 }}
       className={cn(
@@ -58,7 +61,7 @@ export function HeaderBand({
           <Icon icon={exit.icon} tone="headerText" />
         </Control>
       )}
-      <View
+      <Box
         style={{ paddingRight: exit && centred ? exitWidth : 8 }}
         className={cn('py-1.5', !isBelowExit && 'flex-1', (!exit || isBelowExit) && 'pl-2')}
       >
@@ -73,7 +76,7 @@ export function HeaderBand({
         >
           {title}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useSizing, useTheme, type ColorToken } from '@/theme';
+import { Box } from './elements';
 
 interface IconProps {
   icon: LucideIcon;
@@ -16,8 +16,8 @@ export const Icon = memo(function Icon({ icon: Glyph, tone = 'text', size }: Ico
   const { iconSize, isBoldText } = useSizing();
   const strokeWidth = isBoldText || name === 'highContrast' ? 2.5 : 2;
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <Glyph color={colors[tone]} size={size ?? iconSize} strokeWidth={strokeWidth} />
-    </View>
+    </Box>
   );
 });

@@ -1,12 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSizing } from '@/theme';
 import { CARD_CLASSES } from './Card';
 import { cn } from './cn';
 import { Control, type Deed, type Labelled } from './Control';
+import { Box } from './elements';
 import { Icon } from './Icon';
+import { sentence } from './sentence';
 import { Text } from './Text';
 
 interface RowBodyProps {
@@ -20,21 +21,21 @@ export function RowBody({ leading, trailing, children }: RowBodyProps) {
   const { isCramped } = useSizing();
   if (isCramped && leading) {
     return (
-      <View className="gap-1">
-        <View className="flex-row items-center justify-between">
+      <Box className="gap-1">
+        <Box className="flex-row items-center justify-between">
           {leading}
           {trailing}
-        </View>
+        </Box>
         {children}
-      </View>
+      </Box>
     );
   }
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       {leading}
-      <View className="flex-1 gap-1">{children}</View>
+      <Box className="flex-1 gap-1">{children}</Box>
       {trailing}
-    </View>
+    </Box>
   );
 }
 
@@ -48,13 +49,7 @@ interface PressableRowProps extends Labelled {
 }
 
 /** A whole row that opens something. `label` is the full sentence that it is read as. */
-export function PressableRow({
-  icon,
-
-  card,
-  children,
-  ...action
-}: PressableRowProps & Deed) {
+export function PressableRow({ icon, card, children, ...action }: PressableRowProps & Deed) {
   const { isCramped } = useSizing();
   return (
     <Control
@@ -78,16 +73,13 @@ interface LinkRowProps extends Omit<PressableRowProps, 'label' | 'children'> {
   detail?: string;
 }
 
-export const sentence = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(', ');
-
 export function LinkRow({ title, detail, ...row }: LinkRowProps & Deed) {
   return (
     <PressableRow {...row} label={sentence(title, detail)}>
-      <View>
+      <Box>
         <Text bold>{title}</Text>
         {!!detail && <Text tone="muted">{detail}</Text>}
-      </View>
+      </Box>
     </PressableRow>
   );
 }

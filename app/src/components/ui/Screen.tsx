@@ -1,16 +1,21 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { Column, Frame, type FrameProps } from './Frame';
 import { SCROLLER_PROPS } from './platform';
 
 const SCROLLING = { ...SCROLLER_PROPS, keyboardShouldPersistTaps: 'handled' } as const;
 
-export function Screen({ children, ...frame }: FrameProps & { children: ReactNode }) {
+interface ScreenProps extends FrameProps {
+  scrollerRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({ children, scrollerRef, ...frame }: ScreenProps) {
   return (
     <Frame {...frame}>
       {({ top, bottom }) => (
-        <ScrollView {...SCROLLING} contentContainerStyle={{ flexGrow: 1 }}>
+        <ScrollView {...SCROLLING} ref={scrollerRef} contentContainerStyle={{ flexGrow: 1 }}>
           {top}
           <Column className="grow gap-3 py-gutter">{children}</Column>
           {bottom}
@@ -28,12 +33,11 @@ interface ListScreenProps<Item> extends FrameProps {
   /** Shown in place of the rows when there are none. */
   empty?: ReactNode;
   after?: ReactNode;
-  initialIndex?: number;
 }
 
 /** A screen whose rows may be too many to draw at once. */
 export function ListScreen<Item>(props: ListScreenProps<Item>) {
-  const { data, renderItem, keyOf, header, empty, after, initialIndex, ...frame } = props;
+  const { data, renderItem, keyOf, header, empty, after, ...frame } = props;
   return (
     <Frame {...frame}>
       {({ top, bottom }) => (
@@ -41,7 +45,6 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
           {...SCROLLING}
           data={data}
           keyExtractor={keyOf}
-          initialScrollIndex={initialIndex}
           // A recycled row keeps its old place in the reading order.
           maxItemsInRecyclePool={0}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { ActivityIndicator, View } from 'react-native';
 import { useSizing, useTheme, type ColorToken } from '@/theme';
+import { Box } from './elements';
 import { Icon } from './Icon';
 
 export function Spinner({ tone }: { tone: ColorToken }) {
@@ -8,8 +9,8 @@ export function Spinner({ tone }: { tone: ColorToken }) {
   const { reduceMotion, isStacked } = useSizing();
   if (reduceMotion) return <Icon icon={Hourglass} tone={tone} />;
   return (
-    <View aria-hidden>
+    <Box aria-hidden>
       <ActivityIndicator color={colors[tone]} size={isStacked ? 'large' : 'small'} />
-    </View>
+    </Box>
   );
 }

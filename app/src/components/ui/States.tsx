@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSizing } from '@/theme';
 import { Banner } from './Banner';
 import { Button, type ButtonProps } from './Button';
 import { Group } from './Card';
 import { cn } from './cn';
+import { Box } from './elements';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Heading, Text } from './Text';
@@ -23,18 +23,18 @@ export function EmptyState({ icon, title, body, action }: EmptyStateProps) {
   // Centred lines are hard to find again under a magnifier.
   const centred = !useSizing().isStacked;
   return (
-    <View className={cn('gap-4', centred ? 'px-card py-8' : 'px-1 py-3')}>
-      <View className={cn('gap-2', centred ? 'items-center' : 'items-start')}>
-        <View className="mb-1 rounded-full border-card border-divider bg-selected p-5">
+    <Box className={cn('gap-4', centred ? 'px-card py-8' : 'px-1 py-3')}>
+      <Box className={cn('gap-2', centred ? 'items-center' : 'items-start')}>
+        <Box className="mb-1 rounded-full border-card border-divider bg-selected p-5">
           <Icon icon={icon} tone="accent" size={48} />
-        </View>
+        </Box>
         <Heading centred={centred}>{title}</Heading>
         <Text centred={centred} tone="muted">
           {body}
         </Text>
-      </View>
+      </Box>
       {action && <Button {...action} />}
-    </View>
+    </Box>
   );
 }
 
@@ -61,7 +61,7 @@ interface FailureProps {
 export function Failure({ onRetry, ...message }: FailureProps) {
   const { t } = useTranslation();
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Banner kind="alert" {...message} />
       {onRetry && (
         <Button
@@ -71,6 +71,6 @@ export function Failure({ onRetry, ...message }: FailureProps) {
           onPress={onRetry}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,13 +1,13 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
 import { useSizing } from '@/theme';
 import { IconButton } from './Button';
 import { Group } from './Card';
 import type { Labelled } from './Control';
+import { Box } from './elements';
 import { announce } from './platform';
-import { sentence } from './PressableRow';
+import { sentence } from './sentence';
 import { Text } from './Text';
 
 interface StepperProps {
@@ -38,7 +38,7 @@ export function Stepper(props: StepperProps) {
   };
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <Group
         spoken={sentence(label, valueText)}
         className="flex-row flex-wrap items-baseline justify-between gap-x-3"
@@ -46,7 +46,7 @@ export function Stepper(props: StepperProps) {
         <Text bold>{label}</Text>
         <Text size="fact">{valueText}</Text>
       </Group>
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <IconButton
           {...decrease}
           icon={Minus}
@@ -63,7 +63,7 @@ export function Stepper(props: StepperProps) {
           iconSize={signSize}
           className="min-h-16 flex-1"
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

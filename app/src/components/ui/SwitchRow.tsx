@@ -1,24 +1,25 @@
 import Check from 'lucide-react-native/icons/check';
-import { View } from 'react-native';
 import { useSizing } from '@/theme';
 import { cn } from './cn';
 import { Control, type Labelled } from './Control';
+import { Box } from './elements';
 import { Icon } from './Icon';
-import { ROW_CLASSES, sentence } from './PressableRow';
+import { ROW_CLASSES } from './PressableRow';
+import { sentence } from './sentence';
 import { Text } from './Text';
 
 /** Drawn here because the phone's own switch neither grows with the text nor reaches 3:1 when off. */
 function Toggle({ isOn }: { isOn: boolean }) {
   const { iconSize } = useSizing();
   return (
-    <View
+    <Box
       style={{ width: iconSize * 2 + 8 }}
       className={cn(
         'rounded-full border-control p-0.5',
         isOn ? 'items-end border-buttonOutline bg-buttonFill' : 'items-start border-border',
       )}
     >
-      <View
+      <Box
         style={{ width: iconSize, height: iconSize }}
         className={cn(
           'items-center justify-center rounded-full',
@@ -26,8 +27,8 @@ function Toggle({ isOn }: { isOn: boolean }) {
         )}
       >
         {isOn && <Icon icon={Check} tone="buttonFill" size={iconSize * 0.75} />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -49,10 +50,10 @@ export function SwitchRow({ label, hint, detail, value, onChange }: SwitchRowPro
       onPress={() => onChange(!value)}
       className={cn(ROW_CLASSES, 'gap-3', !isStacked && 'flex-row items-center')}
     >
-      <View className={isStacked ? undefined : 'flex-1'}>
+      <Box className={isStacked ? undefined : 'flex-1'}>
         <Text bold>{label}</Text>
         {!!detail && <Text tone="muted">{detail}</Text>}
-      </View>
+      </Box>
       <Toggle isOn={value} />
     </Control>
   );

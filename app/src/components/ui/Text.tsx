@@ -1,11 +1,11 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import { memo, Children, useState, type ReactNode, type Ref } from 'react';
-import { Platform, Text as NativeText, type LayoutChangeEvent } from 'react-native';
+import { memo, useState, type Ref } from 'react';
+import type { Text as NativeText } from 'react-native';
 import type { Language } from '@transit/core/model';
 import { FONTS, fontSizeAt, lineHeightOf, textWidth, useSizing, type TextSize } from '@/theme';
 import { cn } from './cn';
+import { Letters, type OnLayout } from './elements';
 import { splitAtHyphens, unbrokenRuns } from './hyphenation';
-import { joinAtSoftHyphens } from './platform';
 
 const textClasses = cva('max-w-full', {
   variants: {
@@ -28,7 +28,7 @@ const textClasses = cva('max-w-full', {
 type Tone = NonNullable<VariantProps<typeof textClasses>['tone']>;
 
 interface TextProps {
-  children: ReactNode;
+  children: string | undefined;
   size?: TextSize;
   tone?: Tone;
   /** Sizes above `body` are bold unless told otherwise. */
@@ -50,15 +50,9 @@ const NARROWEST_COLUMN = 0.25;
 /** On short lines, "4 min" would often be parted. */
 const NUMBER_AND_UNIT = /(\b\d{1,3}) (?=(?:m|min|h|м|мин|ч)(?:[ ,.]|$))/g;
 const CARD_EDGE = 2;
-const IS_WEB = Platform.OS === 'web';
-
-function plainText(children: ReactNode): string | null {
-  const parts = Children.toArray(children);
-  return parts.every((part) => typeof part !== 'object') ? parts.join('') : null;
-}
 
 export const Text = memo(function Text({
-  children,
+  children = '',
   size = 'body',
   tone,
   bold = size !== 'body' && size !== 'tab',
@@ -72,9 +66,8 @@ export const Text = memo(function Text({
 }: TextProps) {
   const { scale, width, gutter, padding, isBoldText, isStacked } = useSizing();
   const isBold = bold || isBoldText;
-  const plain = plainText(children);
-  const text = plain && isStacked ? plain.replace(NUMBER_AND_UNIT, '$1\u00A0') : plain;
-  const widestEms = unbrokenRuns(text ?? '').reduce(
+  const text = isStacked ? children.replace(NUMBER_AND_UNIT, '$1\u00A0') : children;
+  const widestEms = unbrokenRuns(text).reduce(
     (most, run) => Math.max(most, textWidth(run, 1, isBold)),
     0,
   );
@@ -95,33 +88,26 @@ export const Text = memo(function Text({
   const widthOf = (word: string) => textWidth(word, fontSize, isBold);
   const widest = widestEms * fontSize;
   const mayBreak = widest > width * NARROWEST_COLUMN;
-  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
+  const measure: OnLayout = ({ nativeEvent: { layout } }) =>
     setMeasuredRoom(layout.width > 0 && layout.width < widest ? layout.width : Infinity);
-  const parts = text && widest > room ? splitAtHyphens(text, (run) => widthOf(run) > room) : null;
 
   return (
-    <NativeText
+    <Letters
       // Measuring starts at mount, and has to start again for a longer word in the same box.
       key={mayBreak && !ref ? widest : 0}
       ref={ref}
       onLayout={mayBreak || ref ? measure : undefined}
-      allowFontScaling={false}
-      android_hyphenationFrequency={parts ? 'normal' : 'none'}
-      textBreakStrategy="simple"
-      // Soft hyphens make a screen reader spell a word out in pieces.
-      accessibilityLabel={IS_WEB ? undefined : (spoken ?? (parts && plain) ?? undefined)}
-      accessibilityLanguage={language}
-      role={headingLevel && 'heading'}
-      {...(IS_WEB && { 'aria-level': headingLevel, lang: language })}
+      text={widest > room ? splitAtHyphens(text, (run) => widthOf(run) > room) : text}
+      spoken={spoken}
+      language={language}
+      headingLevel={headingLevel}
       className={cn(textClasses({ tone, centred }), className)}
       style={{
         fontFamily: isBold ? FONTS.bold : FONTS.regular,
         fontSize,
         lineHeight: lineHeightOf(fontSize),
       }}
-    >
-      {parts ? joinAtSoftHyphens(parts) : (text ?? children)}
-    </NativeText>
+    />
   );
 });
 

@@ -1,11 +1,4 @@
-import type { ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Linking,
-  type AccessibilityProps,
-  type HostInstance,
-  type Role,
-} from 'react-native';
+import { AccessibilityInfo, type AccessibilityProps, type HostInstance } from 'react-native';
 
 /** How the kit's few needs are met on a phone. `platform.web.tsx` meets them in a browser. */
 
@@ -15,26 +8,10 @@ export const announce = (text: string): void =>
 export const moveFocusTo = (element: HostInstance): void =>
   AccessibilityInfo.sendAccessibilityEvent(element, 'focus');
 
-export const followLink = (href: string): void => void Linking.openURL(href);
-
 /** A phone shows no window title. */
 export function nameWindow(_title: string): void {}
 
-export const joinAtSoftHyphens = (parts: string[]): ReactNode => parts.join('\u00AD');
-
-/** Where the keyboard's focus ring is drawn. */
-export type Ring = 'outside' | 'inside' | 'header';
-
-export interface ControlNeeds {
-  hint: string;
-  role?: Role;
-  ring?: Ring;
-  href?: string;
-}
-
-export const controlProps = ({ hint }: ControlNeeds): AccessibilityProps => ({
-  accessibilityHint: hint,
-});
+export const hintedAs = (hint: string): AccessibilityProps => ({ accessibilityHint: hint });
 
 /** Props that make a view one stop for a screen reader, read as `spoken`. */
 export const spokenAs = (spoken: string): AccessibilityProps => ({
