@@ -1,1 +1,0 @@
-export { riderStorage } from './support/index.ts';
