@@ -82,6 +82,8 @@ export interface TripProblem {
   actions: OfferedAction[];
   /** The backend is being asked. */
   isRecovering: boolean;
+  /** An early exit that may as well be a jam, so the ride goes on being shown. */
+  isUnsure: boolean;
 }
 
 /** All text is in the settings' `language`. */

@@ -121,6 +121,7 @@ function problemOf(state: GuidanceState, words: CueWords): TripProblem | null {
     const message = sentences(problemMessage(state, problem, false)(words));
     return {
       kind: problem.kind,
+      isUnsure: problem.cause === 'unsure',
       message,
       actions: offered(RECOVERY[problem.kind], words),
       isRecovering,
@@ -130,6 +131,7 @@ function problemOf(state: GuidanceState, words: CueWords): TripProblem | null {
   const message = signalLostMessage(state)(words);
   return {
     kind: 'signalLost',
+    isUnsure: false,
     message,
     actions: offered(phaseActions(state), words),
     isRecovering,

@@ -37,6 +37,7 @@ describe.each([
       vibration: 'problem',
       notification: { channel: 'alert' },
     });
+    expect(rider.view.problem).toMatchObject({ kind: 'earlyExit', isUnsure: true });
     expect(rider.send({ type: 'walkToStop' }).routeRequest).toMatchObject({ type: 'walk' });
   });
 
