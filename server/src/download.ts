@@ -1,5 +1,4 @@
 import { createWriteStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
 import { causeOf, InputFault } from './faults.ts';
@@ -59,8 +58,11 @@ export const download = (
   report?: (fraction: number) => void,
 ): Promise<void> => pipeline(bodyOf(url, limits, report), createWriteStream(file));
 
-export const downloadBytes = (url: string, limits: DownloadLimits): Promise<Buffer> =>
-  buffer(bodyOf(url, limits));
+export async function downloadBytes(url: string, limits: DownloadLimits): Promise<Buffer> {
+  const chunks: Uint8Array[] = [];
+  for await (const chunk of bodyOf(url, limits)) chunks.push(chunk);
+  return Buffer.concat(chunks);
+}
 
 export async function downloadJson(url: string): Promise<unknown> {
   const text = (await downloadBytes(url, CATALOGUE_LIMITS)).toString();

@@ -76,7 +76,7 @@ function dayLayouts(timetable: Timetable, changes: ChangeData, originMs: number)
   return function* layOut(live: LiveChanges): Steps<Layout> {
     const known = layouts.get(live);
     if (known) return known;
-    const times = runTimesOf(data, days, live);
+    const times = yield* runTimesOf(data, days, live);
     const lanesOf = laneSorter(data, changes, times);
     const lanes: Lane[] = [];
     for (const pattern of data.patternLine.keys()) {

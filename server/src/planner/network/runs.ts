@@ -1,4 +1,5 @@
 import { DAY_MS, SECOND_MS } from '@transit/core/time';
+import type { Steps } from '../../slices.ts';
 import {
   CALL_PASSED,
   CALL_SKIPPED,
@@ -35,7 +36,11 @@ export interface RunTimes {
 
 const NONE_SKIPPED: readonly number[] = [];
 
-export function runTimesOf(data: TimetableData, days: ServiceDay[], live: LiveChanges): RunTimes {
+export function* runTimesOf(
+  data: TimetableData,
+  days: ServiceDay[],
+  live: LiveChanges,
+): Steps<RunTimes> {
   const running = days.flatMap((day) =>
     [...(live.days.get(day.date)?.values() ?? [])]
       .filter(({ state }) => state === 'running')
@@ -49,8 +54,10 @@ export function runTimesOf(data: TimetableData, days: ServiceDay[], live: LiveCh
   const arrivals = new Int32Array(length);
   const departures = new Int32Array(length);
   arrivals.set(data.arrivals);
+  yield;
   departures.set(data.departures);
   for (const { day, trip } of running) {
+    yield;
     liveRows.set(trip, row);
     arrivals.set(trip.arrivals, row);
     // An early vehicle has left a stop before its time there, and must not seem catchable.
