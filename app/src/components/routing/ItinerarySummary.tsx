@@ -40,40 +40,43 @@ export const ItinerarySummary = memo(function ItinerarySummary({
   const { shown, spoken } = useItineraryWords(itinerary);
   const { legs, durationMin, hasNoPavement, isAfterLongWait } = itinerary;
   const rides = ridesOf(itinerary);
+  const [sameAs, boarding, longChange] = [shown.sameAs(), shown.boarding(), shown.longChange()];
 
   const facts = [
-    `${spoken.title}, ${spoken.duration(durationMin)}`,
-    spoken.sameAs,
+    `${spoken.title()}, ${spoken.duration(durationMin)}`,
+    spoken.sameAs(),
     isAfterLongWait && t('options.longWait'),
+    spoken.longChange(),
     hasNoPavement && spoken.pavement(legs),
-    spoken.lines,
-    spoken.times,
-    spoken.effort,
-    spoken.boarding,
+    spoken.lines(),
+    spoken.times(),
+    spoken.effort(),
+    spoken.boarding(),
   ];
   return (
     <Group spoken={facts.filter(Boolean).join('. ')} className="gap-2">
       <Box className={isStacked ? undefined : 'flex-row items-baseline justify-between gap-3'}>
         <Text size="title" className="shrink">
-          {shown.title}
+          {shown.title()}
         </Text>
         <Text size="fact">{shown.duration(durationMin)}</Text>
       </Box>
-      {!!shown.sameAs && (
+      {!!sameAs && (
         <Box className="max-w-full flex-row items-center gap-1.5 self-start rounded-lg bg-selected px-2 py-0.5">
           {!isStacked && <Icon icon={Equal} tone="accent" size={18} />}
           <Text bold tone="accent" className="shrink">
-            {shown.sameAs}
+            {sameAs}
           </Text>
         </Box>
       )}
       <LegStrip legs={isStacked && rides.length > 0 ? rides : legs} />
       <Box className={isStacked ? 'gap-2' : 'gap-0.5'}>
-        <Text bold>{shown.times}</Text>
-        <Text>{shown.effort}</Text>
-        {!!shown.boarding && <Text tone="muted">{shown.boarding}</Text>}
+        <Text bold>{shown.times()}</Text>
+        <Text>{shown.effort()}</Text>
+        {!!boarding && <Text tone="muted">{boarding}</Text>}
       </Box>
       {isAfterLongWait && <Banner kind="info" title={t('options.longWait')} />}
+      {!!longChange && <Banner kind="warning" title={longChange} />}
       {hasNoPavement && <Banner kind="warning" title={shown.pavement(legs)} />}
     </Group>
   );

@@ -10,6 +10,8 @@ import {
 import { formatDay, i18n } from '@/i18n';
 import { statusOf } from '@/services/departures';
 
+const LONG_CHANGE_MINUTES = 60;
+
 export const ridesOf = ({ legs }: Itinerary): RideLeg[] =>
   legs.filter((leg) => leg.type === 'ride');
 
@@ -83,6 +85,18 @@ export function itineraryWords(
     return `${t('options.boarding', { time, stop: name(call.name) })}, ${source(call, ride)}`;
   }
 
+  /** The earliest arrival late at night can mean hours at a stop, which the times alone hide. */
+  function longChange(): string | undefined {
+    const { legs } = itinerary;
+    for (const ride of ridesOf(itinerary).slice(1)) {
+      const before = legs[legs.indexOf(ride) - 1] ?? ride;
+      const minutes = (Date.parse(ride.departAt) - Date.parse(before.arriveAt)) / MINUTE_MS;
+      if (minutes >= LONG_CHANGE_MINUTES)
+        return t('options.longChange', { stop: name(ride.fromName), duration: duration(minutes) });
+    }
+    return undefined;
+  }
+
   function pavement(legs: Leg[]): string {
     const metres = noPavementM(legs);
     return metres > 0
@@ -97,15 +111,17 @@ export function itineraryWords(
     name,
     source,
     pavement,
-    title: t(`options.names.${itinerary.option}`),
-    sameAs:
+    times,
+    effort,
+    boarding,
+    longChange,
+    title: () => t(`options.names.${itinerary.option}`),
+    sameAs: () =>
       itinerary.sameAs && t('options.sameAs', { option: t(`options.names.${itinerary.sameAs}`) }),
-    lines: ridesOf(itinerary)
-      .flatMap(({ line }) => (line ? spokenLine(line, language) : []))
-      .join(t('options.then')),
-    times: times(),
-    effort: effort(),
-    boarding: boarding(),
+    lines: () =>
+      ridesOf(itinerary)
+        .flatMap(({ line }) => (line ? spokenLine(line, language) : []))
+        .join(t('options.then')),
   };
 }
 

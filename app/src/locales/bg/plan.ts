@@ -96,6 +96,7 @@ export const options: typeof en.options = {
   hours: '{{hours}} ч',
   leaveArrive: 'Тръгвате в {{leave}}, стигате в {{arrive}}',
   leaveOn: '{{day}}: тръгвате в {{leave}}, стигате в {{arrive}}',
+  longChange: 'Дълго чакане на {{stop}}: {{duration}}',
   longWait: 'Няма транспорт в рамките на час',
   walkOnly: 'Изцяло пеша',
   noTransfers: 'Без прекачване',

@@ -89,6 +89,7 @@ export const options = {
   hours: '{{hours}} h',
   leaveArrive: 'Leave {{leave}}, arrive {{arrive}}',
   leaveOn: '{{day}}: leave {{leave}}, arrive {{arrive}}',
+  longChange: 'Long wait at {{stop}}: {{duration}}',
   longWait: 'Nothing runs within an hour of that time',
   walkOnly: 'Walk all the way',
   noTransfers: 'No transfers',
