@@ -7,6 +7,8 @@ export default {
   content: ['./src/**/*.{ts,tsx}', '!./src/**/__tests__/**'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- its types are not a module
   presets: [require('nativewind/preset')],
+  // Otherwise a browser works out some fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -15,7 +15,10 @@ export function usePosition(isWanted: boolean) {
     access,
     position: (isGranted && query.data) || undefined,
     isLocating: access === null || (isGranted && query.isPending),
-    isUpdating: query.isFetching,
+    // Read on demand: react-query redraws a screen only for the fields that it has looked at.
+    get isUpdating() {
+      return query.isFetching;
+    },
     update: () => void query.refetch(),
   };
 }

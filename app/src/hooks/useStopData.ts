@@ -1,18 +1,21 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { metresBetween } from '@transit/core/geo';
 import type { StopWithDistance, Point } from '@transit/core/model';
-import { MINUTE_MS, SECOND_MS } from '@transit/core/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@transit/core/time';
 import { useLanguage } from '@/i18n';
 import { backend } from '@/services/backend';
+import { alertsQuery, arrivalsQuery } from './stop-queries';
 import { useCity } from './useCities';
 
 const ARRIVALS_REFRESH_MS = 20 * SECOND_MS;
 const SAME_AREA_M = 200;
 
-export function useNearbyStops(point: Point | undefined) {
+export function useNearbyStops(point: Point | undefined, isWanted = true) {
   return useQuery<StopWithDistance[]>({
     queryKey: ['nearby', point, useCity()?.id, useLanguage()],
     queryFn: point ? ({ signal }) => backend.nearbyStops(point, signal) : skipToken,
+    enabled: isWanted,
+    staleTime: HOUR_MS,
     // The list stays up while the rider walks on, but not when it is about somewhere else.
     placeholderData: (stops, before) => {
       const earlier = before?.queryKey[1] as Point | undefined;
@@ -23,8 +26,7 @@ export function useNearbyStops(point: Point | undefined) {
 
 export function useArrivals(stopId: string, isWatched = true, from?: string) {
   return useQuery({
-    queryKey: ['arrivals', stopId, from, useLanguage()],
-    queryFn: ({ signal }) => backend.arrivals(stopId, from, signal),
+    ...arrivalsQuery(stopId, useLanguage(), from),
     enabled: isWatched,
     refetchInterval: ARRIVALS_REFRESH_MS,
   });
@@ -32,8 +34,7 @@ export function useArrivals(stopId: string, isWatched = true, from?: string) {
 
 export function useStopAlerts(stopId: string, isWatched = true) {
   return useQuery({
-    queryKey: ['alerts', stopId, useLanguage()],
-    queryFn: ({ signal }) => backend.alerts(stopId, signal),
+    ...alertsQuery(stopId, useLanguage()),
     enabled: isWatched,
     refetchInterval: MINUTE_MS,
   });

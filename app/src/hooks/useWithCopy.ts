@@ -1,13 +1,12 @@
-import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
-import type { Language } from '@transit/core/model';
-import { cityDate, HOUR_MS, MINUTE_MS, toIso } from '@transit/core/time';
+import { useQuery } from '@tanstack/react-query';
+import { HOUR_MS, MINUTE_MS, toIso } from '@transit/core/time';
 import { departuresInWeek } from '@transit/core/week';
 import { useMemo } from 'react';
 import { useLanguage } from '@/i18n';
-import { useAppNavigation } from '@/navigation';
-import { backend, hasLeftFeed, queryClient } from '@/services/backend';
+import { backend, hasLeftFeed } from '@/services/backend';
 import { arrivalsInCopy } from '@/services/departures';
 import { readLineCopy, readStopCopy } from '@/services/offline';
+import { stopQuery, timetableQuery } from './stop-queries';
 import { useCities, useCity } from './useCities';
 import { useFailure } from './useFailure';
 import { useArrivals } from './useStopData';
@@ -25,11 +24,7 @@ const useStopCopy = (stopId: string) =>
 
 export function useStop(stopId: string) {
   const copy = useStopCopy(stopId);
-  const query = useQuery({
-    queryKey: ['stop', stopId, useLanguage()],
-    queryFn: ({ signal }) => backend.stop(stopId, signal),
-    staleTime: HOUR_MS,
-  });
+  const query = useQuery(stopQuery(stopId, useLanguage()));
   const isGone = hasLeftFeed(useFailure(query));
   return { query, isGone, stop: isGone ? undefined : (query.data ?? copy?.stop) };
 }
@@ -73,28 +68,9 @@ export function useComingArrivals(stopId: string, isWatched: boolean, fromMs?: n
   return { query, failure, isFromCopy, arrivals: isFromCopy ? inCopy : query.data };
 }
 
-const timetableQuery = (stopId: string, lineId: string, date: string | undefined, lang: Language) =>
-  queryOptions({
-    queryKey: ['timetable', stopId, lineId, date, lang],
-    queryFn: date ? ({ signal }) => backend.timetable(lineId, stopId, date, signal) : skipToken,
-    staleTime: MINUTE_MS,
-  });
-
-/** Opens today's timetable, asking for it first so that it travels while the screen is drawn. */
-export function useOpenTimetable(stopId: string): (lineId: string) => void {
-  const navigation = useAppNavigation();
-  const language = useLanguage();
-  const city = useCity(stopId);
-  return (lineId) => {
-    const today = city && cityDate(Date.now(), city.utcOffsets);
-    if (today) void queryClient.prefetchQuery(timetableQuery(stopId, lineId, today, language));
-    navigation.push('Timetable', { stopId, lineId });
-  };
-}
-
 export function useTimetable(stopId: string, lineId: string, date: string | undefined) {
   const copy = useStopCopy(stopId);
-  const query = useQuery(timetableQuery(stopId, lineId, date, useLanguage()));
+  const query = useQuery(timetableQuery(stopId, lineId, useLanguage(), date));
   const failure = useFailure(query);
   const needsCopy = !query.data && !hasLeftFeed(failure);
   const inCopy = useMemo(() => {

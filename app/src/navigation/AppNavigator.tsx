@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useOpenTrip } from '@/components/trip';
+import { useHasPainted } from '@/components/ui';
 import { useSettings } from '@/stores/settings';
 import { useSizing } from '@/theme';
 import { CrashBoundary } from './CrashBoundary';
@@ -49,8 +50,10 @@ function TabStack({ tab }: { tab: TabName }) {
 const drawTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 function Tabs() {
+  // The other tabs are drawn unseen once the first one shows, so a first visit is as quick as any.
+  const lazy = !useHasPainted();
   return (
-    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={drawTabBar} screenOptions={{ headerShown: false, lazy }}>
       {TABS.map((tab) => (
         <Tab.Screen key={tab} name={`${tab}Tab`}>
           {() => <TabStack tab={tab} />}

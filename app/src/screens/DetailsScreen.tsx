@@ -1,8 +1,6 @@
-import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/circle-play';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ItinerarySummary, NoTripPlanned, Timeline } from '@/components/routing';
+import { ItinerarySummary, NoTripPlanned, StartButton, Timeline } from '@/components/routing';
 import { useTripStarter } from '@/components/trip';
 import { Button, ButtonRow, Card, Screen, Section } from '@/components/ui';
 import { usePlanDraft } from '@/stores/plan-draft';
@@ -11,8 +9,6 @@ export function DetailsScreen() {
   const { t } = useTranslation();
   const itinerary = usePlanDraft((draft) => draft.opened);
   const { start, practise, prompts } = useTripStarter();
-  // The summary answers the tap at once; a long timeline follows a frame later.
-  const hasTimeline = useDeferredValue(true, false);
   return (
     <Screen title={t('details.title')}>
       {itinerary ? (
@@ -20,12 +16,7 @@ export function DetailsScreen() {
           <Card>
             <ItinerarySummary itinerary={itinerary} />
             <ButtonRow>
-              <Button
-                icon={Navigation}
-                label={t('options.start')}
-                hint={t('options.startHint')}
-                onPress={() => void start(itinerary)}
-              />
+              <StartButton onPress={() => void start(itinerary)} />
               <Button
                 variant="secondary"
                 icon={Play}
@@ -36,7 +27,7 @@ export function DetailsScreen() {
             </ButtonRow>
           </Card>
           <Section title={t('details.steps')}>
-            {hasTimeline && <Timeline itinerary={itinerary} />}
+            <Timeline itinerary={itinerary} />
           </Section>
         </>
       ) : (

@@ -13,16 +13,18 @@ import {
   sentence,
   Text,
 } from '@/components/ui';
+import { useOpenStop } from '@/hooks/useOpenAhead';
 import { useLine } from '@/hooks/useWithCopy';
 import { useLanguage } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { saveLine } from '@/stores/saved';
 
-export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
+export function LineScreen({ route }: ScreenProps<'Line'>) {
   const { t } = useTranslation();
   const language = useLanguage();
   const words = useStopWords();
   const { line, query } = useLine(route.params.lineId);
+  const openStop = useOpenStop();
   const [chosen, setChosen] = useState(0);
   const name = line ? words.lines([line]) : t('line.title');
   const direction = line?.directions[chosen] ?? line?.directions[0];
@@ -77,7 +79,7 @@ export function LineScreen({ route, navigation }: ScreenProps<'Line'>) {
             stop.isRequestStop && t('stops.onRequest'),
           )}
           hint={t('stops.openHint')}
-          onPress={() => navigation.push('StopDetail', { stopId: stop.id })}
+          onPress={() => openStop(stop.id)}
         >
           <Text bold>{`${index + 1}. ${stop.name}`}</Text>
           {stop.isRequestStop && <Text tone="muted">{t('stops.onRequest')}</Text>}

@@ -1,12 +1,11 @@
 import type { Itinerary } from '@transit/core/model';
 import { MINUTE_MS } from '@transit/core/time';
 import { spokenDuration, spokenName } from '@transit/core/wording';
-import Navigation from 'lucide-react-native/icons/navigation';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestFailure } from '@/components/backend';
-import { ItinerarySummary, NoTripPlanned, useEndName } from '@/components/routing';
+import { ItinerarySummary, NoTripPlanned, StartButton, useEndName } from '@/components/routing';
 import { useTripStarter } from '@/components/trip';
 import {
   announce,
@@ -44,13 +43,7 @@ function OptionCard({ itinerary, onStart, onOpen }: OptionCardProps) {
     <Card>
       <ItinerarySummary itinerary={itinerary} />
       <ButtonRow>
-        <Button
-          icon={Navigation}
-          label={t('options.start')}
-          spoken={sentence(t('options.start'), name)}
-          hint={t('options.startHint')}
-          onPress={onStart}
-        />
+        <StartButton option={name} onPress={onStart} />
         <Button
           variant="secondary"
           label={t('options.details')}

@@ -1,13 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { MAX_PLACES } from '@transit/core/model';
-import Briefcase from 'lucide-react-native/icons/briefcase';
-import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import Star from 'lucide-react-native/icons/star';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderCard } from '@/components/reminders';
-import { SavedLineRow, SavedPlaceRow, SavedStopRow, StorageNotice } from '@/components/saved';
+import {
+  PLACE_ICONS,
+  SavedLineRow,
+  SavedPlaceRow,
+  SavedStopRow,
+  StorageNotice,
+} from '@/components/saved';
 import { announce, Button, ButtonRow, EmptyState, Heading, ListScreen } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { useAppNavigation } from '@/navigation';
@@ -16,7 +20,7 @@ import { useReminders } from '@/stores/reminders';
 import { findPlace, useSaved } from '@/stores/saved';
 
 const PLACE_KINDS = ['home', 'work', 'custom'] as const;
-const ADD_ICONS = { home: House, work: Briefcase, custom: Plus };
+const ADD_ICONS = { ...PLACE_ICONS, custom: Plus };
 
 /** A heading and its rows, or nothing when there are no rows. */
 const section = (title: string, rows: ReactElement[]): ReactElement[] =>

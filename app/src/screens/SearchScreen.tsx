@@ -2,7 +2,7 @@ import { MAX_SEARCH_LENGTH, type SearchResult } from '@transit/core/model';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useDeferredValue, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { RequestFailure } from '@/components/backend';
@@ -11,11 +11,12 @@ import { sayOutcome } from '@/components/saved';
 import {
   announce,
   Banner,
+  Box,
   EmptyState,
   Field,
   IconButton,
-  ListScreen,
   Loading,
+  Screen,
 } from '@/components/ui';
 import { useSearch } from '@/hooks/useSearch';
 import { useVoiceSearch } from '@/hooks/useVoiceSearch';
@@ -77,8 +78,6 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
     else isSaving.current = false;
   };
 
-  // The field answers the tap at once; what is under it follows a frame later.
-  const hasOpened = useDeferredValue(true, false);
   function withoutResults() {
     if (!words) {
       if (!isTripEnd) return <SearchTip />;
@@ -96,48 +95,50 @@ export function SearchScreen({ navigation, route: { params } }: ScreenProps<'Sea
   }
 
   return (
-    <ListScreen
-      title={title}
-      focusesField
-      header={
-        <>
-          <Field
-            label={t('search.field')}
-            hint={t('search.fieldHint')}
-            value={text}
-            onChangeText={(typed) => {
-              wasHeard.current = false;
-              voice.stop();
-              setText(typed);
+    <Screen title={title} focusesField>
+      <Field
+        label={t('search.field')}
+        hint={t('search.fieldHint')}
+        value={text}
+        onChangeText={(typed) => {
+          wasHeard.current = false;
+          voice.stop();
+          setText(typed);
+        }}
+        autoFocus={!byVoice}
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_SEARCH_LENGTH}
+        trailing={
+          <IconButton
+            icon={voice.isListening ? MicOff : Mic}
+            variant={voice.isListening ? 'primary' : 'secondary'}
+            label={t(voice.isListening ? 'search.stopVoice' : 'search.voice')}
+            hint={t(voice.isListening ? 'search.stopVoiceHint' : 'search.voiceHint')}
+            onPress={() => {
+              Keyboard.dismiss();
+              if (voice.isListening) voice.stop();
+              else void listen();
             }}
-            autoFocus={!byVoice}
-            autoCorrect={false}
-            enterKeyHint="search"
-            maxLength={MAX_SEARCH_LENGTH}
-            trailing={
-              <IconButton
-                icon={voice.isListening ? MicOff : Mic}
-                variant={voice.isListening ? 'primary' : 'secondary'}
-                label={t(voice.isListening ? 'search.stopVoice' : 'search.voice')}
-                hint={t(voice.isListening ? 'search.stopVoiceHint' : 'search.voiceHint')}
-                onPress={() => {
-                  Keyboard.dismiss();
-                  if (voice.isListening) voice.stop();
-                  else void listen();
-                }}
-              />
-            }
           />
-          {voice.isListening && <Banner kind="info" icon={Mic} title={t('search.listening')} />}
-          {!!voice.failure && <Banner kind="warning" title={voice.failure} />}
-        </>
-      }
-      data={results}
-      keyOf={(result, index) => `${index} ${result.stopId ?? result.name}`}
-      renderItem={(result) => (
-        <ResultRow result={result} hint={hint} onPress={() => void choose(result)} />
+        }
+      />
+      {voice.isListening && <Banner kind="info" icon={Mic} title={t('search.listening')} />}
+      {!!voice.failure && <Banner kind="warning" title={voice.failure} />}
+      {results.length === 0 ? (
+        withoutResults()
+      ) : (
+        <Box className="gap-2">
+          {results.map((result, index) => (
+            <ResultRow
+              key={`${index} ${result.stopId ?? result.name}`}
+              result={result}
+              hint={hint}
+              onPress={() => void choose(result)}
+            />
+          ))}
+        </Box>
       )}
-      empty={hasOpened && withoutResults()}
-    />
+    </Screen>
   );
 }

@@ -12,11 +12,12 @@ import {
   StopSummaryCard,
   useStopWords,
 } from '@/components/stops';
-import { Banner, EmptyState, Loading, Rows, Screen, Section } from '@/components/ui';
+import { Banner, EmptyState, Loading, Rows, Screen, Section, useHasPainted } from '@/components/ui';
 import { useFailure } from '@/hooks/useFailure';
 import { useNow } from '@/hooks/useNow';
+import { useOpenTimetable } from '@/hooks/useOpenAhead';
 import { useStopAlerts } from '@/hooks/useStopData';
-import { useComingArrivals, useOpenTimetable, useStopInCity } from '@/hooks/useWithCopy';
+import { useComingArrivals, useStopInCity } from '@/hooks/useWithCopy';
 import type { ScreenProps } from '@/navigation';
 import { directionKey, nextByDirection } from '@/services/departures';
 import { findSaved, useSaved } from '@/stores/saved';
@@ -80,6 +81,7 @@ export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
   const title = stop?.name ?? savedLabel ?? t('stop.title');
   // Nothing shows before the alerts do, or a screen reader would start beyond them.
   const areAlertsSettled = !!alerts.data || !!alertsFailure;
+  const hasPainted = useHasPainted(!!stop && areAlertsSettled);
 
   return (
     <Screen title={title} spokenTitle={useStopWords().spoken(title)}>
@@ -101,7 +103,7 @@ export function StopDetailScreen({ route }: ScreenProps<'StopDetail'>) {
           </Section>
           {/* In large text this card fills a screen, so the arrivals go first. */}
           {isStacked && <StopSummaryCard stop={stop} />}
-          <StopActions stop={stop} />
+          {hasPainted && <StopActions stop={stop} />}
         </>
       ) : stop && city ? (
         <Loading />

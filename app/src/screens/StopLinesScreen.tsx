@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { Awaiting } from '@/components/backend';
 import { BesideBadge, useStopWords } from '@/components/stops';
 import { PressableRow, Rows, Screen, Section, Text } from '@/components/ui';
-import { useOpenTimetable, useStop } from '@/hooks/useWithCopy';
+import { useOpenTimetable } from '@/hooks/useOpenAhead';
+import { useStop } from '@/hooks/useWithCopy';
 import type { ScreenProps } from '@/navigation';
 
 /** The step before Timetable, at a stop with several lines. */

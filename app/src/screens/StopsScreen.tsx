@@ -4,7 +4,7 @@ import { MAX_SEARCH_LENGTH } from '@transit/core/model';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { RequestFailure } from '@/components/backend';
@@ -22,37 +22,67 @@ import {
 } from '@/components/ui';
 import { useCities, useCity } from '@/hooks/useCities';
 import { useFailure } from '@/hooks/useFailure';
+import { useOpenStop } from '@/hooks/useOpenAhead';
 import { usePosition } from '@/hooks/usePosition';
 import { useSearch } from '@/hooks/useSearch';
 import { useNearbyStops } from '@/hooks/useStopData';
-import { useAppNavigation } from '@/navigation';
 
 type Listed = StopSummary & { id: string };
 
 /** The stops near the rider or, failing a position in the city, those in its centre. */
-function useStopsAround() {
+function useStopsAround({ looksAgain }: { looksAgain: boolean }) {
   const city = useCity();
   const cityRequest = useCities().query;
-  const whereabouts = usePosition(useIsFocused());
-  const { position, isLocating } = whereabouts;
+  const { position, isLocating } = usePosition(looksAgain);
   const here = position && city && isInside(city.bounds, position) ? position : undefined;
-  const query = useNearbyStops(isLocating ? undefined : (here ?? city?.centre));
+  const query = useNearbyStops(isLocating ? undefined : (here ?? city?.centre), looksAgain);
+  const { data } = query;
   // Distances from the centre would be taken for distances from the rider.
-  const stops: Listed[] | undefined = here
-    ? query.data
-    : query.data?.map((stop) => ({ ...stop, distanceM: undefined, streetSide: undefined }));
-  return { whereabouts, here, stops, query: city ? query : cityRequest };
+  const stops = useMemo<Listed[] | undefined>(
+    () =>
+      here ? data : data?.map((stop) => ({ ...stop, distanceM: undefined, streetSide: undefined })),
+    [here, data],
+  );
+  return { isLocating, here, stops, query: city ? query : cityRequest };
+}
+
+/**
+ * Asks for the position and its stops, and only while the screen is in sight: the tab is drawn before
+ * its first visit. It stands apart so that coming and going does not redraw the list.
+ */
+function Lookout() {
+  useStopsAround({ looksAgain: useIsFocused() });
+  return null;
+}
+
+function UpdateButton() {
+  const { t } = useTranslation();
+  const { isUpdating, update } = usePosition(false);
+  return (
+    <Button
+      variant="secondary"
+      icon={LocateFixed}
+      label={t('stops.update')}
+      hint={t('stops.updateHint')}
+      busy={isUpdating}
+      onPress={update}
+    />
+  );
 }
 
 export function StopsScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openStop = useOpenStop();
+  const renderStop = useCallback(
+    (stop: Listed) => <StopRow stop={stop} onOpen={() => openStop(stop.id)} />,
+    [openStop],
+  );
   const field = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const isSearching = text.trim() !== '';
 
-  const around = useStopsAround();
-  const { whereabouts, here } = around;
+  const around = useStopsAround({ looksAgain: false });
+  const { isLocating, here } = around;
   const search = useSearch(text, here);
   const found = search.data?.flatMap(({ stopId, ...stop }): Listed[] =>
     stopId ? [{ ...stop, id: stopId }] : [],
@@ -73,6 +103,7 @@ export function StopsScreen() {
 
   const header = (
     <>
+      <Lookout />
       <Field
         ref={field}
         label={t('stops.searchLabel')}
@@ -94,7 +125,7 @@ export function StopsScreen() {
           )
         }
       />
-      {!isSearching && <PositionNotice {...whereabouts} />}
+      {!isSearching && <PositionNotice />}
       <RequestFailure query={query} />
       {!isSearching && !!stops && <Heading>{t(here ? 'stops.nearby' : 'stops.central')}</Heading>}
     </>
@@ -102,7 +133,7 @@ export function StopsScreen() {
 
   function empty() {
     if (failure) return null;
-    if (!stops) return <Loading label={whereabouts.isLocating ? t('stops.locating') : undefined} />;
+    if (!stops) return <Loading label={isLocating ? t('stops.locating') : undefined} />;
     if (!isSearching) return <Text>{t('stops.noneNearby')}</Text>;
     return (
       <EmptyState icon={SearchX} title={t('stops.noMatchTitle')} body={t('stops.noMatchBody')} />
@@ -115,23 +146,9 @@ export function StopsScreen() {
       header={header}
       data={stops ?? []}
       keyOf={({ id }) => id}
-      renderItem={(stop) => (
-        <StopRow stop={stop} onOpen={() => navigation.push('StopDetail', { stopId: stop.id })} />
-      )}
+      renderItem={renderStop}
       empty={empty()}
-      after={
-        !isSearching &&
-        here && (
-          <Button
-            variant="secondary"
-            icon={LocateFixed}
-            label={t('stops.update')}
-            hint={t('stops.updateHint')}
-            busy={whereabouts.isUpdating}
-            onPress={whereabouts.update}
-          />
-        )
-      }
+      after={!isSearching && here && <UpdateButton />}
     />
   );
 }

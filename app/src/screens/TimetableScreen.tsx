@@ -1,7 +1,7 @@
 import type { Arrival, Stop, UtcOffsets } from '@transit/core/model';
 import { cityDate, cityTime, shiftDate } from '@transit/core/time';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import { memo, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestFailure } from '@/components/backend';
 import { BesideBadge, DayPicker, HourRow, useStopWords } from '@/components/stops';
@@ -21,7 +21,13 @@ import { useNow } from '@/hooks/useNow';
 import { useStop, useTimetable } from '@/hooks/useWithCopy';
 import { formatDay, useLanguage } from '@/i18n';
 import { useAppNavigation, type ScreenProps } from '@/navigation';
-import { byHour, expectedMs, headsignsOf, nextByDirection } from '@/services/departures';
+import {
+  byHour,
+  expectedMs,
+  headsignsOf,
+  nextByDirection,
+  type TimetableHour,
+} from '@/services/departures';
 
 /** Saves scrolling to the present hour. */
 function NextDepartures({ departures, offsets }: { departures: Arrival[]; offsets: UtcOffsets }) {
@@ -83,6 +89,17 @@ export function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
   const hours = useMemo(() => byHour(departures ?? [], offsets ?? []), [departures, offsets]);
   const headsigns = headsignsOf(departures ?? []);
   const towards = headsigns.length === 1 && words.towards(headsigns.join());
+  const showsHeadsigns = headsigns.length > 1;
+  const renderHour = useCallback(
+    (hour: TimetableHour) => (
+      <HourRow
+        hour={hour}
+        isAfterMidnight={!!date && hour.date > date}
+        showsHeadsigns={showsHeadsigns}
+      />
+    ),
+    [date, showsHeadsigns],
+  );
 
   const header = (
     <>
@@ -114,13 +131,7 @@ export function TimetableScreen({ route }: ScreenProps<'Timetable'>) {
       header={header}
       data={hours}
       keyOf={({ startMs }) => String(startMs)}
-      renderItem={(hour) => (
-        <HourRow
-          hour={hour}
-          isAfterMidnight={!!date && hour.date > date}
-          showsHeadsigns={headsigns.length > 1}
-        />
-      )}
+      renderItem={renderHour}
       empty={
         departures ? (
           <EmptyState

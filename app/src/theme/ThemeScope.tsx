@@ -2,7 +2,7 @@ import { vars } from 'nativewind';
 import { useMemo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { useSizing, useTheme } from './contexts';
-import { EDGES } from './tokens';
+import { STROKES } from './tokens';
 
 const points = (length: number) => (Platform.OS === 'web' ? `${length}px` : length);
 
@@ -16,8 +16,9 @@ export function ThemeScope({ className, children }: { className: string; childre
         ...colors,
         gutter: points(gutter),
         padding: points(padding),
-        controlEdge: points(EDGES[name].control),
-        cardEdge: points(EDGES[name].card),
+        controlEdge: points(STROKES[name].control),
+        cardEdge: points(STROKES[name].card),
+        iconStroke: STROKES[name].icon,
       }),
     [name, colors, gutter, padding],
   );

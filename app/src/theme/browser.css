@@ -25,6 +25,11 @@
   touch-action: manipulation;
 }
 
+.lucide {
+  flex-shrink: 0;
+  stroke-width: var(--iconStroke);
+}
+
 :focus {
   outline: none;
 }
@@ -79,13 +84,15 @@ textarea:placeholder-shown {
 }
 
 /* A screen behind another keeps its size, since FlashList never recovers from measuring nothing. */
-[style*='display: none']:has([role='main']) {
+[aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
 }
 
-/* Closed tabs and covered screens are kept from the Tab key, and from being styled and laid out. */
+/* Closed tabs and covered screens are kept from the Tab key, and keep their layout for the return. */
 [aria-hidden='true'] [role='main'] {
-  visibility: hidden;
   content-visibility: hidden;
+}
+
+[aria-hidden='true'] [role='navigation'] {
+  visibility: hidden;
 }

@@ -3,4 +3,4 @@ export { FONTS, fontSizeAt, lineHeightOf, type TextSize } from './sizing';
 export { textWidth } from './text-width';
 export { ThemeProvider } from './ThemeProvider';
 export { ThemeScope } from './ThemeScope';
-export { COLORS, type Colors, type ColorToken, type ThemeName } from './tokens';
+export { COLORS, STROKES, type Colors, type ColorToken, type ThemeName } from './tokens';

@@ -60,8 +60,8 @@ export const COLORS: Record<ThemeName, Colors> = {
 };
 
 /** Points: `control` bounds what can be pressed or typed in, `card` is for cards and dividers. */
-export const EDGES: Record<ThemeName, { control: number; card: number }> = {
-  light: { control: 2, card: 1 },
-  dark: { control: 2, card: 1 },
-  highContrast: { control: 3, card: 2 },
+export const STROKES: Record<ThemeName, { control: number; card: number; icon: number }> = {
+  light: { control: 2, card: 1, icon: 2 },
+  dark: { control: 2, card: 1, icon: 2 },
+  highContrast: { control: 3, card: 2, icon: 2.5 },
 };

@@ -1,16 +1,12 @@
-import Briefcase from 'lucide-react-native/icons/briefcase';
-import House from 'lucide-react-native/icons/house';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PLACE_ICONS } from '@/components/saved';
 import { announce, Chip, ChipRow, sentence } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
 import { changeDraft } from '@/stores/plan-draft';
 import { findPlace, useSaved } from '@/stores/saved';
 import { endOfPlace } from './trip-ends';
-
-export const PLACE_ICONS = { home: House, work: Briefcase, custom: MapPin };
 
 function PlaceChip({ kind }: { kind: 'home' | 'work' }) {
   const { t } = useTranslation();

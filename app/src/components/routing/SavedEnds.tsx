@@ -2,10 +2,10 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Signpost from 'lucide-react-native/icons/signpost';
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
+import { PLACE_ICONS } from '@/components/saved';
 import { EmptyState, LinkRow, Rows, Section } from '@/components/ui';
 import type { ChosenEnd, DraftEnd } from '@/stores/plan-draft';
 import { useSaved } from '@/stores/saved';
-import { PLACE_ICONS } from './PlaceChips';
 import { endOfPlace } from './trip-ends';
 
 export function SearchTip() {

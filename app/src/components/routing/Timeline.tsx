@@ -2,7 +2,7 @@ import type { Itinerary, Leg } from '@transit/core/model';
 import Hand from 'lucide-react-native/icons/hand';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, Group, sentence, Text } from '@/components/ui';
+import { Banner, Card, Group, sentence, Text, useHasPainted } from '@/components/ui';
 import { RideDetails, WalkDetails } from './LegDetails';
 import { TimelineRow, type Rail } from './TimelineRow';
 import { useItineraryWords, type Wording } from './useItineraryWords';
@@ -50,12 +50,16 @@ function Junction({ before, after, shown, spoken }: Wording & { before?: Leg; af
   );
 }
 
+/** Under the summary, no phone has room for more. */
+const LEGS_DRAWN_FIRST = 2;
+
 export function Timeline({ itinerary }: { itinerary: Itinerary }) {
   const wording = useItineraryWords(itinerary);
   const { legs } = itinerary;
+  const isWhole = useHasPainted() || legs.length <= LEGS_DRAWN_FIRST;
   return (
     <Card className="gap-0">
-      {legs.map((leg, index) => (
+      {(isWhole ? legs : legs.slice(0, LEGS_DRAWN_FIRST)).map((leg, index) => (
         <Fragment key={index}>
           <Junction before={legs[index - 1]} after={leg} {...wording} />
           <TimelineRow below={railOf(leg)}>
@@ -67,7 +71,7 @@ export function Timeline({ itinerary }: { itinerary: Itinerary }) {
           </TimelineRow>
         </Fragment>
       ))}
-      <Junction before={legs.at(-1)} {...wording} />
+      {isWhole && <Junction before={legs.at(-1)} {...wording} />}
     </Card>
   );
 }

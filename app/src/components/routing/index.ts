@@ -6,6 +6,7 @@ export { NoTripPlanned } from './NoTripPlanned';
 export { PlaceChips } from './PlaceChips';
 export { ResultRow } from './ResultRow';
 export { SavedEnds, SearchTip } from './SavedEnds';
+export { StartButton } from './StartButton';
 export { TimeChooser } from './TimeChooser';
 export { Timeline } from './Timeline';
 export { endOfResult, planRequest } from './trip-ends';

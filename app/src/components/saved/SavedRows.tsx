@@ -1,8 +1,5 @@
 import type { Place, SavedItem } from '@transit/core/model';
 import { spokenLine } from '@transit/core/wording';
-import Briefcase from 'lucide-react-native/icons/briefcase';
-import House from 'lucide-react-native/icons/house';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,13 +8,13 @@ import { useStopWords } from '@/components/stops/useStopWords';
 import { BadgeRow } from '@/components/transit';
 import { Box, Button, IconButton, PressableRow, Rows, sentence, Text } from '@/components/ui';
 import { planTripTo } from '@/hooks/plan-trip-to';
+import { useOpenStop } from '@/hooks/useOpenAhead';
 import { useLine, useStop } from '@/hooks/useWithCopy';
 import { useLanguage } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { doorOf } from '@/stores/saved';
 import { useSizing } from '@/theme';
-
-const PLACE_ICONS = { home: House, work: Briefcase, custom: MapPin };
+import { PLACE_ICONS } from './place-icons';
 
 type EditableRowProps = ComponentProps<typeof PressableRow> & {
   id: string;
@@ -85,7 +82,7 @@ export function SavedPlaceRow({ place }: { place: Place }) {
 
 export function SavedStopRow({ item: { id, refId, label, headingLabel } }: { item: SavedItem }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const openStop = useOpenStop();
   const words = useStopWords();
   const { stop, isGone } = useStop(refId);
   const detail = stop
@@ -98,7 +95,7 @@ export function SavedStopRow({ item: { id, refId, label, headingLabel } }: { ite
       name={name}
       label={sentence(name, isGone && t('saved.gone'), stop && words.lines(stop.lines))}
       hint={t('stops.openHint')}
-      onPress={() => navigation.push('StopDetail', { stopId: refId })}
+      onPress={() => openStop(refId)}
     >
       <Box>
         <Text bold>{label}</Text>

@@ -2,3 +2,4 @@ export { SaveButton } from './SaveButton';
 export { SavedLineRow, SavedPlaceRow, SavedStopRow } from './SavedRows';
 export { sayOutcome } from './say-outcome';
 export { StorageNotice } from './StorageNotice';
+export { PLACE_ICONS } from './place-icons';

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Box, Card, Group, sentence, Text } from '@/components/ui';
 import type { TimetableHour } from '@/services/departures';
@@ -13,8 +12,7 @@ interface HourRowProps {
 
 const WIDE_SPACE = '\u2002 ';
 
-export const HourRow = memo(function HourRow(props: HourRowProps) {
-  const { hour, isAfterMidnight, showsHeadsigns } = props;
+export function HourRow({ hour, isAfterMidnight, showsHeadsigns }: HourRowProps) {
   const { t } = useTranslation();
   const words = useStopWords();
   // A bare "08:00" would be taken for a departure.
@@ -48,4 +46,4 @@ export const HourRow = memo(function HourRow(props: HourRowProps) {
       </Group>
     </Card>
   );
-});
+}

@@ -3,14 +3,14 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useCity } from '@/hooks/useCities';
-import type { usePosition } from '@/hooks/usePosition';
+import { usePosition } from '@/hooks/usePosition';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
 import { useAppNavigation } from '@/navigation';
 import { askForLocation } from '@/stores/location';
 
 /** Why the stops listed are not the ones around the rider, or may not be, and what to do. */
-export function PositionNotice(whereabouts: ReturnType<typeof usePosition>) {
-  const { access, position, isLocating, isUpdating, update } = whereabouts;
+export function PositionNotice() {
+  const { access, position, isLocating, isUpdating, update } = usePosition(false);
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openSettings = useSystemSettingsAction();

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { LinkRow, Rows, Section } from '@/components/ui';
 import { planTripTo } from '@/hooks/plan-trip-to';
-import { useOpenTimetable } from '@/hooks/useWithCopy';
+import { useOpenTimetable } from '@/hooks/useOpenAhead';
 import { openTab, useAppNavigation } from '@/navigation';
 import { appLinkTo } from '@/services/stop-links';
 import { changeDraft } from '@/stores/plan-draft';

@@ -32,15 +32,8 @@ const MODES = {
   time: { icon: Clock, pattern: 'HH:mm', read: (time: string) => new Date(`2001-01-15T${time}`) },
 };
 
-export function DateTimeField({
-  mode,
-  label,
-  hint,
-  value,
-  onChange,
-  min,
-  max,
-}: DateTimeFieldProps) {
+export function DateTimeField(props: DateTimeFieldProps) {
+  const { mode, label, hint, value, onChange, min, max } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { colors, isDark } = useTheme();

@@ -8,15 +8,8 @@ import { idOfHint } from './platform.web';
 const EMS = { date: 7.6, time: 6.6 };
 const TRIMMINGS = 36;
 
-export function DateTimeField({
-  mode,
-  label,
-  hint,
-  value,
-  onChange,
-  min,
-  max,
-}: DateTimeFieldProps) {
+export function DateTimeField(props: DateTimeFieldProps) {
+  const { mode, label, hint, value, onChange, min, max } = props;
   const { scale, width, gutter, padding } = useSizing();
   const room = width - 2 * (gutter + padding) - TRIMMINGS;
   // Typing passes through values that are incomplete or out of range; only a valid one is passed on.

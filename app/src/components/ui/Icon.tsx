@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo } from 'react';
-import { useSizing, useTheme, type ColorToken } from '@/theme';
+import { STROKES, useSizing, useTheme, type ColorToken } from '@/theme';
 import { Box } from './elements';
 
-interface IconProps {
+export interface IconProps {
   icon: LucideIcon;
   tone?: ColorToken;
   /** Points. By default it grows with the text. */
@@ -14,7 +14,7 @@ interface IconProps {
 export const Icon = memo(function Icon({ icon: Glyph, tone = 'text', size }: IconProps) {
   const { colors, name } = useTheme();
   const { iconSize, isBoldText } = useSizing();
-  const strokeWidth = isBoldText || name === 'highContrast' ? 2.5 : 2;
+  const strokeWidth = STROKES[isBoldText ? 'highContrast' : name].icon;
   return (
     <Box aria-hidden>
       <Glyph color={colors[tone]} size={size ?? iconSize} strokeWidth={strokeWidth} />

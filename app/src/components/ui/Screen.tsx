@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView } from 'react-native';
 import { Column, Frame, type FrameProps } from './Frame';
 import { SCROLLER_PROPS } from './platform';
+import { useHasPainted } from './useHasPainted';
 
 const SCROLLING = { ...SCROLLER_PROPS, keyboardShouldPersistTaps: 'handled' } as const;
 
@@ -27,6 +28,7 @@ export function Screen({ children, scrollerRef, ...frame }: ScreenProps) {
 
 interface ListScreenProps<Item> extends FrameProps {
   data: readonly Item[];
+  /** While this and an item stay the same, its row is not drawn again. */
   renderItem: (item: Item, index: number) => ReactElement;
   keyOf: (item: Item, index: number) => string;
   header?: ReactNode;
@@ -35,9 +37,19 @@ interface ListScreenProps<Item> extends FrameProps {
   after?: ReactNode;
 }
 
+/** Points of rows kept ready beyond the screen, for a scroll or a screen reader to move on to. */
+const DRAW_DISTANCE = 250;
+/** Left alone, FlashList fills the screen two rows at a time, and lays it out after each two. */
+const ONE_PASS = { initialDrawBatchSize: 12 };
+
 /** A screen whose rows may be too many to draw at once. */
 export function ListScreen<Item>(props: ListScreenProps<Item>) {
   const { data, renderItem, keyOf, header, empty, after, ...frame } = props;
+  const hasPainted = useHasPainted(data.length > 0);
+  const renderRow = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <Column className="pb-2">{renderItem(item, index)}</Column>,
+    [renderItem],
+  );
   return (
     <Frame {...frame}>
       {({ top, bottom }) => (
@@ -48,9 +60,9 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
           // A recycled row keeps its old place in the reading order.
           maxItemsInRecyclePool={0}
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item, index }) => (
-            <Column className="pb-2">{renderItem(item, index)}</Column>
-          )}
+          drawDistance={hasPainted ? DRAW_DISTANCE : 0}
+          overrideProps={ONE_PASS}
+          renderItem={renderRow}
           ListHeaderComponent={
             <>
               {top}

@@ -31,7 +31,7 @@ function useMeasured(onLayout: OnLayout | undefined) {
   useLayoutEffect(() => {
     const element = ref.current;
     if (!element || !isMeasured) return undefined;
-    resizes.observe(element, { box: 'border-box' });
+    resizes.observe(element);
     return () => resizes.unobserve(element);
   }, [isMeasured]);
   return ref;

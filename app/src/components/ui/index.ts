@@ -19,3 +19,4 @@ export { Failure, EmptyState, Loading } from './States';
 export { Stepper } from './Stepper';
 export { SwitchRow } from './SwitchRow';
 export { Heading, Text } from './Text';
+export { useHasPainted } from './useHasPainted';

@@ -157,3 +157,27 @@ it('warns of a missing pavement on the card, and of a request stop in the timeli
   await press('Stops on the way');
   expect(screen.getByText('08:14 Library')).toBeTruthy();
 });
+
+it('warns of an hour or more at a change, aloud too', async () => {
+  const [walk, ride] = fixed.itinerary.legs;
+  const changingAt = (option: string, departAt: string) => ({
+    ...fixed.itinerary,
+    option,
+    legs: [walk, ride, { ...ride, fromName: 'Station', departAt }],
+  });
+  // The first ride arrives at 06:16.
+  const body = [
+    changingAt('fastest', '2027-01-06T09:51:00.000Z'),
+    changingAt('lessWalking', '2027-01-06T07:15:00.000Z'),
+  ];
+  standIn.override('/plan', { status: 200, body });
+  await searchForMuseum();
+  await screen.findByLabelText(/^Fastest.*Long wait at Station: 3 hours.* 35 minutes/);
+  expect(screen.getAllByText(/^Long wait/)).toHaveLength(1);
+});
+
+it('draws every leg in Details, the later ones after the first frame', async () => {
+  await searchForMuseum();
+  await press('Details, Fastest');
+  expect(await screen.findByLabelText(/, Arrive \d\d:\d\d$/)).toBeTruthy();
+});

@@ -54,6 +54,15 @@ describe('onboarding', () => {
 });
 
 describe('stops', () => {
+  test('the tab is drawn ahead, but sends no position until it is opened', async () => {
+    const asked = () => standIn.requests.filter(({ path }) => path === '/stops/nearby');
+    await open('');
+    expect(screen.getByLabelText('Find a stop', { includeHiddenElements: true })).toBeTruthy();
+    expect(asked()).toEqual([]);
+    await press('Stops');
+    expect(asked()).toHaveLength(1);
+  });
+
   test('nearby stops have distance, side and lines, and a search finds stops only', async () => {
     await open('nearby');
     shows('Market, to Park, 20 metres, right side of the street, Tram 5');
