@@ -2,6 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { metresBetween } from '@transit/core/geo';
+import type { Settings } from '@transit/core/model';
 import { spokenLine, spokenName } from '@transit/core/wording';
 import { SAMPLE_SPOTS } from '../server/src/sample/index.ts';
 import {
@@ -31,8 +33,8 @@ afterAll(() => Promise.all([browser?.close(), backend?.close()]));
 const button = ({ page }: RunningApp, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).first();
 
-async function planHome() {
-  const storage = riderStorage({ places: [HOME], settings: { diagnostics: true } });
+async function planHome(settings: Partial<Settings> = {}) {
+  const storage = riderStorage({ places: [HOME], settings: { diagnostics: true, ...settings } });
   const app = await openApp(browser, backend, { storage });
   app.page.setDefaultTimeout(60_000);
   const plans = nextPlans(app);
@@ -105,6 +107,23 @@ test('a rider is guided from Plan to the Arrival card, and leaves no position be
   await button(app, 'Done').click();
   await button(app, 'Search').waitFor();
   expect(app.errors).toEqual([]);
+  await app.close();
+});
+
+test('at the largest text, the get-off alert comes into view wherever the rider had scrolled', async () => {
+  const { app, itinerary } = await planHome({ textScale: 3 });
+  await button(app, /^Start guided trip/).click();
+  await button(app, 'Pause').waitFor();
+  const exit = itinerary.legs.find((leg) => leg.type === 'ride')!.calls.at(-1)!;
+  const fixes = fixesAlong(itinerary).filter((_, second) => second % 3 === 0);
+  const within = (metres: number) => fixes.findIndex((fix) => metresBetween(fix, exit) < metres);
+  await travel(app, backend, fixes.slice(0, within(330)));
+  await button(app, 'I got off').scrollIntoViewIfNeeded();
+  await travel(app, backend, fixes.slice(within(330), within(200)));
+  const alert = await app.page
+    .getByLabel('Get off at the next stop', { exact: true })
+    .boundingBox();
+  expect(alert?.y).toBeGreaterThan(0);
   await app.close();
 });
 

@@ -18,6 +18,7 @@ import {
   TripSheets,
   UpcomingStops,
   useIsAstray,
+  useScrollToNews,
   WaitPanel,
   WalkPanel,
   type TripSheet,
@@ -34,8 +35,9 @@ function UnderWay({ phase }: { phase: 'walk' | 'wait' | 'ride' }) {
   const legIndex = useTripView((view) => view.legIndex) ?? 0;
   const steps = useTrip(({ trip }) => trip?.itinerary.legs.length);
   const isAstray = useIsAstray();
+  const mayBeJam = useTripView(({ problem }) => problem?.isUnsure);
   // A count of stops would contradict "You left before your stop" or "You have passed your stop".
-  const isRiding = phase === 'ride' && !isAstray;
+  const isRiding = phase === 'ride' && (!isAstray || mayBeJam);
   const { isStacked, isCramped } = useSizing();
   const practice = isPractice && (
     <>
@@ -44,12 +46,14 @@ function UnderWay({ phase }: { phase: 'walk' | 'wait' | 'ride' }) {
     </>
   );
   const [sheet, openSheet] = useState<TripSheet | null>(null);
+  const scroller = useScrollToNews();
   const place = { phase: t(`trip.phases.${phase}`), step: legIndex + 1, steps };
   return (
     <Screen
       quietTitle
       title={t(isCramped ? 'trip.shortStep' : 'trip.step', place)}
       spokenTitle={t('trip.step', place)}
+      scrollerRef={scroller}
       footer={<TripBar onOpen={openSheet} />}
     >
       {isPractice && <PracticeNotice title={t('trip.practice.notice')} />}

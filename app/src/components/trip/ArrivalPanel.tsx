@@ -2,9 +2,8 @@ import { MINUTE_MS } from '@transit/core/time';
 import { spokenDuration } from '@transit/core/wording';
 import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStopWords } from '@/components/stops';
-import { Card, Group, sentence, Icon, Text } from '@/components/ui';
+import { Box, Card, Group, Icon, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useCard } from './trip-parts';
 import { Rule } from './Rule';
@@ -24,9 +23,9 @@ export function ArrivalPanel() {
         spoken={sentence(t('trip.arrival.arrived'), words.spoken(card.destinationName))}
         className="items-start gap-1"
       >
-        <View className="mb-3 rounded-full border-2 border-successText bg-successSurface p-4">
+        <Box className="mb-3 rounded-full border-2 border-successText bg-successSurface p-4">
           <Icon icon={CircleCheck} tone="successText" size={TICK_SIZE} />
-        </View>
+        </Box>
         <Text size="fact">{t('trip.arrival.arrived')}</Text>
         <Text size="fact" bold={false}>
           {card.destinationName}

@@ -7,9 +7,8 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStopWords } from '@/components/stops';
-import { Group, Icon, sentence, Text } from '@/components/ui';
+import { Box, Group, Icon, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useCard, useIsAstray } from './trip-parts';
 import { useSteady } from './useSteady';
@@ -40,13 +39,13 @@ export function Bearing() {
   const spoken = sentence(distance, way, useStopWords().spoken(along));
   return (
     <Group spoken={spoken} className="gap-1">
-      <View className="flex-row flex-wrap items-center gap-x-4">
+      <Box className="flex-row flex-wrap items-center gap-x-4">
         <Icon icon={direction ? ARROWS[direction] : Footprints} tone="accent" size={ARROW_SIZE} />
-        <View className="max-w-full">
+        <Box className="max-w-full">
           <Text size="instruction">{shortDistance(distanceM, language)}</Text>
           {way && <Text size="fact">{way}</Text>}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {along && <Text tone="muted">{along}</Text>}
     </Group>
   );

@@ -2,9 +2,8 @@ import type { RideLeg, WalkLeg } from '@transit/core/model';
 import { nameIn, shortDistance, spokenDistance, spokenLine } from '@transit/core/wording';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStopWords } from '@/components/stops';
-import { Group, Icon, Inline, sentence, Text } from '@/components/ui';
+import { Box, Group, Icon, Inline, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useCard, useCityClock, useLeg } from './trip-parts';
 import { useSteady } from './useSteady';
@@ -51,10 +50,10 @@ function ThenWalk({ walk, isLast }: { walk: WalkLeg; isLast: boolean }) {
     <Group spoken={sentence(`${then(spokenDistance)} ${words.spoken(to)}`, useSteady(arriving))}>
       <Inline>
         <Icon icon={Footprints} tone="accent" />
-        <View className="max-w-full shrink grow">
+        <Box className="max-w-full shrink grow">
           <Text bold>{then(shortDistance)}</Text>
           <Text>{sentence(to, arriving)}</Text>
-        </View>
+        </Box>
       </Inline>
     </Group>
   );

@@ -1,3 +1,3 @@
-import { View } from 'react-native';
+import { Box } from '@/components/ui';
 
-export const Rule = () => <View className="border-t-card border-divider" />;
+export const Rule = () => <Box className="border-t-card border-divider" />;

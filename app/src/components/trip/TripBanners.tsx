@@ -18,7 +18,7 @@ function Problem() {
   // With no signal the button ends the leg, which is for later: it must not look like the cure.
   const hasCure = problem.kind !== 'signalLost';
   return (
-    <Banner kind="alert" title={problem.message}>
+    <Banner kind={problem.isUnsure ? 'warning' : 'alert'} title={problem.message}>
       {problem.actions.map((action, index) => (
         <EngineButton
           key={action.type}

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStopWords } from '@/components/stops';
-import { Card, cn, Group, Heading, sentence, Text } from '@/components/ui';
+import { Box, Card, cn, Group, Heading, sentence, Text } from '@/components/ui';
 import { fontSizeAt, lineHeightOf, useSizing, useTheme } from '@/theme';
 import { LegsAhead } from './LegsAhead';
 import { useCard, useTripOffsets } from './trip-parts';
@@ -70,12 +70,12 @@ const UpcomingStop = memo(function UpcomingStop({
       className="flex-row gap-3"
     >
       <Rail {...rail} />
-      <View className={cn('flex-1', !isExit && 'pb-4')}>
+      <Box className={cn('flex-1', !isExit && 'pb-4')}>
         <Text size={isNext ? 'title' : 'body'} bold={isNext || isExit}>
           {call.name}
         </Text>
         {!!detail && <Text tone="muted">{detail}</Text>}
-      </View>
+      </Box>
     </Group>
   );
 });
@@ -88,7 +88,7 @@ export function UpcomingStops() {
   return (
     <Card>
       <Heading>{t(mode === 'metro' ? 'trip.ride.stations' : 'trip.ride.stops')}</Heading>
-      <View>
+      <Box>
         {calls.map((callIndex, index) => (
           <UpcomingStop
             key={callIndex}
@@ -98,7 +98,7 @@ export function UpcomingStops() {
             isExit={index === calls.length - 1}
           />
         ))}
-      </View>
+      </Box>
       <LegsAhead />
     </Card>
   );

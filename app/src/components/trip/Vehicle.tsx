@@ -1,8 +1,7 @@
 import type { LineLabel } from '@transit/core/model';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { LineBadge } from '@/components/transit';
-import { Group, Inline } from '@/components/ui';
+import { Box, Group, Inline } from '@/components/ui';
 
 interface VehicleProps {
   line: LineLabel | null | undefined;
@@ -17,7 +16,7 @@ export function Vehicle({ line, spoken, large, children }: VehicleProps) {
     <Group spoken={spoken}>
       <Inline>
         {line && <LineBadge line={line} large={large} decorative />}
-        <View className="max-w-full shrink grow">{children}</View>
+        <Box className="max-w-full shrink grow">{children}</Box>
       </Inline>
     </Group>
   );

@@ -3,8 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Banner, Group, sentence } from '@/components/ui';
+import { Banner, Box, Group, sentence } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { useTripView } from '@/stores/trip';
 import { useCard, useIsAstray } from './trip-parts';
@@ -27,7 +26,7 @@ function PointAhead() {
   return (
     // The label leaves the distance out, so that it holds still under a screen reader.
     <Group spoken={sentence(title, way)}>
-      <View aria-hidden>
+      <Box aria-hidden>
         <Banner
           large
           kind="warning"
@@ -35,7 +34,7 @@ function PointAhead() {
           title={title}
           body={t(way ? 'trip.walk.wayIn' : 'trip.walk.inDistance', { way, distance })}
         />
-      </View>
+      </Box>
     </Group>
   );
 }

@@ -147,7 +147,7 @@ describe('the trip screen', () => {
     expect(labels().filter((label) => label.includes('Crossing ahead'))).toEqual([]);
   });
 
-  it('still shows the get-off alert to a rider who may only be in a jam', async () => {
+  it('still shows the stops and the get-off alert to a rider who may only be in a jam', async () => {
     await openAfter(async () => {
       await toMidRide();
       await rider.rideTo(EXIT_EAST_M - STOP_GAP_M);
@@ -156,6 +156,7 @@ describe('the trip screen', () => {
     });
     expect(screen.getByRole('button', { name: /still on board/ })).toBeTruthy();
     expect(screen.getByLabelText(/^Get off at the next stop. If you are still on/)).toBeTruthy();
+    expect(screen.getByLabelText('Get off at Harbour')).toBeTruthy();
   });
 
   it('says that alerts are off while paused, and asks before it ends', async () => {
