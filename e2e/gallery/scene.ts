@@ -44,17 +44,24 @@ export interface Scene extends Pick<AppOptions, 'position' | 'accuracy'> {
 export const namesOf = ({ screen, passing = [], state }: Scene): string[] =>
   [...passing, state].map((each) => `${screen}.${each}`);
 
-/** Runs in the page. The app gives up on a request by its timeout, which would end a loading state. */
-function stallRequests(path: string): void {
+interface Outage {
+  path: string;
+  isSilent: boolean;
+}
+
+/** Runs in the page. Playwright's own routing would turn off the cache of the app's code. */
+function cutRequests({ path, isSilent }: Outage): void {
   const { open, send } = XMLHttpRequest.prototype;
-  const stalled = new WeakSet<XMLHttpRequest>();
+  const cut = new WeakSet<XMLHttpRequest>();
   XMLHttpRequest.prototype.open = function (this: XMLHttpRequest, method: string, url: string) {
-    if (new URL(url, location.href).pathname.startsWith(path)) stalled.add(this);
+    if (new URL(url, location.href).pathname.startsWith(path)) cut.add(this);
     open.call(this, method, url, true);
   };
   XMLHttpRequest.prototype.send = function (body) {
-    if (!stalled.has(this)) send.call(this, body);
+    if (!cut.has(this)) send.call(this, body);
+    else if (!isSilent) setTimeout(() => this.dispatchEvent(new ProgressEvent('error')));
   };
+  // The app gives up on a request by its timeout, which would end a loading state.
   const { setTimeout: wait } = window;
   const REQUEST_TIMEOUT_MS = 8000;
   window.setTimeout = ((task: TimerHandler, ms?: number, ...rest: unknown[]) =>
@@ -76,7 +83,11 @@ export async function openStage(
     storage: riderStorage({ ...scene.rider, settings }),
   });
   const { page } = app;
-  const stalls: Disposable[] = [];
+  const outages: Disposable[] = [];
+  async function cut(outage: Outage): Promise<void> {
+    outages.push(await page.addInitScript(cutRequests, outage));
+    await page.evaluate(cutRequests, outage);
+  }
   const t: Stage['t'] = (key, values) => appText(language, key, values);
   const control = (label: string) =>
     page.locator(`[aria-describedby][aria-label^=${JSON.stringify(label)}]:visible`).first();
@@ -89,18 +100,10 @@ export async function openStage(
     press: (key, values) => control(t(key, values)).click(),
     see: (key, values) =>
       page.getByText(t(key, values)).filter({ visible: true }).first().waitFor(),
-    async fail(path) {
-      await page.route(
-        ({ pathname }) => pathname.startsWith(path),
-        (route) => route.abort(),
-      );
-    },
-    async stall(path) {
-      stalls.push(await page.addInitScript(stallRequests, path));
-      await page.evaluate(stallRequests, path);
-    },
+    fail: (path) => cut({ path, isSilent: false }),
+    stall: (path) => cut({ path, isSilent: true }),
     async close() {
-      await Promise.all(stalls.map((script) => script.dispose()));
+      await Promise.all(outages.map((script) => script.dispose()));
       await app.close();
     },
   };

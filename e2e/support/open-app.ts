@@ -68,7 +68,7 @@ export async function openApp(
 
   async function uninstall(): Promise<void> {
     page.off('request', onRequest).off('pageerror', onError);
-    await Promise.all([fakePhone.dispose(), page.unrouteAll(), context.clearPermissions()]);
+    await Promise.all([fakePhone.dispose(), context.clearPermissions()]);
     await page.goto('about:blank');
   }
 

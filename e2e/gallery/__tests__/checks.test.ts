@@ -24,7 +24,7 @@ const PLUS = '[aria-label="Larger text"]';
 const PREVIEW = '[aria-label^="Preview"]';
 const TITLE = 'h1';
 
-/** Each spoils the real screen in one way, by a style or by taking an attribute off. */
+/** Each spoils the real screen in one way, by a style, or by setting an attribute or taking it off. */
 const SABOTAGE: [Check, finding: string, selector: string, harm: string][] = [
   ['contrast', 'text', `${PREVIEW} div`, 'color: #999'],
   ['contrast', 'text', PREVIEW, 'opacity: 0.4'],
@@ -45,7 +45,7 @@ const SABOTAGE: [Check, finding: string, selector: string, harm: string][] = [
   ['textFit', 'no hyphen', `${PREVIEW} > :first-child`, 'width: 20px'],
   ['target', '43', PLUS, 'min-height: 0; height: 43px; padding: 0'],
   ['label', 'no label', PLUS, 'aria-label'],
-  ['label', 'no role', '[role=radio]', 'role'],
+  ['label', 'no role', `${PREVIEW} > :first-child`, 'tabindex=0'],
   ['label', 'no hint', PLUS, 'aria-describedby'],
   ['pinnedBars', 'bars take', '[role=tablist]', 'height: 200px'],
   ['badge', 'touches', `${PREVIEW} text`, 'font-size: 135px'],
@@ -66,11 +66,14 @@ it.each(SABOTAGE)(
       .locator(`${selector}:visible`)
       .first()
       .evaluateHandle((element, how) => {
-        const attribute = how.includes(':') ? 'style' : how;
-        const before = element.getAttribute(attribute) ?? '';
-        if (attribute === 'style') element.setAttribute(attribute, `${before};${how}`);
-        else element.removeAttribute(attribute);
-        return () => element.setAttribute(attribute, before);
+        const [attribute, value] = how.includes(':')
+          ? ['style', `${element.getAttribute('style') ?? ''};${how}`]
+          : how.split('=');
+        const put = (text?: string | null) =>
+          text == null ? element.removeAttribute(attribute) : element.setAttribute(attribute, text);
+        const before = element.getAttribute(attribute);
+        put(value);
+        return () => put(before);
       }, harm);
     const flaws = await inspect();
     await undo.evaluate((restore) => restore());
