@@ -1,7 +1,8 @@
 import { metresBetween } from '../geo/index.ts';
+import type { RideLeg } from '../model/index.ts';
 import { MINUTE_MS } from '../time/index.ts';
 import { hasProblem, type Draft } from './draft.ts';
-import { boardingCall, exitCall, rideAt, rideIndexFrom } from './legs.ts';
+import { boardingCall, exitCall, rideAt, rideIndexFrom, rideJustLeft } from './legs.ts';
 import { beginLeg, board, moveToLeg, type Stage } from './phases.ts';
 import { rideRouteOf, trackedOnRide } from './ride/ride-route.ts';
 import { recentOutageSeconds, slowSeconds } from './sensing/motion.ts';
@@ -13,6 +14,8 @@ import { isOnWalk, remainingWalkM } from './walk/walk-place.ts';
 // Legs can go by unseen: in a gap, while the app was dead, or between stops a few steps apart.
 
 const LONG_OUTAGE_SECONDS = 90;
+/** For this long after a gap, a change may turn out to have been made in it. */
+const UNSEEN_CHANGE_SECONDS = 180;
 const AT_STOP_M = 40;
 /** Two lines often share a stop or two. This far along the next one, the stop was not missed. */
 const SURELY_CHANGED_M = 800;
@@ -28,10 +31,18 @@ function isOffLeg(stage: Stage, sample: Sample): boolean {
   );
 }
 
+/** The earlier ride, unless the rider has plainly had time to leave it. */
+function rideStillPossible(draft: Draft, stage: Stage): RideLeg | undefined {
+  const { problem, motion } = draft.progress;
+  if (problem?.kind === 'missedStop') return rideAt(draft, problem.legIndex);
+  if (recentOutageSeconds(motion, UNSEEN_CHANGE_SECONDS) >= LONG_OUTAGE_SECONDS) return undefined;
+  return stage.type === 'ride' ? stage.leg : rideJustLeft(draft);
+}
+
 function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
   const { motion, legIndex, clock, justLeft } = draft.progress;
   const isThoughtCarried = hasProblem(draft, 'missedStop');
-  const wasUnseen = recentOutageSeconds(motion, 180) > 0;
+  const wasUnseen = recentOutageSeconds(motion, UNSEEN_CHANGE_SECONDS) > 0;
   const couldHaveChanged =
     stage.type === 'walk'
       ? // A rider who may not be off yet has not walked to the next vehicle, though it shares this road.
@@ -46,15 +57,16 @@ function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
   const mayStillBeAboard = stage.type === 'ride' || justLeft !== null;
   const earlyMs = Date.parse(ride.departAt) - clock.now;
   if (mayStillBeAboard && earlyMs > 2 * MINUTE_MS && earlyMs < 60 * MINUTE_MS) return;
-  const leftRide = justLeft && rideAt(draft, justLeft.legIndex);
+  const leftRide = rideJustLeft(draft);
   // From a red light just short of the stop, the vehicle is only moving up to it.
   if (leftRide && metresBetween(sample, exitCall(leftRide)) <= AT_STOP_M + sample.accuracy) return;
 
   const track = trackedOnRide(ride, NO_TRACK, sample, motion);
   if (!showsBoarding(ride, track, motion) || (track.offM ?? 0) > 20 + 2 * sample.accuracy) return;
   if (isThoughtCarried && likeliestM(track) < SURELY_CHANGED_M) return;
+  const orStillOn = rideStillPossible(draft, stage);
   moveToLeg(draft, rideIndex, sample.time);
-  board(draft, ride, { track });
+  board(draft, ride, { track, orStillOn });
 }
 
 function catchUpOnFoot(draft: Draft, stage: Stage, sample: Sample): void {

@@ -69,6 +69,8 @@ const TRAITS: Record<CueKind, Traits> = {
 export interface CueOptions {
   stopId?: string;
   priority?: CuePriority;
+  /** It vibrates and alerts as a problem does, whatever its kind. */
+  isTrouble?: boolean;
   /** Of the notification, where the message's first sentence will not do. */
   title?: Message;
 }
@@ -82,7 +84,7 @@ const firstSentence = (text: string) => /^.+?(?=[.:;,](?: |$))/.exec(text)?.[0] 
 export function say(draft: Draft, kind: CueKind, message: Message, options: CueOptions = {}): void {
   const { progress, at } = draft;
   if (progress.status === 'paused' && kind !== 'status' && kind !== 'answer') return;
-  const { priority, lifeSeconds, vibration, channel } = TRAITS[kind];
+  const { priority, lifeSeconds, vibration, channel } = options.isTrouble ? TROUBLE : TRAITS[kind];
   const shown = SHOWN_WORDS[progress.settings.language];
   const shownText = sentences(message(shown));
   progress.spokeAt = progress.clock.now;

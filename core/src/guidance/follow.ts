@@ -4,12 +4,12 @@ import { catchUp } from './catch-up.ts';
 import { clearProblem, hasProblem, say, secondsSince, type Draft } from './draft.ts';
 import type { Fix } from './events.ts';
 import { signalLostMessage } from './instruction.ts';
-import { exitCall, isLastLeg, isMetro, legAt, plannedMs, rideAt } from './legs.ts';
+import { exitCall, isLastLeg, isMetro, legAt, plannedMs, rideJustLeft } from './legs.ts';
 import { beginLeg, finishLeg, stageOf, type Stage } from './phases.ts';
 import { askBackend, startingPoint } from './problems.ts';
 import { announceRide, ARRIVING_M, reassureRide } from './ride/announce-ride.ts';
 import { announceUnseenRide, announceUnseenTrain } from './ride/announce-unseen.ts';
-import { followMetro, followMetroByTime } from './ride/follow-metro.ts';
+import { followMetro, followMetroByTime, isStaleUnderground } from './ride/follow-metro.ts';
 import {
   followHaltAtExit,
   followRide,
@@ -75,6 +75,7 @@ export function takeFixes(draft: Draft, batch: readonly Fix[]): void {
   for (const fix of fixes) {
     const sample = sampleOf(fix);
     if (sample.accuracy > LIMITS[progress.phase.type].accuracyM) continue;
+    if (isStaleUnderground(draft, sample)) continue;
     const before = progress.motion.last;
     progress.motion = withSample(progress.motion, sample);
     const { last } = progress.motion;
@@ -136,7 +137,7 @@ function followTime(draft: Draft): void {
 
 function announcePlace(draft: Draft, stage: Stage, sample: Sample): void {
   const { justLeft, motion } = draft.progress;
-  const leftRide = justLeft && rideAt(draft, justLeft.legIndex);
+  const leftRide = rideJustLeft(draft);
   if (justLeft && leftRide && isCarriedPast(draft, leftRide, sample)) {
     reportMissedStop(draft, justLeft.legIndex, leftRide);
   }

@@ -11,6 +11,10 @@ export function rideAt(state: GuidanceState, index: number): RideLeg | undefined
   return leg?.type === 'ride' ? leg : undefined;
 }
 
+/** The ride that has just ended, while the rider could still be on it. */
+export const rideJustLeft = (state: GuidanceState): RideLeg | undefined =>
+  state.progress.justLeft ? rideAt(state, state.progress.justLeft.legIndex) : undefined;
+
 /** The index of the first ride at or after a leg, or -1. */
 export const rideIndexFrom = ({ plan }: GuidanceState, from: number): number =>
   plan.itinerary.legs.findIndex((leg, index) => index >= from && leg.type === 'ride');

@@ -23,7 +23,7 @@ export type CueKind =
   | 'getReady'
   | 'getOff'
   | 'arriving'
-  /** An early exit that may as well be a jam, so it is said with an "if". */
+  /** An early exit that may as well be a jam, so the rider is asked. */
   | 'slowRide'
   | 'earlyExit'
   | 'missedStop'

@@ -139,10 +139,13 @@ interface Boarding {
   track?: Track;
   /** No fix and no tap showed it: this is when the train should have left. */
   assumedAt?: number;
+  /** The ride before, if its vehicle would give the same fixes. */
+  orStillOn?: RideLeg;
   isSilent?: boolean;
 }
 
-export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }: Boarding): void {
+export function board(draft: Draft, leg: RideLeg, boarding: Boarding): void {
+  const { track, assumedAt, orStillOn, isSilent } = boarding;
   const { progress } = draft;
   const { callM, exitM, hasShape } = rideRouteOf(leg);
   const { now } = progress.clock;
@@ -179,11 +182,21 @@ export function board(draft: Draft, leg: RideLeg, { track, assumedAt, isSilent }
   clearProblem(draft);
   Object.assign(progress, { phase, justLeft: null, reached: null, listed: null });
   if (isSilent) return;
-  const message: Message = (words) =>
+  const onBoard: Message = (words) =>
     assumedAt === undefined
       ? sentences(words.onBoard(words.line(leg.line)), rideLengthMessage(riding, false)(words))
       : words.metroAssumed;
-  say(draft, 'board', message, { stopId: boardingCall(leg).stopId });
+  const message: Message = (words) =>
+    orStillOn
+      ? sentences(
+          prefaced(() => words.ifChanged, onBoard)(words),
+          words.ifStayedOn(words.line(orStillOn.line)),
+        )
+      : onBoard(words);
+  say(draft, 'board', message, {
+    stopId: boardingCall(leg).stopId,
+    isTrouble: orStillOn !== undefined,
+  });
 }
 
 function arrive(draft: Draft, leg: Leg, isByRider: boolean): void {

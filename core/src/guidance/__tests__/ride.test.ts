@@ -347,6 +347,36 @@ describe('being carried off', () => {
     ]);
   });
 
+  describe('at a change to a line that leaves by the same road', () => {
+    const tram = eastboundRide([2000, 2600, 3200], {
+      mode: 'tram',
+      names: ['Elm', 'Gorse', 'Hazel'],
+    });
+    const leavingAfter = (seconds: number) =>
+      aboard([bus, tram]).ride(at(2000)).stand(seconds).forget().ride(at(2150));
+
+    it('says that the stop is passed when there was no time to change', () => {
+      expect(leavingAfter(12).heard('board', 'missedStop')).toEqual([
+        expect.stringMatching(/^You have passed/),
+      ]);
+    });
+
+    it('speaks of both vehicles when it may be either', () => {
+      expect(leavingAfter(30).cues).toMatchObject([
+        {
+          text: 'If you have changed: you are on tram 94. Your stop, Hazel, is in 2 stops. If you are still on bus 94, you have passed your stop. Get off at the next, and tap I got off.',
+          vibration: 'problem',
+        },
+      ]);
+    });
+
+    it('has no doubt after a longer wait', () => {
+      expect(leavingAfter(90).heard('board')).toEqual([
+        expect.stringMatching(/^You are on tram 94/),
+      ]);
+    });
+  });
+
   it('takes no stray fix after the stop for a ride past it', () => {
     const rider = Object.assign(aboard().ride(at(2000)).stand(12), {
       quirks: { speed: null, course: null },
@@ -368,6 +398,7 @@ describe('being carried off', () => {
     expect(rider.ride(at(2000, 1300)).heard('missedStop', 'wrongWay', 'getOff')).toEqual([
       'Get off at the next stop: Gorse.',
     ]);
+    expect(rider.heard('board')[0]).toMatch(/^If you have changed.*If you are still on bus 94/);
   });
 
   it('leads back on foot from the next stop with no connection', () => {

@@ -96,7 +96,7 @@ describe('warnings', () => {
   it('sets a second turn apart from one that is still to be made', () => {
     const turns = [100, 120].map((atM) => ({ kind: 'turn', atM, turn: 'left' }) as const);
     expect(straight(turns).walk(at(95)).heard('turn')[1]).toBe(
-      'Turn ahead, in 30 metres, beyond the nearer turn: turn left.',
+      'Turn ahead, in 30 metres, after the first turn: turn left.',
     );
   });
 

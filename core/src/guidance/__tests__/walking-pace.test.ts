@@ -28,10 +28,10 @@ describe.each([
     ['from the stop 400 m before', 1600, 350],
     ['from a stop far from the end', 500, 1450],
     ['from between the last stops', 1700, 250],
-  ])('is said with an "if" in the vehicle\'s own lane %s', (_, fromM, leftM) => {
+  ])("is asked about in the vehicle's own lane %s", (_, fromM, leftM) => {
     const rider = from(fromM).walk(at(fromM + 55));
     expect(rider.heard('earlyExit', 'slowRide')).toEqual([
-      `You are moving at walking pace. If you got off: You left before your stop; it is ${leftM} metres away. In that case, tap Walk to my stop or Take the next vehicle.`,
+      `Did you get off? If so: You left before your stop; it is ${leftM} metres away. Tap Walk to my stop or Take the next vehicle. If not, stay on.`,
     ]);
     expect(rider.cues.at(-1)).toMatchObject({
       vibration: 'problem',
@@ -53,6 +53,22 @@ describe.each([
     const rider = from(1600);
     for (let metres = 1615; metres <= 1800; metres += 15) rider.go(1.3, at(metres)).stand(15);
     expect(rider.heard('earlyExit', 'slowRide')).toEqual([]);
+  });
+});
+
+describe('standing still', () => {
+  it('is asked about at a stop once it outlasts a red light, and never between stops', () => {
+    const rider = haltedAt(1000).stand(120);
+    expect(rider.kinds).toEqual([]);
+    expect(rider.stand(40).kinds).toEqual(['slowRide']);
+    expect(haltedAt(750).stand(400).heard('slowRide')).toEqual([]);
+  });
+
+  it('and then pulling away is no walk, though no speeds are given', () => {
+    const rider = Object.assign(haltedAt(1000), {
+      quirks: { speed: null, course: null, accuracy: 12 },
+    });
+    expect(rider.go(0.4, at(1012)).go(4, at(1028)).tick(15).kinds).toEqual([]);
   });
 });
 

@@ -23,6 +23,8 @@ const SPEED_SCATTER = 0.4;
 const STANDING_SPEED = 0.35;
 /** In multiples of the accuracy: how far a standing fix drifts, and a walker falls short of the readings. */
 const ERRORS = { drift: 2, shortfall: 1.5 };
+const SPURT_SPEED = 3;
+const LAG_SHARE = 0.3;
 const EVEN = { stepSeconds: 9, share: 0.3 };
 
 export interface Stretch {
@@ -69,10 +71,13 @@ function stretchByPositions(trail: Sample[], last: Sample): Stretch | null {
   const [metres, pace] = [metresBetween(from, last), speedBetween(from, last)];
   const isBeyondDrift = metres >= Math.max(NET_MOVEMENT_M, ERRORS.drift * last.accuracy);
   if (!isBeyondDrift || !isWithin(POSSIBLE_PACE, pace) || showsHalt(trail, pace)) return null;
-  const keepsUp = trail.every(
-    (sample) =>
-      Math.abs(metresBetween(from, sample) - pace * secondsBetween(from, sample)) <= last.accuracy,
+  const leads = trail.map(
+    (sample) => metresBetween(from, sample) - pace * secondsBetween(from, sample),
   );
+  // A vehicle that stands and then pulls away lags far behind its own average.
+  const keepsUp =
+    Math.max(...leads) <= last.accuracy &&
+    -Math.min(...leads) <= Math.min(last.accuracy, LAG_SHARE * metres);
   return keepsUp ? { from, isEven: metres >= STRETCH_M && movesEvenly(trail, last) } : null;
 }
 
@@ -82,7 +87,7 @@ function stretchByPositions(trail: Sample[], last: Sample): Stretch | null {
  */
 export function walkedStretch(motion: Motion, unseenSeconds: number): Stretch | null {
   const { last } = motion;
-  if (!last || last.accuracy > ON_FOOT_FIX_M) return null;
+  if (!last || last.accuracy > ON_FOOT_FIX_M || (motion.speed ?? 0) > SPURT_SPEED) return null;
   if (slowSeconds(motion) + unseenSeconds < ON_FOOT_SECONDS) return null;
   const all = slowTrail(motion, last);
   const lastSeconds = (seconds: number) => {

@@ -93,6 +93,7 @@ export const stationNearMessage =
   (words) =>
     sentences(
       words.stationNear(exitName(ride, words)),
+      ride.calls.length > 2 && words.mayNotBeNext,
       stationBefore(ride, words),
       words.listenForStation,
     );

@@ -2,6 +2,7 @@ import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../
 import { clearProblem, say, secondsSince, type Draft } from '../draft.ts';
 import { exitCall, isMetro } from '../legs.ts';
 import { raise } from '../problems.ts';
+import { hasStoodFor } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
 import { walkedStretch, type Stretch } from './even-pace.ts';
@@ -11,11 +12,13 @@ import { stopsLeft, type Riding } from './ride-messages.ts';
 import { rideRouteOf } from './ride-route.ts';
 
 // A vehicle that creeps evenly gives the same fixes as a walker in its lane. So a rider is told
-// that they have left only where no vehicle could be, and otherwise hears it with an "if".
+// that they have left only where no vehicle could be, and otherwise is asked.
 
 /** This near their stop a rider is at the door, and may be let off in a queue. */
 const NEAR_END_M = 500;
 const BY_STOP_M = 20;
+/** Longer than a stop and a red light together. */
+const LONG_HALT_SECONDS = 150;
 const OFF_ROAD = { degrees: 25, watchSeconds: 40 };
 /** How far from the line a pavement is, and by how many errors of the vehicle's own fixes it must stand out. */
 const PAVEMENT = { nearestM: 4, furthestM: 10, errors: 8 };
@@ -42,6 +45,23 @@ function isBesideRoad({ leg, phase }: Riding, { jitterM }: Motion): boolean {
   return offM >= Math.max(PAVEMENT.nearestM, PAVEMENT.errors * Math.max(phase.usualOffM, jitterM));
 }
 
+function mayHaveLeft(
+  draft: Draft,
+  riding: Riding,
+  stretch: Stretch | null,
+  sample: Sample,
+): boolean {
+  const { leg, phase } = riding;
+  const { motion } = draft.progress;
+  const slowFor = secondsSince(draft, motion.slowSince);
+  // A rider who has got off may well stand still, and wait to be told the way.
+  if (!stretch)
+    return Boolean(phase.haltedCall) && slowFor >= LONG_HALT_SECONDS && hasStoodFor(motion, 40);
+  if (isWorthWatching(riding, stretch, sample) && slowFor < OFF_ROAD.watchSeconds) return false;
+  const isNearEnd = stopsLeft(riding) === 1 || metresBetween(sample, exitCall(leg)) <= NEAR_END_M;
+  return leadsFromStop(riding, stretch, sample) || (stretch.isEven && isNearEnd);
+}
+
 export function takeBackExit(draft: Draft): void {
   const { problem, motion } = draft.progress;
   if (problem?.kind !== 'earlyExit' || !motion.isRiding) return;
@@ -65,15 +85,7 @@ export function watchForExit(draft: Draft, riding: Riding, sample: Sample): void
   }
 
   const call = phase.haltedCall ?? phase.leftCall;
-  if (!stretch || problem || phase.askedCall === call) return;
-  if (
-    isWorthWatching(riding, stretch, sample) &&
-    secondsSince(draft, motion.slowSince) < OFF_ROAD.watchSeconds
-  )
-    return;
-  const isNearEnd = stopsLeft(riding) === 1 || metres <= NEAR_END_M;
-  if (leadsFromStop(riding, stretch, sample) || (stretch.isEven && isNearEnd)) {
-    phase.askedCall = call;
-    raise(draft, 'earlyExit', { metres, cause: 'unsure' });
-  }
+  if (problem || phase.askedCall === call || !mayHaveLeft(draft, riding, stretch, sample)) return;
+  phase.askedCall = call;
+  raise(draft, 'earlyExit', { metres, cause: 'unsure' });
 }

@@ -2,12 +2,12 @@ import { metresBetween } from '../../geo/index.ts';
 import type { RideLeg } from '../../model/index.ts';
 import { MINUTE_MS, SECOND_MS } from '../../time/index.ts';
 import { clearProblem, hasProblem, secondsSince, type Draft } from '../draft.ts';
-import { boardingCall, isMetro } from '../legs.ts';
+import { boardingCall, isMetro, rideJustLeft } from '../legs.ts';
 import { board } from '../phases.ts';
 import { raise } from '../problems.ts';
 import { rideRouteOf, trackedOnRide } from '../ride/ride-route.ts';
 import { BACKWARDS_M } from '../ride/watch-ride.ts';
-import { isBeingCarried } from '../sensing/motion.ts';
+import { isBeingCarried, recentOutageSeconds } from '../sensing/motion.ts';
 import { surestM } from '../sensing/track.ts';
 import type { Motion, Sample, Track } from '../state.ts';
 import type { Waiting } from './wait-messages.ts';
@@ -17,6 +17,7 @@ const AT_STATION_M = 250;
 const STRAYED_M = 150;
 /** Longer than a jump in the fixes lasts. */
 const CARRIED_SECONDS = 12;
+const QUICKEST_CHANGE_MS = 12 * SECOND_MS;
 const TRAIN_SPEED = 25;
 /** With no fix for this long, the rider is taken to be underground. */
 const UNSEEN_SECONDS = 20;
@@ -46,6 +47,12 @@ function hasCreptAlong(draft: Draft, { leg, phase }: Waiting, sample: Sample): b
   );
 }
 
+/** A vehicle that leaves sooner than anyone could change to it is the one that the rider came on. */
+function hadTimeToChange({ progress: { justLeft, motion } }: Draft): boolean {
+  if (!justLeft || recentOutageSeconds(motion, 60) > 0) return true;
+  return (motion.fastSince ?? Infinity) - justLeft.at >= QUICKEST_CHANGE_MS;
+}
+
 export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void {
   const { leg, phase } = waiting;
   const { motion } = draft.progress;
@@ -54,8 +61,10 @@ export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void
 
   if (!isMetro(leg)) {
     phase.hasBeenAtStop ||= distanceM <= AT_STOP_M;
-    if (showsBoarding(leg, phase.track, motion) || hasCreptAlong(draft, waiting, sample)) {
-      board(draft, leg, { track: phase.track });
+    const isMoving =
+      showsBoarding(leg, phase.track, motion) || hasCreptAlong(draft, waiting, sample);
+    if (isMoving && hadTimeToChange(draft)) {
+      board(draft, leg, { track: phase.track, orStillOn: rideJustLeft(draft) });
     }
     return;
   }

@@ -37,6 +37,7 @@ export function departureText(
   const { estimateMadeAt, at } = departure;
   const isLive =
     estimateMadeAt !== null && state.progress.clock.now - estimateMadeAt <= STALE_ESTIMATE_MS;
+  if (state.progress.clock.now - at >= MINUTE_MS) return words.late;
   const when = whenText(state, at, words);
   if (isLive) return words.expected(when);
   return estimateMadeAt === null ? words.scheduled(when) : words.lastExpected(when);

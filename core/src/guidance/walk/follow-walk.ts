@@ -18,7 +18,7 @@ const CROSSED_M = 8;
 const OFF_ROUTE_SECONDS = 10;
 const RETRY_SECONDS = 30;
 /** Losing the signal this near a station means that the rider has gone down. */
-const STATION_MOUTH_M = 60;
+export const STATION_MOUTH_M = 60;
 const GONE_DOWN_SECONDS = 15;
 
 /** Counts down freely, but goes up only for more than a fix's wobble. */

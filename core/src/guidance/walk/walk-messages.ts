@@ -154,7 +154,7 @@ export function walkOnMessage(state: GuidanceState, walking: Walking, withWay: b
     sentences(
       direction && direction !== 'ahead'
         ? words.wayIs(direction)
-        : words.keepGoing(street && words.name(street)),
+        : words.keepGoing(street && street !== walking.leg.toName ? words.name(street) : null),
       words.distanceTo(walkTarget(state, walking, words), words.distance(walking.phase.shownM)),
     );
 }

@@ -65,6 +65,7 @@ export interface Phrasebook {
   waitAt(place: string, line: string): string;
   expected(when: string): string;
   scheduled(when: string): string;
+  late: string;
   lastExpected(when: string): string;
   stillWaiting(line: string): string;
   nowExpected(line: string, when: string): string;
@@ -80,6 +81,8 @@ export interface Phrasebook {
   awayFromStop(place: string, distance: string): string;
 
   onBoard(line: string): string;
+  ifChanged: string;
+  ifStayedOn(line: string): string;
   getOffIn(stops: string, name: string): string;
   getOffFirst(name: string): string;
   getOffInTitle(stops: string): string;
@@ -122,6 +125,7 @@ export interface Phrasebook {
   stationAbout(name: string, duration: string): string;
   stationsAbout(name: string, stations: string): string;
   stationNear(name: string): string;
+  mayNotBeNext: string;
   listenForStation: string;
   ifNextTrain: string;
   stationDue(name: string): string;
