@@ -22,6 +22,9 @@ void i18n.use(initReactI18next).init({
   lng: useSettings.getState().language,
   fallbackLng: 'en',
   initAsync: false,
+  // Named, so that i18next does not test each key for being a sentence.
+  keySeparator: '.',
+  nsSeparator: false,
   // Values are drawn as text, never as markup.
   interpolation: { escapeValue: false },
 });
