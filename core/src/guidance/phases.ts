@@ -169,6 +169,7 @@ export function board(draft: Draft, leg: RideLeg, boarding: Boarding): void {
     closestExitM: exitM + SAME_STOP_M,
     atExitSince: null,
     haltedCall: null,
+    halt: null,
     askedCall: null,
     isSurelyAboard: false,
   };

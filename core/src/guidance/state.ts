@@ -123,7 +123,9 @@ const ridePhaseSchema = z.object({
   atExitSince: time.nullable(),
   /** Since the vehicle last moved at its own speed: the call where it halted, and so opened its doors. */
   haltedCall: index.nullable(),
-  /** The last such call after which the rider was asked about walking pace. */
+  /** Where the rider has stayed, as far as the fixes can tell, and since when. */
+  halt: pointSchema.extend({ since: time }).nullable().default(null),
+  /** The last call after which the rider was asked whether they got off. */
   askedCall: index.nullable(),
   /** The rider has said so, which holds until the vehicle next moves at its own speed. */
   isSurelyAboard: z.boolean(),

@@ -72,6 +72,13 @@ describe('waiting', () => {
   });
 });
 
+describe('a very short ride in a jam', () => {
+  it('gets its alert though the vehicle never shows its speed', () => {
+    const rider = new Rider(itineraryOf(eastboundRide([0, 130])), at(0)).stand(3).go(1, at(110));
+    expect(rider.heard('getOff')).toHaveLength(1);
+  });
+});
+
 describe('a vehicle that does not come', () => {
   const tram = (leavesAt: number) => eastboundRide([1000, 2000], { mode: 'tram', leavesAt });
 

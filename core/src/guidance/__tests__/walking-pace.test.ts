@@ -64,6 +64,14 @@ describe('standing still', () => {
     expect(haltedAt(750).stand(400).heard('slowRide')).toEqual([]);
   });
 
+  it('is timed afresh in a trip that was saved with no record of it', () => {
+    const rider = haltedAt(1000);
+    rider.state = JSON.parse(
+      JSON.stringify(rider.state, (key, value) => (key === 'halt' ? undefined : value)),
+    );
+    expect(rider.restore().stand(160).kinds).toEqual(['slowRide']);
+  });
+
   it('and then pulling away is no walk, though no speeds are given', () => {
     const rider = Object.assign(haltedAt(1000), {
       quirks: { speed: null, course: null, accuracy: 12 },

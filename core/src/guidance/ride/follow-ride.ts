@@ -15,6 +15,7 @@ import { OFF_LINE_M, rideRouteOf, trackedOnRide } from './ride-route.ts';
 
 export const EARLY_EXIT_M = 150;
 const AT_EXIT_M = 20;
+const STANDING_ABOUT_M = 8;
 /** A rider who got off at a stop has been noticed before going this far from it. */
 const WALK_FROM_STOP_M = 100;
 /**
@@ -63,6 +64,10 @@ function noteVehicle({ progress }: Draft, { leg, phase }: Riding, sample: Sample
   const { motion } = progress;
   const { offM } = phase.track;
   phase.offSince = offSinceAfter(phase, motion, sample);
+  const { lat, lon, time, accuracy } = sample;
+  if (!phase.halt || metresBetween(phase.halt, sample) > STANDING_ABOUT_M + 1.5 * accuracy) {
+    phase.halt = { lat, lon, since: time };
+  }
   if (motion.isRiding) {
     // The line stops being the road in seconds; noise takes minutes to measure.
     const isNoise = rideRouteOf(leg).hasShape && Math.max(offM ?? OFF_LINE_M, phase.usualOffM) < 40;

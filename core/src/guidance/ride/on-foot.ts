@@ -65,7 +65,9 @@ function strayingSpeed(trail: Sample[], last: Sample, roadBearings: number[]): n
   const parts = (wave: (radians: number) => number) =>
     readings.map(({ speed }, index) => speed * wave((angles[index]! * Math.PI) / 180));
   const sideways = parts(Math.sin);
-  const doubt = (2 * scatterAbout(mean(sideways), sideways)) / Math.sqrt(readings.length - 1);
+  // The scatter of a few readings is itself unsure, so they are doubted more.
+  const others = readings.length - 1;
+  const doubt = ((2 + 6 / others) * scatterAbout(mean(sideways), sideways)) / Math.sqrt(others);
   return Math.hypot(mean(sideways), Math.min(0, mean(parts(Math.cos)))) - doubt;
 }
 

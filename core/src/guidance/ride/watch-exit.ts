@@ -2,7 +2,6 @@ import { bearingAlong, bearingBetween, metresBetween, turnBetween } from '../../
 import { clearProblem, say, secondsSince, type Draft } from '../draft.ts';
 import { exitCall, isMetro } from '../legs.ts';
 import { raise } from '../problems.ts';
-import { hasStoodFor } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
 import { walkedStretch, type Stretch } from './even-pace.ts';
@@ -52,11 +51,13 @@ function mayHaveLeft(
   sample: Sample,
 ): boolean {
   const { leg, phase } = riding;
-  const { motion } = draft.progress;
-  const slowFor = secondsSince(draft, motion.slowSince);
   // A rider who has got off may well stand still, and wait to be told the way.
   if (!stretch)
-    return Boolean(phase.haltedCall) && slowFor >= LONG_HALT_SECONDS && hasStoodFor(motion, 40);
+    return (
+      Boolean(phase.haltedCall) &&
+      secondsSince(draft, phase.halt?.since ?? null) >= LONG_HALT_SECONDS
+    );
+  const slowFor = secondsSince(draft, draft.progress.motion.slowSince);
   if (isWorthWatching(riding, stretch, sample) && slowFor < OFF_ROAD.watchSeconds) return false;
   const isNearEnd = stopsLeft(riding) === 1 || metresBetween(sample, exitCall(leg)) <= NEAR_END_M;
   return leadsFromStop(riding, stretch, sample) || (stretch.isEven && isNearEnd);

@@ -5,6 +5,7 @@ import { hasProblem, say, secondsSince, type Draft } from '../draft.ts';
 import { boardingCall, isMetro, rideAt, rideIndexFrom } from '../legs.ts';
 import { raise } from '../problems.ts';
 import { rideRouteOf } from '../ride/ride-route.ts';
+import { WALKING_LIMIT } from '../sensing/motion.ts';
 import { surestM } from '../sensing/track.ts';
 import type { Departure } from '../state.ts';
 import { departureFrom, graceMs, lineBefore, listedFrom, listedTrip } from './departures.ts';
@@ -65,7 +66,8 @@ export function announceWait(draft: Draft, waiting: Waiting): void {
   // Part of the way along the line, the rider may well be on the vehicle, in a jam.
   const isAtStop = surestM(phase.track) - rideRouteOf(leg).callM[0]! < 50;
   const isAway = draft.progress.problem !== null && !hasProblem(draft, 'missedVehicle');
-  if (!isAtStop || isAway || draft.progress.motion.fastSince !== null) return;
+  const { fastSince, speed } = draft.progress.motion;
+  if (!isAtStop || isAway || fastSince !== null || (speed ?? 0) > WALKING_LIMIT) return;
 
   const first = lineBefore(draft, departure);
   if (departure && (departure.isCancelled || now > departure.at + graceMs(leg, departure))) {

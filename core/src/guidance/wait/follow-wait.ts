@@ -38,7 +38,9 @@ export function showsBoarding(ride: RideLeg, track: Track, motion: Motion): bool
 function hasCreptAlong(draft: Draft, { leg, phase }: Waiting, sample: Sample): boolean {
   const { callM, exitM } = rideRouteOf(leg);
   const { jumpedAt } = draft.progress.motion;
-  const neededM = Math.max(callM[0]! + STRAYED_M, Math.min(callM[1]! - 50, exitM - 100));
+  const usualM = Math.max(callM[0]! + STRAYED_M, Math.min(callM[1]! - 50, exitM - 100));
+  // The shortest rides are over before that.
+  const neededM = Math.min(usualM, Math.max(exitM - 40, callM[0]! + 30 + 4 * sample.accuracy));
   return (
     phase.hasBeenAtStop &&
     (phase.track.offM ?? Infinity) <= 2 * sample.accuracy &&
