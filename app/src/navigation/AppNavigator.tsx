@@ -5,11 +5,11 @@ import type { ComponentType, ReactElement } from 'react';
 import { useOpenTrip } from '@/components/trip';
 import { useHasPainted } from '@/components/ui';
 import { useSettings } from '@/stores/settings';
-import { useSizing } from '@/theme';
-import { CrashBoundary } from './CrashBoundary';
+import { useSystemLook } from '@/theme/system-look';
 import { linking } from './linking';
 import { navigationRef, type AppParams, type TabParams } from './navigate';
 import { INNER_SCREENS, TABS, type ScreenName, type TabName } from './routes';
+import { Scene } from './Scene';
 import { SCREENS } from './screens';
 import { TabBar } from './TabBar';
 
@@ -26,17 +26,15 @@ const stackScreen = (name: ScreenName) => (
   />
 );
 
-const guarded = ({ children }: { children: ReactElement }) => (
-  <CrashBoundary>{children}</CrashBoundary>
-);
+const drawScene = ({ children }: { children: ReactElement }) => <Scene>{children}</Scene>;
 
 function useStackProps() {
-  const { reduceMotion } = useSizing();
+  const reduceMotion = useSystemLook((system) => system.reduceMotion);
   const screenOptions = {
     headerShown: false,
     animation: reduceMotion ? 'none' : 'default',
   } as const;
-  return { screenOptions, screenLayout: guarded };
+  return { screenOptions, screenLayout: drawScene };
 }
 
 function TabStack({ tab }: { tab: TabName }) {

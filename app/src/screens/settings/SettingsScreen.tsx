@@ -11,6 +11,7 @@ import { StorageNotice } from '@/components/saved';
 import { LANGUAGE_NAMES } from '@/components/settings';
 import { ChoiceGroup, LinkRow, Rows, Screen, Section, sentence, SwitchRow } from '@/components/ui';
 import { useCity } from '@/hooks/useCities';
+import { useLanguage } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import { changeSettings, useSettings } from '@/stores/settings';
 
@@ -29,23 +30,33 @@ function SettingSwitch({ name, detail }: { name: Switchable; detail?: string }) 
   );
 }
 
+function LookRow() {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { theme, textScale } = useSettings();
+  return (
+    <LinkRow
+      icon={Type}
+      title={t('settings.look')}
+      detail={sentence(t(`look.themes.${theme}`), `${Math.round(textScale * 100)}%`)}
+      hint={t('settings.lookHint')}
+      onPress={() => navigation.push('Look')}
+    />
+  );
+}
+
 export function SettingsScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { theme, textScale, language, pace } = useSettings();
+  const language = useLanguage();
+  const pace = useSettings((settings) => settings.pace);
   const city = useCity();
   return (
     <Screen title={t('tabs.Settings')}>
       <StorageNotice />
       <Section title={t('settings.general')}>
         <Rows>
-          <LinkRow
-            icon={Type}
-            title={t('settings.look')}
-            detail={sentence(t(`look.themes.${theme}`), `${Math.round(textScale * 100)}%`)}
-            hint={t('settings.lookHint')}
-            onPress={() => navigation.push('Look')}
-          />
+          <LookRow />
           <LinkRow
             icon={Globe}
             title={t('settings.region')}
