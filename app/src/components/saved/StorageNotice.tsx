@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useStorageTrouble } from '@/services/storage';
@@ -5,6 +6,7 @@ import { useStorageTrouble } from '@/services/storage';
 /** Says so when stored data would not open, or when a change is on screen but not stored. */
 export function StorageNotice() {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const { hasUnreadable, retries } = useStorageTrouble();
   const failedWrites = Object.values(retries);
   return (
@@ -19,7 +21,7 @@ export function StorageNotice() {
       {failedWrites.length > 0 && (
         <Banner
           kind="alert"
-          announce
+          announce={isFocused}
           title={t('saved.outcome.failed')}
           body={t('saved.unwrittenBody')}
           action={{
