@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { planRequest } from '@/components/routing';
+import { planRequest } from '@/services/trip-ends';
 import { currentPosition } from '@/stores/location';
 import { usePlanDraft } from '@/stores/plan-draft';
 import { useCity } from './useCities';

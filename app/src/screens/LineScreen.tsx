@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '@/components/backend';
 import { SaveButton, StorageNotice } from '@/components/saved';
-import { BesideBadge, useStopWords } from '@/components/stops';
+import { useStopWords } from '@/components/stops';
+import { BesideBadge } from '@/components/transit';
 import {
   Card,
   ChoiceGroup,

@@ -10,10 +10,10 @@ import {
   PlaceChips,
   TimeChooser,
   useEndName,
-  useWhereabouts,
 } from '@/components/routing';
 import { announce, Button, Card, IconButton, Screen } from '@/components/ui';
 import { useCities, useCity } from '@/hooks/useCities';
+import { useWhereabouts } from '@/hooks/useWhereabouts';
 import { useAppNavigation } from '@/navigation';
 import { changeDraft, usePlanDraft, type DraftEnd } from '@/stores/plan-draft';
 
@@ -64,7 +64,6 @@ export function PlanScreen() {
         <EndField
           side="from"
           end={from}
-
           trailing={
             <IconButton
               icon={ArrowUpDown}
@@ -77,7 +76,6 @@ export function PlanScreen() {
         <EndField
           side="to"
           end={to}
-
           trailing={
             <IconButton
               icon={Mic}

@@ -6,7 +6,7 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { RequestFailure } from '@/components/backend';
-import { endOfResult, ResultRow, SavedEnds, SearchTip, useWhereabouts } from '@/components/routing';
+import { ResultRow, SavedEnds, SearchTip } from '@/components/routing';
 import { sayOutcome } from '@/components/saved';
 import {
   announce,
@@ -20,8 +20,10 @@ import {
 } from '@/components/ui';
 import { useSearch } from '@/hooks/useSearch';
 import { useVoiceSearch } from '@/hooks/useVoiceSearch';
+import { useWhereabouts } from '@/hooks/useWhereabouts';
 import { SEARCH_PURPOSES, type ScreenProps } from '@/navigation';
 import { say } from '@/services/speaker';
+import { endOfResult } from '@/services/trip-ends';
 import { changeDraft, type DraftEnd } from '@/stores/plan-draft';
 import { savePlace } from '@/stores/saved';
 

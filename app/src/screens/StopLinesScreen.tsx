@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Awaiting } from '@/components/backend';
-import { BesideBadge, useStopWords } from '@/components/stops';
+import { useStopWords } from '@/components/stops';
+import { BesideBadge } from '@/components/transit';
 import { PressableRow, Rows, Screen, Section, Text } from '@/components/ui';
 import { useOpenTimetable } from '@/hooks/useOpenAhead';
 import { useStop } from '@/hooks/useWithCopy';

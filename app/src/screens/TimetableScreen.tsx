@@ -4,7 +4,8 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestFailure } from '@/components/backend';
-import { BesideBadge, DayPicker, HourRow, useStopWords } from '@/components/stops';
+import { DayPicker, HourRow, useStopWords } from '@/components/stops';
+import { BesideBadge } from '@/components/transit';
 import {
   Box,
   EmptyState,

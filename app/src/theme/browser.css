@@ -88,11 +88,6 @@ textarea:placeholder-shown {
   display: flex !important;
 }
 
-/* A tab that closes turns this off, and all that inherited it would be styled again. */
-[role='main'] {
-  pointer-events: auto;
-}
-
 /* Closed tabs and covered screens are kept from the Tab key, and keep their layout for the return. */
 [aria-hidden='true'] [role='main'] {
   content-visibility: hidden;

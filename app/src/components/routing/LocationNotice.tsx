@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useCity } from '@/hooks/useCities';
 import { useSystemSettingsAction } from '@/hooks/useSystemSettingsAction';
-import type { LocationTrouble } from './useWhereabouts';
+import type { LocationTrouble } from '@/hooks/useWhereabouts';
 
 export function LocationNotice({ trouble }: { trouble: LocationTrouble }) {
   const { t } = useTranslation();

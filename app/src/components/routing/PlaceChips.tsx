@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { PLACE_ICONS } from '@/components/saved';
 import { announce, Chip, ChipRow, sentence } from '@/components/ui';
 import { useAppNavigation } from '@/navigation';
+import { endOfPlace } from '@/services/trip-ends';
 import { changeDraft } from '@/stores/plan-draft';
 import { findPlace, useSaved } from '@/stores/saved';
-import { endOfPlace } from './trip-ends';
 
 function PlaceChip({ kind }: { kind: 'home' | 'work' }) {
   const { t } = useTranslation();

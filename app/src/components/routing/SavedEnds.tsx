@@ -4,9 +4,9 @@ import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { PLACE_ICONS } from '@/components/saved';
 import { EmptyState, LinkRow, Rows, Section } from '@/components/ui';
+import { endOfPlace } from '@/services/trip-ends';
 import type { ChosenEnd, DraftEnd } from '@/stores/plan-draft';
 import { useSaved } from '@/stores/saved';
-import { endOfPlace } from './trip-ends';
 
 export function SearchTip() {
   const { t } = useTranslation();

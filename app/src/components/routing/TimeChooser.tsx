@@ -3,9 +3,9 @@ import { cityDate } from '@transit/core/time';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, ChipRow, DateTimeField, Heading } from '@/components/ui';
+import { suggestedTime } from '@/services/trip-ends';
 import { changeDraft, usePlanDraft, type TripTime } from '@/stores/plan-draft';
 import { useNow } from '@/hooks/useNow';
-import { suggestedTime } from './trip-ends';
 
 const KINDS = ['now', 'departAt', 'arriveBy'] as const;
 

@@ -9,5 +9,3 @@ export { SavedEnds, SearchTip } from './SavedEnds';
 export { StartButton } from './StartButton';
 export { TimeChooser } from './TimeChooser';
 export { Timeline } from './Timeline';
-export { endOfResult, planRequest } from './trip-ends';
-export { useWhereabouts } from './useWhereabouts';

@@ -3,10 +3,10 @@ import { cityTime, MINUTE_MS } from '@transit/core/time';
 import { spokenDuration } from '@transit/core/wording';
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
+import { BesideBadge } from '@/components/transit';
 import { Box, Icon, PressableRow, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
 import { expectedMs, statusOf, type Direction } from '@/services/departures';
-import { BesideBadge } from './BesideBadge';
 import { useStopWords } from './useStopWords';
 
 /** Further off than this, a clock time says more than a countdown. */

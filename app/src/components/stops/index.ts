@@ -1,4 +1,3 @@
-export { BesideBadge } from './BesideBadge';
 export { DayPicker } from './DayPicker';
 export { DirectionRow } from './DirectionRow';
 export { HourRow } from './HourRow';

@@ -1,2 +1,3 @@
 export { BadgeLegend } from './BadgeLegend';
+export { BesideBadge } from './BesideBadge';
 export { BadgeRow, LineBadge } from './LineBadge';

@@ -1,7 +1,8 @@
 import type { Arrival } from '@transit/core/model';
 import { MINUTE_MS } from '@transit/core/time';
 import { useTranslation } from 'react-i18next';
-import { BesideBadge, useStopWords } from '@/components/stops';
+import { useStopWords } from '@/components/stops';
+import { BesideBadge } from '@/components/transit';
 import { Card, Group, Heading, sentence, Text } from '@/components/ui';
 import { useArrivals } from '@/hooks/useStopData';
 import { directionKey, expectedMs, nextByDirection, statusOf } from '@/services/departures';

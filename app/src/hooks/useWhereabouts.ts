@@ -1,6 +1,6 @@
 import { isInside } from '@transit/core/geo';
-import { useCity } from '@/hooks/useCities';
-import { usePosition } from '@/hooks/usePosition';
+import { useCity } from './useCities';
+import { usePosition } from './usePosition';
 
 export type LocationTrouble = 'denied' | 'outside' | 'imprecise';
 

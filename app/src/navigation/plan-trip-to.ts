@@ -1,5 +1,5 @@
-import { openTab } from '@/navigation';
 import { changeDraft, usePlanDraft, type ChosenEnd } from '@/stores/plan-draft';
+import { openTab } from './navigate';
 
 /** Opens Plan with its destination filled in. */
 export function planTripTo(to: ChosenEnd): void {
