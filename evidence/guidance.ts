@@ -67,7 +67,7 @@ function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
       .flatMap((trip) => rideThrough(trip, conditions(chance), told(trip)).faults);
   const outcomes = trips.map((trip) => {
     const { faults, cues } = rideThrough(trip, everyday(chance));
-    return { faults, doubts: cues.filter(({ kind }) => kind === 'slowRide') };
+    return { faults, questions: cues.filter(({ kind }) => kind === 'slowRide') };
   });
   return [
     faultFinding(
@@ -75,9 +75,9 @@ function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
       outcomes.flatMap(({ faults }) => faults),
     ),
     {
-      check: '"If you got off" said to riders who were on board',
+      check: '"Did you get off?" asked of riders who were on board',
       target: 'none set',
-      measured: `${outcomes.flatMap(({ doubts }) => doubts).length} in ${trips.length} trips`,
+      measured: `${outcomes.flatMap(({ questions }) => questions).length} in ${trips.length} trips`,
     },
     faultFinding(
       `${TRIPS.stress} of them with harsh reception`,
@@ -98,11 +98,11 @@ function earlyExits(trips: Itinerary[], chance: Chance): Finding[] {
   const outright = (check: string, some: typeof exits): Finding => ({
     check,
     target: 'none set',
-    measured: share(some.filter(({ heard }) => heard === 'outright').length, some.length),
+    measured: share(some.filter(({ heard }) => heard === 'told').length, some.length),
   });
   return [
     {
-      check: 'Early exits in any direction: noticed within 45 s, outright or with an "if"',
+      check: 'Early exits in any direction: noticed within 45 s, so told or asked',
       target: '99%',
       measured: share(noticed, exits.length),
       isMet: noticed >= 0.99 * exits.length,

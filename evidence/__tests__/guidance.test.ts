@@ -31,7 +31,7 @@ describe.skipIf(!hasTestData)('guidance on simulated Sofia trips', () => {
     const chance = seededChance(2);
     const trips = plannedTrips(await plannedCity('sofia'), 2, 10, 'surface');
     const heard = trips.flatMap((trip) => exitEarly(trip, everyday(chance), chance)?.heard ?? []);
-    expect(heard).toContain('outright');
+    expect(heard).toContain('told');
     expect(heard).not.toContain('nothing');
   });
 
