@@ -1,5 +1,5 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useSizing, useTheme, type ColorToken } from '@/theme';
 import { Box } from './elements';
 import { Icon } from './Icon';
