@@ -86,6 +86,8 @@ export interface Notice {
   body?: string;
   channel: NoticeChannel;
   atMs?: number;
+  /** The app's voice will not say this, so a screen reader must. */
+  isUnspoken?: boolean;
 }
 
 export interface NotificationAbility {

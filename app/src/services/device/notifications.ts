@@ -26,10 +26,11 @@ const channelId = (channel: string): string => `${channel}-v${CHANNEL_VERSION}`;
 // Asked only while the app is in front, where a sheet or another tab may be covering the trip.
 Notifications.setNotificationHandler({
   async handleNotification({ request }) {
-    const channel = request.content.data?.channel;
+    const { channel, isUnspoken } = request.content.data ?? {};
     const isUrgent = channel !== 'progress';
     // A screen reader would read the banner over the trip's own voice.
-    const hasBanner = channel === 'reminder' || (isUrgent && !(await screenReader.isOn()));
+    const hasBanner =
+      channel === 'reminder' || isUnspoken === true || (isUrgent && !(await screenReader.isOn()));
     return {
       shouldShowBanner: hasBanner,
       shouldShowList: true,
@@ -56,7 +57,8 @@ async function createChannels(names: Record<string, string>): Promise<void> {
   }
 }
 
-async function schedule({ id, title, body, channel, atMs }: Notice): Promise<void> {
+async function schedule(notice: Notice): Promise<void> {
+  const { id, title, body, channel, atMs, isUnspoken = false } = notice;
   const { isUrgent, rhythm } = CHANNELS[channel];
   const onChannel = { channelId: channelId(channel) };
   // iOS rejects a date that has passed.
@@ -67,7 +69,7 @@ async function schedule({ id, title, body, channel, atMs }: Notice): Promise<voi
     content: {
       title,
       body,
-      data: { channel },
+      data: { channel, isUnspoken },
       sound: isUrgent,
       vibrate: rhythm,
       interruptionLevel: isUrgent ? 'timeSensitive' : 'passive',

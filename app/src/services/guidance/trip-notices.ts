@@ -48,7 +48,7 @@ export function postCue({ notification, vibration, shownText: body, legIndex }: 
 }
 
 export const postFailure = (title: string, body: string): void =>
-  post({ id: FAILURE, title, body, channel: alertChannel() });
+  post({ id: FAILURE, title, body, channel: alertChannel(), isUnspoken: true });
 
 export const withdrawFailure = (): void => cancel(FAILURE);
 

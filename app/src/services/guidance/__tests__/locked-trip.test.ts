@@ -170,6 +170,12 @@ describe('a trip with the phone locked', () => {
     expect(shownOn('problem').map(({ content }) => content.title)).toEqual([
       'Speech is not working',
     ]);
+    phone.isScreenReaderOn = true;
+    const [request] = shownOn('problem');
+    expect(await phone.process.inFront?.handleNotification({ request: request! })).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
     phone.speechMode = 'instant';
     await rider.rideTo(EXIT_EAST_M);
     await rider.stand(3);
