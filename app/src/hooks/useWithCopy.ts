@@ -22,9 +22,9 @@ const useStopCopy = (stopId: string) =>
     staleTime: Infinity,
   }).data;
 
-export function useStop(stopId: string) {
+export function useStop(stopId: string, isWanted = true) {
   const copy = useStopCopy(stopId);
-  const query = useQuery(stopQuery(stopId, useLanguage()));
+  const query = useQuery({ ...stopQuery(stopId, useLanguage()), enabled: isWanted });
   const isGone = hasLeftFeed(useFailure(query));
   return { query, isGone, stop: isGone ? undefined : (query.data ?? copy?.stop) };
 }
@@ -36,7 +36,7 @@ export function useStopInCity(stopId: string) {
   return { stop, city: useCity(stopId), request: stop ? cityQuery : query };
 }
 
-export function useLine(lineId: string) {
+export function useLine(lineId: string, isWanted = true) {
   const copy = useQuery({
     queryKey: ['copy', 'line', lineId],
     queryFn: () => readLineCopy(lineId),
@@ -45,6 +45,7 @@ export function useLine(lineId: string) {
   const query = useQuery({
     queryKey: ['line', lineId, useLanguage()],
     queryFn: ({ signal }) => backend.line(lineId, signal),
+    enabled: isWanted,
     staleTime: HOUR_MS,
   });
   const isGone = hasLeftFeed(useFailure(query));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Place, SavedItem } from '@transit/core/model';
 import { spokenLine } from '@transit/core/wording';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -78,11 +79,13 @@ export function SavedPlaceRow({ place }: { place: Place }) {
   );
 }
 
+// The tab is drawn before its first visit, and what is saved is asked about only once it is in sight.
+
 export function SavedStopRow({ item: { id, refId, label, headingLabel } }: { item: SavedItem }) {
   const { t } = useTranslation();
   const openStop = useOpenStop();
   const words = useStopWords();
-  const { stop, isGone } = useStop(refId);
+  const { stop, isGone } = useStop(refId, useIsFocused());
   const detail = stop
     ? sentence(stop.name !== label && stop.name, words.identity(stop))
     : headingLabel;
@@ -109,7 +112,7 @@ export function SavedLineRow({ item: { id, refId, label, ...item } }: { item: Sa
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const language = useLanguage();
-  const { line, isGone } = useLine(refId);
+  const { line, isGone } = useLine(refId, useIsFocused());
   const badge = line ?? item.line;
   const lineName = badge && spokenLine(badge, language);
   const words = (

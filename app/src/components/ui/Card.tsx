@@ -5,14 +5,14 @@ import { Box } from './elements';
 import { spokenAs } from './platform';
 import { Heading } from './Text';
 
-interface BoxProps {
+interface WrapperProps {
   children: ReactNode;
   className?: string;
 }
 
 export const CARD_CLASSES = 'rounded-xl border-card border-divider bg-surface';
 
-export function Card({ children, className }: BoxProps) {
+export function Card({ children, className }: WrapperProps) {
   return <Box className={cn(CARD_CLASSES, 'gap-3 p-card', className)}>{children}</Box>;
 }
 
@@ -33,7 +33,7 @@ export function Rows({ children }: { children: ReactNode }) {
 }
 
 /** One stop for a screen reader, read as one sentence. It must hold no controls. */
-export function Group({ spoken, children, className }: BoxProps & { spoken: string }) {
+export function Group({ spoken, children, className }: WrapperProps & { spoken: string }) {
   return (
     <Box {...spokenAs(spoken)} className={className}>
       {children}
@@ -51,7 +51,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
 }
 
 /** A row that becomes a column at large text sizes. Give the child that should stretch `shrink grow`. */
-export function Inline({ children, className }: BoxProps) {
+export function Inline({ children, className }: WrapperProps) {
   const { isStacked } = useSizing();
   return (
     <Box className={cn(isStacked ? 'items-start gap-1' : 'flex-row items-center gap-3', className)}>

@@ -1,6 +1,6 @@
 import { AccessibilityInfo, type AccessibilityProps, type HostInstance } from 'react-native';
 
-/** How the kit's few needs are met on a phone. `platform.web.tsx` meets them in a browser. */
+/** How the kit's few needs are met on a phone. `platform.web.ts` meets them in a browser. */
 
 export const announce = (text: string): void =>
   AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });

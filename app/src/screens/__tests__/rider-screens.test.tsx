@@ -168,6 +168,17 @@ describe('saved', () => {
     shows('Market, to Park, No longer in the timetable');
   });
 
+  test('the backend hears of no saved stop until the tab is opened', async () => {
+    await saveStop(market);
+    await Promise.all([refreshOfflineCopies(), wait(200)]);
+    standIn.requests.length = 0;
+    const askedOfStops = () => standIn.requests.filter(({ path }) => path.startsWith('/stops'));
+    await open('');
+    expect(askedOfStops()).toEqual([]);
+    await press('Saved');
+    expect(askedOfStops()).toMatchObject([{ path: `/stops/${market.id}` }]);
+  });
+
   test('an item is renamed, never to nothing, and deleted after a question', async () => {
     await saveStop(market);
     await open('saved');
