@@ -22,6 +22,7 @@ export interface WalkCard {
   /** What comes next on the path. `isNear` from its 30 m warning on. */
   next: {
     kind: WalkStep['kind'];
+    /** Null for two close turns, since a fix cannot say which of them is next. */
     turn: Turn | null;
     text: string;
     distanceM: number;
@@ -38,12 +39,18 @@ interface VehicleCard {
   headsign: string | null;
 }
 
+export interface ShownDeparture {
+  at: number;
+  /** Null for a time from the timetable. */
+  estimateMadeAt: number | null;
+}
+
 export interface WaitCard extends VehicleCard {
   phase: 'wait';
   stopId: string;
   stopName: string;
   /** Null when no further departure is known. */
-  departure: { at: number; estimateMadeAt: number | null } | null;
+  departure: ShownDeparture | null;
   /** Another line that is due before the rider's. */
   comesFirst: LineLabel | null;
   stopCount: number;
@@ -98,6 +105,8 @@ export interface TripView {
   /** The card that closes a walk between legs. It goes away by itself. */
   reached: { name: string; elapsedMs: number } | null;
   problem: TripProblem | null;
+  /** The next ride's planned vehicle, unless it is cancelled, gone or out of reach. */
+  departureAhead: ShownDeparture | null;
   /** What the rider can tell the engine in this phase. */
   actions: OfferedAction[];
   position: Point | null;

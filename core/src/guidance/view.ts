@@ -8,7 +8,7 @@ import {
 } from '../wording/index.ts';
 import { isUnderWay } from './engine.ts';
 import { signalLostMessage } from './instruction.ts';
-import { boardingCall } from './legs.ts';
+import { boardingCall, rideAt, rideIndexFrom } from './legs.ts';
 import { stageOf, type Stage } from './phases.ts';
 import { problemMessage, RECOVERY } from './problems.ts';
 import { phaseActions } from './recovery.ts';
@@ -16,16 +16,17 @@ import { countedStops, exitName, stopsLeft, type Riding } from './ride/ride-mess
 import { expectedAt, isEstimated } from './ride/running-times.ts';
 import { headingOf } from './sensing/heading.ts';
 import { likeliestM } from './sensing/track.ts';
-import type { GuidanceState } from './state.ts';
+import type { Departure, GuidanceState } from './state.ts';
 import type {
   OfferedAction,
   RideCard,
+  ShownDeparture,
   TripProblem,
   TripView,
   WaitCard,
   WalkCard,
 } from './view-types.ts';
-import { lineBefore } from './wait/departures.ts';
+import { connectionAfter, lineBefore, listedTrip, plannedDeparture } from './wait/departures.ts';
 import type { Waiting } from './wait/wait-messages.ts';
 import { WARNING_M } from './walk/announce-walk.ts';
 import { nextPrompt, promptMessage, walkTarget } from './walk/walk-messages.ts';
@@ -37,6 +38,7 @@ function walkCard(state: GuidanceState, walking: Walking, words: CueWords): Walk
   const route = walkRouteOf(leg);
   const street = streetAt(route, likeliestM(phase.track) + 1);
   const prompt = nextPrompt(walking);
+  const turns = prompt?.steps.flatMap(({ turn }) => turn ?? []) ?? [];
   // Measured from the furthest place reached, it counts down and does not flicker.
   const alongM = state.progress.problem ? likeliestM(phase.track) : phase.furthestM;
   return {
@@ -49,7 +51,7 @@ function walkCard(state: GuidanceState, walking: Walking, words: CueWords): Walk
     next: prompt
       ? {
           kind: prompt.kind === 'feature' ? 'straight' : prompt.kind,
-          turn: prompt.steps.find((step) => step.turn)?.turn ?? null,
+          turn: turns.length === 1 ? turns[0]! : null,
           text: promptMessage(prompt, null)(words),
           distanceM: roundedMetres(prompt.atM - alongM),
           isNear: prompt.atM - alongM <= WARNING_M,
@@ -68,6 +70,8 @@ const vehicleOf = (ride: RideLeg, words: CueWords) => ({
   exitName: exitName(ride, words),
 });
 
+const shown = ({ at, estimateMadeAt }: Departure): ShownDeparture => ({ at, estimateMadeAt });
+
 function waitCard(state: GuidanceState, { leg, phase }: Waiting, words: CueWords): WaitCard {
   const { departure } = phase;
   return {
@@ -75,7 +79,7 @@ function waitCard(state: GuidanceState, { leg, phase }: Waiting, words: CueWords
     ...vehicleOf(leg, words),
     stopId: boardingCall(leg).stopId,
     stopName: words.name(boardingCall(leg).name),
-    departure: departure && { at: departure.at, estimateMadeAt: departure.estimateMadeAt },
+    departure: departure && shown(departure),
     comesFirst: lineBefore(state, departure),
     stopCount: leg.calls.length - 1,
   };
@@ -99,6 +103,18 @@ function rideCard(state: GuidanceState, riding: Riding, words: CueWords): RideCa
     isEstimated: estimated,
     stations: estimated ? calls.map(({ callIndex, name }) => ({ callIndex, name })) : [],
   };
+}
+
+function departureAhead(state: GuidanceState, stage: Stage): ShownDeparture | null {
+  const { legIndex, clock } = state.progress;
+  const rideIndex = rideIndexFrom(state, legIndex + 1);
+  const ride = rideAt(state, rideIndex);
+  if (!ride) return null;
+  const departure = listedTrip(state, rideIndex, ride.tripId) ?? plannedDeparture(ride);
+  const isInReach =
+    stage.type !== 'ride' ||
+    connectionAfter(state, legIndex, expectedAt(stage.leg, stage.phase.anchor, 0))?.holds;
+  return isInReach && !departure.isCancelled && departure.at >= clock.now ? shown(departure) : null;
 }
 
 function headlineOf(state: GuidanceState, stage: Stage, words: CueWords): string {
@@ -151,6 +167,7 @@ export function tripView(state: GuidanceState): TripView {
     endedAt,
     reached: reached && { name: words.name(reached.name), elapsedMs: reached.elapsedMs },
     problem,
+    departureAhead: departureAhead(state, stage),
     actions: hasButtons ? offered(phaseActions(state), words) : [],
     position: motion.last && { lat: motion.last.lat, lon: motion.last.lon },
     heading: headingOf(state),

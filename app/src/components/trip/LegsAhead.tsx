@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useStopWords } from '@/components/stops';
 import { Box, Group, Icon, Inline, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
-import { useCard, useCityClock, useLeg } from './trip-parts';
+import { useTripView } from '@/stores/trip';
+import { useCard, useCityClock, useDepartureTime, useLeg } from './trip-parts';
 import { useSteady } from './useSteady';
 import { Rule } from './Rule';
 import { Vehicle } from './Vehicle';
@@ -14,15 +15,12 @@ function ThenRide({ ride }: { ride: RideLeg }) {
   const { t } = useTranslation();
   const language = useLanguage();
   const words = useStopWords();
-  const clock = useCityClock();
+  const time = useDepartureTime(useTripView((view) => view.departureAhead));
   if (!ride.line) return null;
   const then = t('trip.ahead.ride', {
     line: spokenLine(ride.line, language).replace(/^./, (first) => first.toLowerCase()),
   });
-  const detail = sentence(
-    words.towards(nameIn(ride.headsign ?? '', language)),
-    t('stop.at', { time: clock(Date.parse(ride.departAt)) }),
-  );
+  const detail = sentence(words.towards(nameIn(ride.headsign ?? '', language)), time);
   return (
     <Vehicle line={ride.line} spoken={`${then} ${words.spoken(detail)}`}>
       <Text bold>{then}</Text>

@@ -1,32 +1,24 @@
-import type { WaitCard } from '@transit/core/guidance';
-import { MINUTE_MS, toIso } from '@transit/core/time';
+import type { ShownDeparture } from '@transit/core/guidance';
+import { MINUTE_MS } from '@transit/core/time';
 import { spokenDuration, spokenLine } from '@transit/core/wording';
 import { useTranslation } from 'react-i18next';
 import { useStopWords } from '@/components/stops';
 import { Card, Group, sentence, Text } from '@/components/ui';
 import { useLanguage } from '@/i18n';
-import { statusOf } from '@/services/departures';
 import { useTrip } from '@/stores/trip';
 import { LineAndInstruction } from './LineAndInstruction';
-import { countedCalls, useCard, useCityClock } from './trip-parts';
+import { countedCalls, useCard, useDepartureTime } from './trip-parts';
 import { Rule } from './Rule';
 import { Vehicle } from './Vehicle';
 
-function Countdown({ at, estimateMadeAt }: NonNullable<WaitCard['departure']>) {
+function Countdown(departure: ShownDeparture) {
+  const { at } = departure;
   const { t } = useTranslation();
   const language = useLanguage();
-  const clock = useCityClock();
   const count = useTrip(({ trip }) => Math.floor((at - (trip?.nowMs ?? at)) / MINUTE_MS));
-  const estimate =
-    estimateMadeAt === null
-      ? { estimatedAt: null, estimateMadeAt }
-      : { estimatedAt: toIso(at), estimateMadeAt: toIso(estimateMadeAt) };
-  const status = useTrip(({ trip }) =>
-    statusOf({ ...estimate, isCancelled: false }, trip?.nowMs ?? at),
-  );
   const isDue = count < 1;
   const lead = t(isDue ? 'trip.wait.due' : 'trip.wait.dueIn');
-  const detail = sentence(t('stop.at', { time: clock(at) }), t(`stop.status.${status}`));
+  const detail = useDepartureTime(departure);
   const wait = isDue ? t('stop.now') : spokenDuration(count, language);
   return (
     <Group spoken={sentence(`${lead} ${wait}`, detail)}>

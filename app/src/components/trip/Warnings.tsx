@@ -48,6 +48,7 @@ function StopAhead() {
   );
   const headline = useTripView((view) => view.headline) ?? '';
   const hasPassed = useTripView(({ problem }) => problem?.kind === 'missedStop');
+  const mayBeJam = useTripView(({ problem }) => problem?.isUnsure);
   const isAstray = useIsAstray();
   if (!alert || hasPassed) return null;
   if (alert !== 'getReady') {
@@ -55,14 +56,15 @@ function StopAhead() {
     const body = isAstray ? t('trip.ride.ifOnBoard') : undefined;
     return <Banner large kind="alert" icon={BellRing} title={headline} body={body} />;
   }
-  if (isAstray) return null;
+  if (isAstray && !mayBeJam) return null;
+  const stayOn = stayOnAt && t('trip.ride.stayOn', { name: stayOnAt });
   return (
     <Banner
       large
       kind="warning"
       icon={BellRing}
       title={t('trip.ride.getReady')}
-      body={stayOnAt && t('trip.ride.stayOn', { name: stayOnAt })}
+      body={isAstray ? t('trip.ride.ifOnBoard') : stayOn}
     />
   );
 }

@@ -1,8 +1,11 @@
-import type { TripView } from '@transit/core/guidance';
+import type { ProblemKind, ShownDeparture, TripView } from '@transit/core/guidance';
 import type { Language, Leg, LineLabel } from '@transit/core/model';
-import { cityTime } from '@transit/core/time';
+import { cityTime, toIso } from '@transit/core/time';
 import { counted } from '@transit/core/wording';
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/shallow';
+import { sentence } from '@/components/ui';
+import { statusOf } from '@/services/departures';
 import { currentCity } from '@/stores/cities';
 import { useTrip, useTripView } from '@/stores/trip';
 
@@ -24,9 +27,11 @@ export function useCard<Phase extends TripView['card']['phase'], Part>(
 export const useLeg = (ahead = 0): Leg | undefined =>
   useTrip(({ trip }) => trip?.itinerary.legs[trip.view.legIndex + ahead]);
 
+const MET_ON_THE_WAY: ProblemKind[] = ['signalLost', 'missedVehicle'];
+
 /** The rider is not where the plan has them, so what it says of the way ahead would mislead. */
 export const useIsAstray = (): boolean =>
-  useTripView(({ problem }) => !!problem && problem.kind !== 'signalLost') ?? false;
+  useTripView(({ problem }) => !!problem && !MET_ON_THE_WAY.includes(problem.kind)) ?? false;
 
 export const useTripOffsets = () =>
   useTrip(({ trip }) => trip?.itinerary.utcOffsets) ?? currentCity()?.utcOffsets ?? [];
@@ -34,6 +39,23 @@ export const useTripOffsets = () =>
 export function useCityClock(): (atMs: number) => string {
   const offsets = useTripOffsets();
   return (atMs) => cityTime(atMs, offsets);
+}
+
+/** "at 09:05, scheduled". */
+export function useDepartureTime(departure: ShownDeparture | null | undefined): string {
+  const { t } = useTranslation();
+  const clock = useCityClock();
+  const status = useTrip(({ trip }) => {
+    if (!trip || !departure) return null;
+    const { at, estimateMadeAt } = departure;
+    const estimate =
+      estimateMadeAt === null
+        ? { estimatedAt: null, estimateMadeAt }
+        : { estimatedAt: toIso(at), estimateMadeAt: toIso(estimateMadeAt) };
+    return statusOf({ ...estimate, isCancelled: false }, trip.nowMs);
+  });
+  if (!departure || !status) return '';
+  return sentence(t('stop.at', { time: clock(departure.at) }), t(`stop.status.${status}`));
 }
 
 /** "3 stops", or on the metro "3 stations". */

@@ -35,6 +35,13 @@ describe('stops and alerts', () => {
     ]);
   });
 
+  it('shows the time of a change only while the ride can still make it', () => {
+    const leavesAt = NOON + 360_000;
+    const rider = aboard([bus, eastboundRide([2000, 3000], { leavesAt })]).ride(at(500));
+    expect(rider.view.departureAhead).toEqual({ at: leavesAt, estimateMadeAt: null });
+    expect(rider.stand(180).view.departureAhead).toBeNull();
+  });
+
   it('names a stop for a single fix within 150 m of it', () => {
     const rider = aboard().send({ type: 'imOnBoard' }).appear(at(340), 30);
     expect(rider.heard('nextStop')).toEqual([]);

@@ -93,6 +93,24 @@ describe('warnings', () => {
     ]);
   });
 
+  it('leaves out of a merged message a point that is surely behind', () => {
+    const jog = () =>
+      straight([
+        { kind: 'turn', atM: 100, turn: 'left' },
+        { kind: 'turn', atM: 114, turn: 'right' },
+      ]);
+    const rider = jog().walk(at(103));
+    expect(rider.view.card).toMatchObject({
+      next: { turn: null, text: 'Turn ahead: turn left. Then turn right.' },
+    });
+    rider.walk(at(110)).send({ type: 'repeat' });
+    expect(rider.view.card).toMatchObject({ next: { turn: 'right' } });
+    expect(rider.heard('answer')[0]).toMatch(/ Turn ahead: turn right\.$/);
+    expect(jog().walk(at(60)).appear(at(110), 28).heard('turn')).toEqual([
+      'Turn ahead: turn right.',
+    ]);
+  });
+
   it('sets a second turn apart from one that is still to be made', () => {
     const turns = [100, 120].map((atM) => ({ kind: 'turn', atM, turn: 'left' }) as const);
     expect(straight(turns).walk(at(95)).heard('turn')[1]).toBe(

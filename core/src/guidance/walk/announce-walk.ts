@@ -7,14 +7,12 @@ import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
 import { promptMessage, reminderMessage, walkOnMessage, wayInMessage } from './walk-messages.ts';
 import { remainingWalkM, wayOn, type Walking } from './walk-place.ts';
-import { walkRouteOf, type PlacedStep } from './walk-route.ts';
+import { JUST_PASSED_M, promptFrom, walkRouteOf, type PlacedStep } from './walk-route.ts';
 
 export const WARNING_M = 30;
 /** A longer wait for a fix is an outage, which says nothing about the next. */
 const SPARSE_SECONDS = { from: 12, to: 25 };
 const BRISK_SPEED = 1.4;
-/** A point that seems just passed may, by the fix's error, still be ahead. */
-const JUST_PASSED_M = 8;
 const FORGET_M = 150;
 const REMINDER_M = 6;
 const REMINDER_ACCURACY_M = 12;
@@ -40,7 +38,8 @@ export function warnAhead(draft: Draft, walking: Walking, sample: Sample): void 
   const { leg, phase } = walking;
   const alongM = likeliestM(phase.track);
   const aheadM = warningM(draft.progress.motion, sample);
-  const { prompts } = walkRouteOf(leg);
+  const route = walkRouteOf(leg);
+  const { prompts } = route;
   phase.warned = phase.warned.filter((index) => {
     const prompt = prompts[index];
     return prompt && prompt.untilM > alongM - FORGET_M && prompt.atM < alongM + FORGET_M;
@@ -60,7 +59,8 @@ export function warnAhead(draft: Draft, walking: Walking, sample: Sample): void 
       )
       .pop();
     const beyond = nearer && (nearer.steps.at(-1)?.kind === 'crossing' ? 'crossing' : 'turn');
-    say(draft, prompt.kind, promptMessage(prompt, prompt.atM - alongM, beyond));
+    const ahead = promptFrom(route, prompt, alongM - passedM);
+    say(draft, ahead.kind, promptMessage(ahead, ahead.atM - alongM, beyond));
   }
 }
 

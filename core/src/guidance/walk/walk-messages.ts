@@ -17,7 +17,7 @@ import { stopCalled } from '../ride/ride-messages.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { GuidanceState } from '../state.ts';
 import { remainingWalkM, wayOn, type Walking } from './walk-place.ts';
-import { streetAt, walkRouteOf, type Prompt } from './walk-route.ts';
+import { JUST_PASSED_M, promptFrom, streetAt, walkRouteOf, type Prompt } from './walk-route.ts';
 
 /** Closer than this, a distance says less than the fix's error. */
 const TOO_CLOSE_TO_MEASURE_M = 7.5;
@@ -141,11 +141,14 @@ export const reminderMessage =
     return sentences(words.turnHere(action), crossing === 'after' && words.crossingFollows);
   };
 
-export const nextPrompt = ({ leg, phase }: Walking): Prompt | undefined =>
-  walkRouteOf(leg).prompts.find(
-    (prompt) =>
-      (prompt.kind === 'noPavement' ? prompt.atM : prompt.untilM) >= likeliestM(phase.track),
+export function nextPrompt({ leg, phase }: Walking): Prompt | undefined {
+  const route = walkRouteOf(leg);
+  const alongM = likeliestM(phase.track);
+  const prompt = route.prompts.find(
+    ({ kind, atM, untilM }) => (kind === 'noPavement' ? atM : untilM) >= alongM,
   );
+  return prompt && promptFrom(route, prompt, alongM - JUST_PASSED_M);
+}
 
 export function walkOnMessage(state: GuidanceState, walking: Walking, withWay: boolean): Message {
   const direction = withWay ? wayOn(state, walking) : null;

@@ -11,6 +11,8 @@ import { oncePerLeg } from '../legs.ts';
 
 const MERGE_M = 15;
 const STATED_PLACE_TOLERANCE_M = 15;
+/** A point that seems just passed may, by the fix's error, still be ahead. */
+export const JUST_PASSED_M = 8;
 
 export interface PlacedStep {
   step: WalkStep;
@@ -81,6 +83,13 @@ export const walkRouteOf = oncePerLeg((leg: WalkLeg): WalkRoute => {
     lastCrossingM: crossings[crossings.length - 1]?.atM ?? -Infinity,
   };
 });
+
+/** A prompt without the steps that lie before a place: a turn already made must not be told again. */
+export function promptFrom({ steps }: WalkRoute, prompt: Prompt, fromM: number): Prompt {
+  if (prompt.kind === 'noPavement' || prompt.atM >= fromM) return prompt;
+  const left = steps.filter(({ step, atM }) => atM >= fromM && prompt.steps.includes(step));
+  return promptsOf(left)[0] ?? prompt;
+}
 
 /** The street being walked at a place, where the map names it. */
 export function streetAt({ steps }: WalkRoute, alongM: number): string | null {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import type { Mode } from '@transit/core/model';
+import type { Arrival, Mode, RideLeg } from '@transit/core/model';
 import { Profiler } from 'react';
 import { Modal } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -72,6 +72,24 @@ describe('the trip screen', () => {
     await rider.walkTo([0, 125]);
     renderScreen(<parts.TripBanners />);
     expect(screen.getByLabelText('Turn ahead, Slightly left')).toHaveTextContent(/left, in 25.m$/);
+  });
+
+  it('still warns of a crossing when the vehicle is cancelled, and drops its time', async () => {
+    await openAfter(() => rider.walkTo([0, 60]));
+    expect(screen.getByLabelText('Then bus 7 to Harbour, at 09:05, scheduled')).toBeTruthy();
+    const { lineId, line, tripId, departAt } = itineraryBy().legs[1] as RideLeg;
+    const stopId = 'town:Linden';
+    const cancelled = {
+      ...{ stopId, lineId, line, tripId, headsign: 'Harbour', scheduledAt: departAt },
+      ...{ estimatedAt: null, estimateMadeAt: null, isRealtime: true, isCancelled: true },
+    } as Arrival;
+    await act(async () => {
+      send({ type: 'arrivals', stopId, arrivals: [cancelled] });
+      await rider.walkTo([0, 125]);
+    });
+    expect(screen.getAllByText(/Bus 7 is cancelled/)).not.toEqual([]);
+    expect(screen.getByLabelText('Crossing ahead')).toBeTruthy();
+    expect(screen.getByLabelText('Then bus 7 to Harbour')).toBeTruthy();
   });
 
   it('closes a walk with a card that needs no tap, and counts down to the vehicle', async () => {
@@ -152,8 +170,10 @@ describe('the trip screen', () => {
       await toMidRide();
       await rider.rideTo(EXIT_EAST_M - STOP_GAP_M);
       await rider.stand(15);
-      await rider.walkTo([EXIT_EAST_M - 280, LINE_NORTH_M]);
+      await rider.walkTo([EXIT_EAST_M - 500, LINE_NORTH_M]);
     });
+    expect(screen.getByLabelText('Get ready. If you are still on board.')).toBeTruthy();
+    await act(() => rider.walkTo([EXIT_EAST_M - 280, LINE_NORTH_M]));
     expect(screen.getByRole('button', { name: /still on board/ })).toBeTruthy();
     expect(screen.getByLabelText(/^Get off at the next stop. If you are still on/)).toBeTruthy();
     expect(screen.getByLabelText('Get off at Harbour')).toBeTruthy();
