@@ -10,6 +10,7 @@ import { everyday, harsh } from './guidance/conditions.ts';
 import { faultsOfRide, recordedRides } from './guidance/recorded-rides.ts';
 import { faultsOfTrack, RECORDED_TRACKS } from './guidance/recorded-tracks.ts';
 import {
+  correctionsIn,
   exitEarly,
   metroNotices,
   plannedTrips,
@@ -67,18 +68,21 @@ function surfaceTrips(trips: Itinerary[], chance: Chance): Finding[] {
       .flatMap((trip) => rideThrough(trip, conditions(chance), told(trip)).faults);
   const outcomes = trips.map((trip) => {
     const { faults, cues } = rideThrough(trip, everyday(chance));
-    return { faults, questions: cues.filter(({ kind }) => kind === 'slowRide') };
+    const questions = cues.filter(({ kind }) => kind === 'slowRide');
+    return { faults, questions, corrections: correctionsIn(cues) };
+  });
+  const tally = (check: string, part: 'questions' | 'corrections'): Finding => ({
+    check,
+    target: 'none set',
+    measured: `${outcomes.flatMap((outcome) => outcome[part]).length} in ${trips.length} trips`,
   });
   return [
     faultFinding(
       `${TRIPS.surface} simulated Sofia surface trips`,
       outcomes.flatMap(({ faults }) => faults),
     ),
-    {
-      check: '"Did you get off?" asked of riders who were on board',
-      target: 'none set',
-      measured: `${outcomes.flatMap(({ questions }) => questions).length} in ${trips.length} trips`,
-    },
+    tally('"Did you get off?" asked of riders who were on board', 'questions'),
+    tally('Corrections given to walkers who kept to the path', 'corrections'),
     faultFinding(
       `${TRIPS.stress} of them with harsh reception`,
       faultsOf(TRIPS.stress, harsh),

@@ -5,7 +5,13 @@ import { plannedCity } from '../../server/src/planner/__tests__/support/random-j
 import { everyday } from '../guidance/conditions.ts';
 import { faultsOfRide, recordedRides } from '../guidance/recorded-rides.ts';
 import { faultsOfTrack, RECORDED_TRACKS } from '../guidance/recorded-tracks.ts';
-import { exitEarly, metroNotices, plannedTrips, rideThrough } from '../guidance/simulated-trips.ts';
+import {
+  correctionsIn,
+  exitEarly,
+  metroNotices,
+  plannedTrips,
+  rideThrough,
+} from '../guidance/simulated-trips.ts';
 
 describe.skipIf(!hasTestData)('guidance on recordings', () => {
   it('gets the rider ready and off on each of the 37 bus rides', () => {
@@ -23,8 +29,9 @@ describe.skipIf(!hasTestData)('guidance on simulated Sofia trips', () => {
   it('gives each get-off once and in time, raises no false alarm, and arrives', async () => {
     const chance = seededChance(1);
     const trips = plannedTrips(await plannedCity('sofia'), 1, 12, 'surface');
-    const faults = trips.flatMap((trip) => rideThrough(trip, everyday(chance)).faults);
-    expect(faults).toEqual([]);
+    const outcomes = trips.map((trip) => rideThrough(trip, everyday(chance)));
+    expect(outcomes.flatMap(({ faults }) => faults)).toEqual([]);
+    expect(outcomes.flatMap(({ cues }) => correctionsIn(cues))).toEqual([]);
   });
 
   it('notices early exits within 45 s', async () => {

@@ -20,7 +20,7 @@ import { keepsWalkingPace } from './ride/on-foot.ts';
 import { isEstimated } from './ride/running-times.ts';
 import { isCarriedPast, reportMissedStop, watchRide } from './ride/watch-ride.ts';
 import { timedFixes } from './sensing/clock.ts';
-import { sampleOf, withSample } from './sensing/motion.ts';
+import { isSurelyCarried, sampleOf, withSample } from './sensing/motion.ts';
 import type { GuidanceState, Sample } from './state.ts';
 import { announceWait } from './wait/announce-wait.ts';
 import { followWait, followWaitByTime, watchWait } from './wait/follow-wait.ts';
@@ -138,7 +138,13 @@ function followTime(draft: Draft): void {
 function announcePlace(draft: Draft, stage: Stage, sample: Sample): void {
   const { justLeft, motion } = draft.progress;
   const leftRide = rideJustLeft(draft);
-  if (justLeft && leftRide && isCarriedPast(draft, leftRide, sample)) {
+  // Fixes that leap back onto a walker's path look like a burst of speed.
+  const mayBeLeap =
+    stage.type === 'walk' &&
+    stage.phase.track.offM !== null &&
+    sample.speed === null &&
+    !isSurelyCarried(motion);
+  if (justLeft && leftRide && !mayBeLeap && isCarriedPast(draft, leftRide, sample)) {
     reportMissedStop(draft, justLeft.legIndex, leftRide);
   }
   if (hasProblem(draft, 'missedStop')) return;

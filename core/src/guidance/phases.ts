@@ -20,8 +20,9 @@ import { waitMessage, type Waiting } from './wait/wait-messages.ts';
 import { briefMetro } from './walk/announce-walk.ts';
 import { placeOnWalk } from './walk/follow-walk.ts';
 import { walkStartMessage } from './walk/walk-messages.ts';
-import { wayOn, type Walking } from './walk/walk-place.ts';
+import type { Walking } from './walk/walk-place.ts';
 import { walkRouteOf } from './walk/walk-route.ts';
+import { wayOn } from './walk/walk-way.ts';
 
 /** The leg in hand with its phase, told apart by `type`. */
 export type Stage =

@@ -7,7 +7,7 @@ import { exitName } from './ride/ride-messages.ts';
 import { slowSeconds } from './sensing/motion.ts';
 import type { Ask, GuidanceState, Problem } from './state.ts';
 import { boardingPlace, missedVehicleMessage } from './wait/wait-messages.ts';
-import { wayBack } from './walk/walk-place.ts';
+import { wayBack } from './walk/walk-way.ts';
 
 /** A shorter halt is a slow corner. */
 const STOPPED_SECONDS = 10;

@@ -30,8 +30,9 @@ import { connectionAfter, lineBefore, listedTrip, plannedDeparture } from './wai
 import type { Waiting } from './wait/wait-messages.ts';
 import { WARNING_M } from './walk/announce-walk.ts';
 import { nextPrompt, promptMessage, walkTarget } from './walk/walk-messages.ts';
-import { wayOn, type Walking } from './walk/walk-place.ts';
+import type { Walking } from './walk/walk-place.ts';
 import { streetAt, walkRouteOf } from './walk/walk-route.ts';
+import { wayOn } from './walk/walk-way.ts';
 
 function walkCard(state: GuidanceState, walking: Walking, words: CueWords): WalkCard {
   const { leg, phase } = walking;
@@ -40,7 +41,7 @@ function walkCard(state: GuidanceState, walking: Walking, words: CueWords): Walk
   const prompt = nextPrompt(walking);
   const turns = prompt?.steps.flatMap(({ turn }) => turn ?? []) ?? [];
   // Measured from the furthest place reached, it counts down and does not flicker.
-  const alongM = state.progress.problem ? likeliestM(phase.track) : phase.furthestM;
+  const alongM = Math.max(likeliestM(phase.track), state.progress.problem ? 0 : phase.furthestM);
   return {
     phase: 'walk',
     targetName: words.name(leg.toName),

@@ -384,6 +384,13 @@ describe('being carried off', () => {
     });
   });
 
+  it('takes no leap back onto the walk for a ride past the stop', () => {
+    const rider = aboard().ride(at(2000)).stand(12);
+    rider.quirks = { speed: null, course: null };
+    rider.walk(at(2000, -100)).appear(at(2060, -150), 5).appear(at(2060, -156), 5);
+    expect(rider.appear(at(2000, -120), 5).heard('missedStop')).toEqual([]);
+  });
+
   it('takes no stray fix after the stop for a ride past it', () => {
     const rider = Object.assign(aboard().ride(at(2000)).stand(12), {
       quirks: { speed: null, course: null },

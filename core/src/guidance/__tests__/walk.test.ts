@@ -161,6 +161,41 @@ describe('warnings', () => {
   });
 });
 
+describe('the way on', () => {
+  const corrections = (rider: Rider) =>
+    rider.heard('reassure', 'offRoute').filter((text) => /way is|wrong way/.test(text));
+
+  it('is not corrected for a course that is out, while the rider keeps to the path', () => {
+    const rider = Object.assign(straight(), { quirks: { course: 145 } }).walk(at(200));
+    expect(corrections(rider)).toEqual([]);
+    expect(rider.view.card).toMatchObject({ direction: 'ahead' });
+  });
+
+  it.each([
+    [at(0, 15), 'The way is to your right.'],
+    [at(-15), 'The way is behind you.'],
+  ])('is corrected once the rider has plainly set off another way', (point, words) => {
+    expect(straight().walk(point).heard('reassure')).toEqual([words]);
+  });
+
+  it('is not taken from fixes that drift while the rider stands', () => {
+    const rider = straight().walk(at(100)).stand(3);
+    for (let eastM = 99; eastM > 85; eastM--) rider.appear(at(eastM), 1, { speed: 0 });
+    expect(rider.view.card).toMatchObject({ direction: null });
+  });
+
+  it('starts on the near side of a walk that crosses the street and comes back', () => {
+    const back = walkLeg(
+      [at(500, -5), at(470, -5), at(470, 8), at(700, 8)],
+      [{ ...crossing, atM: 30 }],
+    );
+    const rider = new Rider(itineraryOf(eastboundRide([0, 500]), back), at(0)).stand(3);
+    rider.ride(at(500, 6)).stand(10);
+    expect(rider.heard('walk')).toEqual([expect.stringMatching(/Walk west\.$/)]);
+    expect(corrections(rider.walk(at(470, 2), at(470, 8), at(600, 8)))).toEqual([]);
+  });
+});
+
 describe('leaving the path', () => {
   it('waits 10 s beyond 25 m, then fetches a new walk and follows it', () => {
     const rider = straight().walk(at(50), at(50, 35));

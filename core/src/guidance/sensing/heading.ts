@@ -9,16 +9,21 @@ const FRESH_SECONDS = 5;
 /** Just after a ride, the course is still the vehicle's. */
 const SETTLING_SECONDS = 10;
 
-/** The way the rider faces: the course while walking, else the compass, else unknown. */
-export function headingOf(state: GuidanceState): number | null {
-  const { motion, compass, justLeft } = state.progress;
+/** The last fix's course, unless it may be a vehicle's. */
+export function walkingCourse(state: GuidanceState): number | null {
+  const { motion, justLeft } = state.progress;
   const isOwnCourse =
-    motion.last !== null &&
-    secondsSince(state, motion.last.time) <= FRESH_SECONDS &&
     motion.fastSince === null &&
     (!justLeft ||
       Math.min(slowSeconds(motion), secondsSince(state, justLeft.at)) >= SETTLING_SECONDS);
-  if (isOwnCourse && motion.course !== null) return motion.course;
+  return isOwnCourse ? motion.course : null;
+}
+
+/** The way the rider faces: the course while walking, else the compass, else unknown. */
+export function headingOf(state: GuidanceState): number | null {
+  const { motion, compass } = state.progress;
+  const course = walkingCourse(state);
+  if (course !== null && secondsSince(state, motion.last!.time) <= FRESH_SECONDS) return course;
   return compass && secondsSince(state, compass.at) <= FRESH_SECONDS ? compass.degrees : null;
 }
 

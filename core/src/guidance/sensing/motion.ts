@@ -5,10 +5,14 @@ import type { Motion, Sample } from '../state.ts';
 
 /** Metres a second. Anything faster is not a person on foot. */
 export const WALKING_LIMIT = 2.5;
+/** Below this a receiver's course is noise. */
+const STEERING_SPEED = 0.4;
 const VEHICLE_SPEED = 3.5;
 const TOP_SPEED = 50;
 const ASSUMED_ACCURACY_M = 12;
 const GAP_SECONDS = 10;
+/** Longer than a jump in the fixes lasts. */
+const CARRIED_SECONDS = 12;
 const TRAIL_STEP_SECONDS = 3;
 const TRAIL_SECONDS = 48;
 /** Speed from positions needs this long a base, or it is mostly noise. */
@@ -127,16 +131,34 @@ function speedReading({ last }: Motion, sample: Sample, base: Sample | undefined
   return last.speed < 2 * WALKING_LIMIT && !isMoving ? 0 : null;
 }
 
-function courseOf(trail: Sample[], sample: Sample): number | null {
-  if (sample.speed && sample.speed < 0.4) return null;
-  if (sample.speed && sample.course !== null) return sample.course;
+/** Where the rider was some metres ago, if that was since a moment and they have not just drifted. */
+export function lastStride(
+  trail: Sample[],
+  now: Sample,
+  metres: number,
+  since: number | null,
+): Sample | null {
   for (let index = trail.length - 1; index >= 0; index--) {
     const from = trail[index]!;
-    const movedM = metresBetween(from, sample);
-    if (movedM < Math.max(8, 1.5 * sample.accuracy)) continue;
-    return movedM >= 0.6 * secondsBetween(from, sample) ? bearingBetween(from, sample) : null;
+    if (since !== null && from.time < since) break;
+    const movedM = metresBetween(from, now);
+    if (movedM >= metres) return movedM >= 0.6 * secondsBetween(from, now) ? from : null;
   }
   return null;
+}
+
+/** On foot, a reading of a moment ago is truer than positions, which drift while the rider stands. */
+function courseOf(motion: Motion, sample: Sample, slowSince: number | null): number | null {
+  const { trail, last, beforeLast } = motion;
+  const isRecent = ({ time }: Sample) =>
+    slowSince !== null && time >= slowSince && secondsBetween({ time }, sample) <= BASE_SECONDS;
+  const read = sample.speed
+    ? sample
+    : [last, beforeLast, trail[trail.length - 1]].find((each) => each?.speed && isRecent(each));
+  if (read ? read.speed! < STEERING_SPEED : sample.speed === 0) return null;
+  if (read && read.course !== null) return read.course;
+  const from = lastStride(trail, sample, Math.max(8, 1.5 * sample.accuracy), slowSince);
+  return from && bearingBetween(from, sample);
 }
 
 /** Phones overstate their accuracy. How far each fix lands from where the last two pointed does not. */
@@ -177,6 +199,8 @@ function believed(motion: Motion, raw: Sample): Motion {
       sample.time - fastSince > (BASE_SECONDS + TRAIL_STEP_SECONDS) * SECOND_MS ||
       (base !== undefined && leastSpeed(base, sample, 5) > WALKING_LIMIT));
 
+  const slowSince = isFast ? null : (motion.slowSince ?? sample.time);
+
   const kept = motion.trail.filter((old) => secondsBetween(old, sample) <= TRAIL_SECONDS);
   const newest = kept[kept.length - 1];
   const isDue = !newest || secondsBetween(newest, sample) >= TRAIL_STEP_SECONDS;
@@ -188,9 +212,9 @@ function believed(motion: Motion, raw: Sample): Motion {
     trail: isDue ? [...kept, sample] : kept,
     doubted: null,
     speed: reading ?? derived,
-    course: courseOf(motion.trail, sample),
+    course: courseOf(motion, sample, slowSince),
     fastSince,
-    slowSince: isFast ? null : (motion.slowSince ?? sample.time),
+    slowSince,
     isRiding,
   };
 }
@@ -211,6 +235,10 @@ export function isBeingCarried({
     leastSpeed(beforeLast, last, 0) > VEHICLE_SPEED
   );
 }
+
+export const isSurelyCarried = (motion: Motion): boolean =>
+  isBeingCarried(motion) &&
+  secondsBetween({ time: motion.fastSince! }, motion.last!) >= CARRIED_SECONDS;
 
 /** How long the fixes have shown nothing above walking pace. */
 export const slowSeconds = ({ last, slowSince }: Motion): number =>

@@ -110,6 +110,13 @@ export const surestM = (track: Track): number =>
     likeliestM(track),
   );
 
+/** The most progress among the guesses still in the running. */
+export const boldestM = (track: Track): number =>
+  track.guesses.reduce(
+    (most, { alongM, cost }) => (cost <= DOUBT ? Math.max(most, alongM) : most),
+    likeliestM(track),
+  );
+
 /** When the fixes left the path. One stray fix on each side of a long gap is not a long absence. */
 export function offSinceAfter(
   { track, offSince }: { track: Track; offSince: number | null },

@@ -7,7 +7,7 @@ import { board } from '../phases.ts';
 import { raise } from '../problems.ts';
 import { rideRouteOf, trackedOnRide } from '../ride/ride-route.ts';
 import { BACKWARDS_M } from '../ride/watch-ride.ts';
-import { isBeingCarried, recentOutageSeconds } from '../sensing/motion.ts';
+import { isSurelyCarried, recentOutageSeconds } from '../sensing/motion.ts';
 import { surestM } from '../sensing/track.ts';
 import type { Motion, Sample, Track } from '../state.ts';
 import type { Waiting } from './wait-messages.ts';
@@ -15,8 +15,6 @@ import type { Waiting } from './wait-messages.ts';
 const AT_STOP_M = 60;
 const AT_STATION_M = 250;
 const STRAYED_M = 150;
-/** Longer than a jump in the fixes lasts. */
-const CARRIED_SECONDS = 12;
 const QUICKEST_CHANGE_MS = 12 * SECOND_MS;
 const TRAIN_SPEED = 25;
 /** With no fix for this long, the rider is taken to be underground. */
@@ -105,9 +103,8 @@ export function watchWait(draft: Draft, { leg, phase }: Waiting, sample: Sample)
 
   const isAlongLine = (phase.track.offM ?? Infinity) <= 2 * sample.accuracy + 10;
   if (motion.isRiding && metres >= BACKWARDS_M) {
-    const isSustained =
-      isBeingCarried(motion) && secondsSince(draft, motion.fastSince) >= CARRIED_SECONDS;
-    if (isSustained && problem?.kind !== 'wrongWay') raise(draft, 'wrongWay', { metres });
+    if (isSurelyCarried(motion) && problem?.kind !== 'wrongWay')
+      raise(draft, 'wrongWay', { metres });
   } else if (!isAway && motion.fastSince === null && !isAlongLine) {
     const limitM = (isMetro(leg) ? AT_STATION_M : STRAYED_M) + sample.accuracy;
     if (metres > limitM && secondsSince(draft, motion.slowSince) >= 20) {

@@ -6,8 +6,9 @@ import { secondsBetween } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
 import { promptMessage, reminderMessage, walkOnMessage, wayInMessage } from './walk-messages.ts';
-import { remainingWalkM, wayOn, type Walking } from './walk-place.ts';
+import { remainingWalkM, type Walking } from './walk-place.ts';
 import { JUST_PASSED_M, promptFrom, walkRouteOf, type PlacedStep } from './walk-route.ts';
+import { isClearOfTurns, sureWayOn } from './walk-way.ts';
 
 export const WARNING_M = 30;
 /** A longer wait for a fix is an outage, which says nothing about the next. */
@@ -105,13 +106,8 @@ export function announceWalk(draft: Draft, walking: Walking, sample: Sample): vo
     briefMetro(draft, walking);
   }
 
-  // Beside a turn the path and the course disagree for a moment, whatever the rider does.
-  const isClearOfTurns = () =>
-    walkRouteOf(walking.leg).steps.every(
-      ({ step, atM }) => step.kind !== 'turn' || Math.abs(atM - alongM) > 20,
-    );
-  if (!phase.hasToldWay && quietSeconds() >= BREATH_SECONDS && isClearOfTurns()) {
-    const direction = wayOn(draft, walking);
+  if (!phase.hasToldWay && quietSeconds() >= BREATH_SECONDS && isClearOfTurns(walking)) {
+    const direction = sureWayOn(draft, walking);
     phase.hasToldWay = direction !== null;
     // A rider who has had a warning from further along needs no telling that the way is right.
     if (direction && (direction !== 'ahead' || phase.warned.length === 0)) {
@@ -126,7 +122,7 @@ export function announceWalk(draft: Draft, walking: Walking, sample: Sample): vo
 
   const hasMoved = Math.abs(alongM - phase.spokeAtM) >= 20;
   if (quietSeconds() >= SILENCE_SECONDS[hasMoved ? 'walking' : 'standing']) {
-    say(draft, 'reassure', walkOnMessage(draft, walking, isClearOfTurns()));
+    say(draft, 'reassure', walkOnMessage(draft, walking));
   }
   if (quietSeconds() === 0) phase.spokeAtM = alongM;
 }

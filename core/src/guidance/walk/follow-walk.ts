@@ -6,10 +6,11 @@ import { isLastLeg, isMetro, isMetroChange, isNearStation, legAt, plannedMs } fr
 import { finishLeg } from '../phases.ts';
 import { askBackend, raise } from '../problems.ts';
 import { hasStoodFor } from '../sensing/motion.ts';
-import { likeliestM, offSinceAfter } from '../sensing/track.ts';
+import { boldestM, likeliestM, offSinceAfter, surestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
-import { remainingWalkM, trackedOnWalk, wayBack, wayOn, type Walking } from './walk-place.ts';
+import { remainingWalkM, trackedOnWalk, type Walking } from './walk-place.ts';
 import { walkRouteOf } from './walk-route.ts';
+import { sureWayOn, wayBack } from './walk-way.ts';
 
 const ARRIVAL_M = 20;
 const ENTRANCE_ARRIVAL_M = 10;
@@ -27,11 +28,11 @@ function steadyDistance(shownM: number, metres: number): number {
   return rounded <= shownM || roundedMetres(metres - 15) > shownM ? rounded : shownM;
 }
 
-export function placeOnWalk({ progress }: Draft, walking: Walking, sample: Sample): void {
-  const { leg, phase } = walking;
-  phase.track = trackedOnWalk(leg, phase.track, sample, progress.motion);
-  phase.offSince = offSinceAfter(phase, progress.motion, sample);
-  phase.furthestM = Math.max(phase.furthestM, likeliestM(phase.track));
+export function placeOnWalk(draft: Draft, walking: Walking, sample: Sample): void {
+  const { phase } = walking;
+  phase.track = trackedOnWalk(draft, walking, sample);
+  phase.offSince = offSinceAfter(phase, draft.progress.motion, sample);
+  phase.furthestM = Math.max(phase.furthestM, surestM(phase.track));
   phase.shownM = steadyDistance(phase.shownM, remainingWalkM(walking));
 }
 
@@ -99,7 +100,8 @@ export function watchWalk(draft: Draft, walking: Walking, sample: Sample): void 
     return;
   }
 
-  const backM = phase.furthestM - alongM;
+  // Where the path doubles back, a change of guess is not a change of direction.
+  const backM = phase.furthestM - boldestM(phase.track);
   if (problem?.kind === 'offRoute' && problem.cause === 'backwards') {
     if (alongM < problem.metres) progress.problem = { ...problem, metres: alongM };
     if (alongM < problem.metres + Math.max(10, sample.accuracy)) return;
@@ -107,7 +109,7 @@ export function watchWalk(draft: Draft, walking: Walking, sample: Sample): void 
     if ((phase.track.offM ?? 0) > Math.max(15, sample.accuracy)) return;
   } else {
     const isWalkingBack =
-      backM > Math.max(30, 3.5 * sample.accuracy) && wayOn(draft, walking) === 'behind';
+      backM > Math.max(30, 3.5 * sample.accuracy) && sureWayOn(draft, walking) === 'behind';
     if (isWalkingBack) raise(draft, 'offRoute', { cause: 'backwards', metres: alongM });
     return;
   }

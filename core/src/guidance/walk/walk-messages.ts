@@ -16,8 +16,9 @@ import { isMetro, isMetroChange, legAt, rideAt } from '../legs.ts';
 import { stopCalled } from '../ride/ride-messages.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { GuidanceState } from '../state.ts';
-import { remainingWalkM, wayOn, type Walking } from './walk-place.ts';
+import { remainingWalkM, type Walking } from './walk-place.ts';
 import { JUST_PASSED_M, promptFrom, streetAt, walkRouteOf, type Prompt } from './walk-route.ts';
+import { isClearOfTurns, sureWayOn, wayOn } from './walk-way.ts';
 
 /** Closer than this, a distance says less than the fix's error. */
 const TOO_CLOSE_TO_MEASURE_M = 7.5;
@@ -150,13 +151,14 @@ export function nextPrompt({ leg, phase }: Walking): Prompt | undefined {
   return prompt && promptFrom(route, prompt, alongM - JUST_PASSED_M);
 }
 
-export function walkOnMessage(state: GuidanceState, walking: Walking, withWay: boolean): Message {
-  const direction = withWay ? wayOn(state, walking) : null;
+export function walkOnMessage(state: GuidanceState, walking: Walking): Message {
+  const seeming = isClearOfTurns(walking) ? wayOn(state, walking) : null;
+  const correction = seeming && sureWayOn(state, walking);
   const street = streetAt(walkRouteOf(walking.leg), likeliestM(walking.phase.track));
   return (words) =>
     sentences(
-      direction && direction !== 'ahead'
-        ? words.wayIs(direction)
+      seeming && seeming !== 'ahead'
+        ? correction && words.wayIs(correction)
         : words.keepGoing(street && street !== walking.leg.toName ? words.name(street) : null),
       words.distanceTo(walkTarget(state, walking, words), words.distance(walking.phase.shownM)),
     );
