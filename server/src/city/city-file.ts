@@ -30,6 +30,12 @@ interface FieldRow {
 export const cityFilePath = (dataDir: string, cityId: string): string =>
   path.join(dataDir, cityId + CITY_FILE_SUFFIX);
 
+/** Changes whenever the file is replaced. */
+export function editionOf(file: string): string {
+  const { ino, mtimeMs, size } = fs.statSync(file);
+  return [ino, mtimeMs, size].join();
+}
+
 export const importedCityIds = (dataDir: string): string[] =>
   fs
     .globSync(`*${CITY_FILE_SUFFIX}`, { cwd: dataDir })

@@ -1,9 +1,8 @@
-import fs from 'node:fs';
 import { causeOf } from '../faults.ts';
 import { inSlices } from '../slices.ts';
 import type { Surroundings } from '../surroundings.ts';
 import type { Cities } from './cities.ts';
-import { cityFilePath, importedCityIds } from './city-file.ts';
+import { cityFilePath, editionOf, importedCityIds } from './city-file.ts';
 import { startLiveFeeds } from './live-feeds.ts';
 import { openingCity } from './open-city.ts';
 
@@ -20,8 +19,7 @@ export async function watchCities(dataDir: string, cities: Cities, surroundings:
   // The old edition answers requests between the slices of opening a new one.
   async function openIfChanged(id: string) {
     const file = cityFilePath(dataDir, id);
-    const { ino, mtimeMs, size } = fs.statSync(file);
-    const edition = [ino, mtimeMs, size].join();
+    const edition = editionOf(file);
     if (editions.get(id) === edition) return;
     editions.set(id, edition);
     const city = await inSlices(openingCity(file, now()));

@@ -1,6 +1,6 @@
 import { cityDate, toIso } from '@transit/core/time';
 import type { CityData } from '../city/city-data.ts';
-import { cityFilePath, importedCityIds, readCityFile } from '../city/city-file.ts';
+import { cityFilePath, editionOf, importedCityIds, readCityFile } from '../city/city-file.ts';
 import { utcOffsetsOf } from '../city/utc-offsets.ts';
 import { InputFault } from '../faults.ts';
 import type { ReportProgress } from '../progress.ts';
@@ -36,6 +36,7 @@ export async function refreshCity(
     throw new InputFault(`${cityId}: there is no such city in ${dataDir}; import it first`);
   }
   const file = cityFilePath(dataDir, cityId);
+  const edition = editionOf(file);
   const old = atOnce(readCityFile(file, ['info', 'timetable', 'streets', 'gazetteer']));
   const { source } = old.info;
   if (source.kind === 'file') {
@@ -47,6 +48,10 @@ export async function refreshCity(
     const fault = whyWorse(timetable, old.timetable);
     if (fault) throw new InputFault(`${cityId}: the new timetable was not taken: ${fault}`);
     const info = { ...old.info, importedAt: toIso(Date.now()) };
-    return joinCity({ ...old, info, timetable }, progress);
+    const city = joinCity({ ...old, info, timetable }, progress);
+    if (editionOf(file) !== edition) {
+      throw new InputFault(`${cityId}: the new timetable was not taken: an import came first`);
+    }
+    return city;
   });
 }

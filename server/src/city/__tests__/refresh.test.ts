@@ -1,3 +1,5 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, it } from 'vitest';
 import { inScratchDir, postJson, serveOnLoopback } from '../../__tests__/support/index.ts';
@@ -6,6 +8,8 @@ import { refreshCity } from '../../import/refresh-city.ts';
 import { SAMPLE_SPOTS, townFeed } from '../../sample/index.ts';
 import { startServer } from '../../server.ts';
 import { readSettings } from '../../settings.ts';
+import { atOnce } from '../../slices.ts';
+import { cityFilePath, readCityFile } from '../city-file.ts';
 
 function feedEnding(date) {
   const files = unzipSync(townFeed());
@@ -17,6 +21,26 @@ it('says so when the city to refresh was never imported', () =>
   inScratchDir((dataDir) =>
     expect(refreshCity('ruse', dataDir, () => {})).rejects.toThrow('ruse: there is no such city'),
   ));
+
+it('gives way to an import that ends while it is downloading', () =>
+  inScratchDir(async (dataDir) => {
+    let meanwhile = async () => {};
+    const portal = await serveOnLoopback(async (_, response) => {
+      await meanwhile();
+      response.end(townFeed());
+    });
+    try {
+      await importCity({ cityId: 'sample', dataDir, gtfs: `${portal.url}/gtfs.zip` });
+      const gtfs = path.join(dataDir, 'newer.zip');
+      fs.writeFileSync(gtfs, feedEnding('20981231'));
+      meanwhile = () => importCity({ cityId: 'sample', dataDir, gtfs });
+      await expect(refreshCity('sample', dataDir, () => {})).rejects.toThrow('import came first');
+      const kept = atOnce(readCityFile(cityFilePath(dataDir, 'sample'), ['timetable']));
+      expect(kept.timetable.lastDate).toBe('2098-12-31');
+    } finally {
+      await portal.close();
+    }
+  }));
 
 it('refreshes while serving, and keeps the old city when the new feed is no good', () =>
   inScratchDir(async (dataDir) => {
