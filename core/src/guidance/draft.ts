@@ -1,5 +1,11 @@
 import { SECOND_MS } from '../time/index.ts';
-import { SHOWN_WORDS, SPOKEN_WORDS, sentences, type CueWords } from '../wording/index.ts';
+import {
+  SHOWN_WORDS,
+  SPOKEN_WORDS,
+  sentences,
+  withoutCapital,
+  type CueWords,
+} from '../wording/index.ts';
 import type { Cue, CueKind, CuePriority, VibrationKind } from './outputs.ts';
 import type { GuidanceState, Problem } from './state.ts';
 
@@ -120,3 +126,12 @@ export function clearProblem({ progress }: Draft): void {
   progress.ask = null;
   progress.askFailedAt = null;
 }
+
+/** A preface that ends in a colon runs on into the message. */
+export const prefaced =
+  (preface: Message | undefined, message: Message): Message =>
+  (words) => {
+    const opening = preface?.(words);
+    const text = message(words);
+    return opening?.endsWith(':') ? `${opening} ${withoutCapital(text)}` : sentences(opening, text);
+  };

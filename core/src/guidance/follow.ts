@@ -25,7 +25,8 @@ import type { GuidanceState, Sample } from './state.ts';
 import { announceWait } from './wait/announce-wait.ts';
 import { followWait, followWaitByTime, watchWait } from './wait/follow-wait.ts';
 import { announceWalk, warnAhead } from './walk/announce-walk.ts';
-import { followWalk, followWalkByTime, watchWalk } from './walk/follow-walk.ts';
+import { followWalk, followWalkByTime } from './walk/follow-walk.ts';
+import { watchWalk } from './walk/watch-walk.ts';
 
 // Each fix moves the rider along (follow). Only once a whole batch is in is anything said about
 // the place reached (announce), so that a late batch does not voice what is already behind.

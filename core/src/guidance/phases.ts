@@ -1,13 +1,10 @@
-import { metresBetween } from '../geo/index.ts';
-import type { Leg, RideLeg, WalkLeg } from '../model/index.ts';
-import { roundedMetres, sentences, withoutCapital } from '../wording/index.ts';
-import { clearProblem, say, secondsSince, type Draft, type Message } from './draft.ts';
+import type { Leg, WalkLeg } from '../model/index.ts';
+import { roundedMetres, sentences } from '../wording/index.ts';
+import { clearProblem, prefaced, say, secondsSince, type Draft, type Message } from './draft.ts';
 import { boardingCall, currentLeg, isLastLeg, isMetro, legAt } from './legs.ts';
-import { advance } from './ride/follow-ride.ts';
-import { metroBriefing, rideLengthMessage, stopsLeft, type Riding } from './ride/ride-messages.ts';
-import { rideRouteOf } from './ride/ride-route.ts';
+import { metroBriefing, type Riding } from './ride/ride-messages.ts';
 import { NO_TRACK } from './sensing/track.ts';
-import type { GuidanceState, Progress, RidePhase, Track } from './state.ts';
+import type { GuidanceState, Progress } from './state.ts';
 import { awaitDeparture, giveUpOn } from './wait/announce-wait.ts';
 import {
   departureFrom,
@@ -19,10 +16,10 @@ import {
 import { waitMessage, type Waiting } from './wait/wait-messages.ts';
 import { briefMetro } from './walk/announce-walk.ts';
 import { placeOnWalk } from './walk/follow-walk.ts';
-import { walkStartMessage } from './walk/walk-messages.ts';
+import { lastMetresMessage, walkStartMessage } from './walk/walk-messages.ts';
 import type { Walking } from './walk/walk-place.ts';
 import { walkRouteOf } from './walk/walk-route.ts';
-import { wayOn } from './walk/walk-way.ts';
+import { askedWayOn } from './walk/walk-way.ts';
 
 /** The leg in hand with its phase, told apart by `type`. */
 export type Stage =
@@ -37,8 +34,6 @@ export function stageOf(state: GuidanceState): Stage {
 const JUST_DUE_MS = 60_000;
 /** The quickest way from a station's door to its platform. */
 const DESCENT_MS = 30_000;
-/** A call this near the boarding stop is behind the vehicle before boarding can be seen. */
-const SAME_STOP_M = 60;
 const FRESH_FIX_SECONDS = 10;
 
 export function firstPhase(leg: Leg, since: number): Progress['phase'] {
@@ -78,15 +73,9 @@ interface Entry {
   /** The leg before, if the rider has just completed it. */
   after?: Leg['type'];
   isEstimated?: boolean;
+  /** What is left of the walk before. */
+  lastMetres?: Message;
 }
-
-const prefaced =
-  (preface: Message | undefined, message: Message): Message =>
-  (words) => {
-    const opening = preface?.(words);
-    const text = message(words);
-    return opening?.endsWith(':') ? `${opening} ${withoutCapital(text)}` : sentences(opening, text);
-  };
 
 function beginWalk(draft: Draft, walking: Walking, { preface, isEstimated }: Entry): void {
   const { last } = draft.progress.motion;
@@ -94,11 +83,12 @@ function beginWalk(draft: Draft, walking: Walking, { preface, isEstimated }: Ent
     placeOnWalk(draft, walking, last);
     walking.phase.offSince = null;
   }
-  walking.phase.hasToldWay = wayOn(draft, walking) !== null;
+  walking.phase.hasToldWay = askedWayOn(draft, walking) !== null;
   say(draft, 'walk', prefaced(preface, walkStartMessage(draft, walking)));
 }
 
-function beginWait(draft: Draft, waiting: Waiting, { preface, after, isEstimated }: Entry): void {
+function beginWait(draft: Draft, waiting: Waiting, entry: Entry): void {
+  const { preface, after, isEstimated, lastMetres } = entry;
   const { leg, phase } = waiting;
   const { legIndex, clock } = draft.progress;
   const planned = listedTrip(draft, legIndex, leg.tripId) ?? plannedDeparture(leg);
@@ -116,7 +106,9 @@ function beginWait(draft: Draft, waiting: Waiting, { preface, after, isEstimated
 
   const opening = after === 'walk' && !isEstimated ? 'reached' : 'at';
   const stopId = boardingCall(leg).stopId;
-  say(draft, 'wait', prefaced(preface, waitMessage(draft, waiting, opening)), { stopId });
+  say(draft, 'wait', prefaced(preface, waitMessage(draft, waiting, opening, lastMetres)), {
+    stopId,
+  });
   if (isMetro(leg) && after !== 'walk') say(draft, 'metro', metroBriefing(leg));
   if (isNews) giveUpOn(draft, waiting, planned);
 }
@@ -135,77 +127,14 @@ export function beginLeg(draft: Draft, legIndex: number, entry: Entry = {}): voi
   if (stage.type === 'wait') beginWait(draft, stage, entry);
 }
 
-interface Boarding {
-  /** The fixes that showed it. */
-  track?: Track;
-  /** No fix and no tap showed it: this is when the train should have left. */
-  assumedAt?: number;
-  /** The ride before, if its vehicle would give the same fixes. */
-  orStillOn?: RideLeg;
-  isSilent?: boolean;
-}
-
-export function board(draft: Draft, leg: RideLeg, boarding: Boarding): void {
-  const { track, assumedAt, orStillOn, isSilent } = boarding;
-  const { progress } = draft;
-  const { callM, exitM, hasShape } = rideRouteOf(leg);
-  const { now } = progress.clock;
-  const sample = track && progress.motion.last;
-  const phase: RidePhase = {
-    type: 'ride',
-    track: track ?? NO_TRACK,
-    passedM: callM[0]!,
-    leftCall: 0,
-    namedCall: 0,
-    alert: null,
-    alertAt: now,
-    anchor: { at: assumedAt ?? now, runMs: 0, isAssumed: assumedAt !== undefined },
-    hasToldEstimate: false,
-    sighting: sample ? { since: sample.time, fromM: 0, at: sample.time, isTracked: true } : null,
-    // On a known road, one fix says little of the next.
-    usualOffM: (hasShape ? 0.5 : 1) * (track?.offM ?? 0),
-    vehicleCourse: progress.motion.course,
-    offSince: null,
-    nearestNextM: metresBetween(boardingCall(leg), leg.calls[1]!),
-    closestExitM: exitM + SAME_STOP_M,
-    atExitSince: null,
-    haltedCall: null,
-    halt: null,
-    askedCall: null,
-    isSurelyAboard: false,
-  };
-  const riding = { leg, phase };
-  while (stopsLeft(riding) > 1 && callM[phase.leftCall + 1]! - callM[0]! <= SAME_STOP_M) {
-    phase.leftCall += 1;
-    phase.nearestNextM = metresBetween(boardingCall(leg), leg.calls[phase.leftCall + 1]!);
-  }
-  if (sample) advance(draft, riding, sample);
-  phase.namedCall = phase.leftCall;
-  clearProblem(draft);
-  Object.assign(progress, { phase, justLeft: null, reached: null, listed: null });
-  if (isSilent) return;
-  const onBoard: Message = (words) =>
-    assumedAt === undefined
-      ? sentences(words.onBoard(words.line(leg.line)), rideLengthMessage(riding, false)(words))
-      : words.metroAssumed;
-  const message: Message = (words) =>
-    orStillOn
-      ? sentences(
-          prefaced(() => words.ifChanged, onBoard)(words),
-          words.ifStayedOn(words.line(orStillOn.line)),
-        )
-      : onBoard(words);
-  say(draft, 'board', message, {
-    stopId: boardingCall(leg).stopId,
-    isTrouble: orStillOn !== undefined,
-  });
-}
-
-function arrive(draft: Draft, leg: Leg, isByRider: boolean): void {
+function arrive(draft: Draft, leg: Leg, isByRider: boolean, lastMetres?: Message): void {
   const { progress } = draft;
   const isAtDoor = leg.type === 'walk' && leg.toDoorway !== undefined && !isByRider;
   say(draft, 'arrived', (words) =>
-    sentences(words.arrived(words.name(leg.toName)), isAtDoor && words.atEntrance),
+    sentences(
+      words.arrived(words.name(leg.toName)),
+      lastMetres?.(words) || (isAtDoor && words.atEntrance),
+    ),
   );
   clearProblem(draft);
   Object.assign(progress, { status: 'arrived', endedAt: draft.at, reached: null });
@@ -226,8 +155,10 @@ export function finishLeg(
   const stage = stageOf(draft);
   const { leg } = stage;
   const isByRider = ending.isByRider ?? false;
+  const isByFix = stage.type === 'walk' && !isByRider && ending.at === undefined;
+  const lastMetres = isByFix ? lastMetresMessage(draft, stage) : undefined;
   if (isLastLeg(draft)) {
-    if (progress.status === 'active' || isByRider) arrive(draft, leg, isByRider);
+    if (progress.status === 'active' || isByRider) arrive(draft, leg, isByRider, lastMetres);
     return;
   }
 
@@ -240,5 +171,5 @@ export function finishLeg(
     progress.justLeft = { legIndex: progress.legIndex, at: progress.clock.now };
     preface = (words) => words.onceOff;
   }
-  beginLeg(draft, progress.legIndex + 1, { ...ending, preface, after: leg.type });
+  beginLeg(draft, progress.legIndex + 1, { ...ending, preface, lastMetres, after: leg.type });
 }

@@ -2,8 +2,9 @@ import { metresBetween } from '../geo/index.ts';
 import type { TripEnd } from '../model/index.ts';
 import { sentences, type RiderAction } from '../wording/index.ts';
 import { say, type Draft, type Message } from './draft.ts';
-import { currentLeg, exitCall, rideAt } from './legs.ts';
+import { boardingCall, currentLeg, exitCall, rideAt } from './legs.ts';
 import { exitName } from './ride/ride-messages.ts';
+import { directionTo } from './sensing/heading.ts';
 import { slowSeconds } from './sensing/motion.ts';
 import type { Ask, GuidanceState, Problem } from './state.ts';
 import { boardingPlace, missedVehicleMessage } from './wait/wait-messages.ts';
@@ -14,9 +15,16 @@ const STOPPED_SECONDS = 10;
 
 function offRouteMessage(state: GuidanceState, problem: Problem, withWay: boolean): Message {
   const leg = currentLeg(state);
-  const { ask, askFailedAt } = state.progress;
+  const { ask, askFailedAt, motion } = state.progress;
   if (leg.type === 'ride') {
-    return (words) => words.awayFromStop(boardingPlace(leg, words), words.distance(problem.metres));
+    const here = withWay && motion.last;
+    const metres = here ? metresBetween(here, boardingCall(leg)) : problem.metres;
+    const direction = here && directionTo(state, here, boardingCall(leg));
+    return (words) =>
+      sentences(
+        words.awayFromStop(boardingPlace(leg, words), words.distance(metres)),
+        direction && words.wayIs(direction),
+      );
   }
   if (problem.cause === 'backwards') return (words) => words.walkingAway;
   const { metres, direction } = (withWay && wayBack(state, leg)) || { ...problem, direction: null };

@@ -29,8 +29,9 @@ import type {
 import { connectionAfter, lineBefore, listedTrip, plannedDeparture } from './wait/departures.ts';
 import type { Waiting } from './wait/wait-messages.ts';
 import { WARNING_M } from './walk/announce-walk.ts';
-import { nextPrompt, promptMessage, walkTarget } from './walk/walk-messages.ts';
-import type { Walking } from './walk/walk-place.ts';
+import { promptMessage } from './walk/prompt-messages.ts';
+import { walkTarget } from './walk/walk-messages.ts';
+import { nextPrompt, type Walking } from './walk/walk-place.ts';
 import { streetAt, walkRouteOf } from './walk/walk-route.ts';
 import { wayOn } from './walk/walk-way.ts';
 

@@ -158,6 +158,12 @@ describe('stops and alerts', () => {
     ]);
   });
 
+  it('keeps "Once you are off" on Repeat until the rider moves away', () => {
+    const rider = aboard().ride(at(1985)).stand(12).send({ type: 'repeat' });
+    rider.walk(at(2000, -5), at(2000, -40)).send({ type: 'repeat' });
+    expect(rider.heard('answer').map((text) => text.startsWith('Once you'))).toEqual([true, false]);
+  });
+
   it('says nothing of the way until the rider moves away from the stop', () => {
     const onward = walkLeg([at(2000, -5), at(2300, -5)]);
     const rider = aboard([bus, onward]).ride(at(1980)).stand(20).go(1, at(2000)).stand(5);

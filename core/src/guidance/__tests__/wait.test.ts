@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { Arrival } from '../../model/index.ts';
 import { MINUTE_MS, toIso } from '../../time/index.ts';
 import { pendingRequests } from '../index.ts';
-import { at, eastboundRide, itineraryOf, NOON, walkLeg } from './support/itineraries.ts';
+import { at, eastboundRide, itineraryOf, NOON, rideLeg, walkLeg } from './support/itineraries.ts';
 import { Rider } from './support/rider.ts';
 
 const minute = (minutes: number) => NOON + minutes * MINUTE_MS;
@@ -69,6 +69,33 @@ describe('waiting', () => {
     }
     expect(new Set(rider.kinds)).toEqual(new Set(['wait', 'reassure', 'due']));
     expect(rider.forget().ride(at(60)).kinds).toEqual(['board', 'getOff']);
+  });
+});
+
+describe('a rider who is not quite at the stop', () => {
+  it('is told the way back after walking past it, but not for a jump in the fixes', () => {
+    expect(waiting().stand(30).appear(at(0, 75), 5).stand(6).heard('offRoute')).toEqual([]);
+    const rider = waiting().walk(at(-85));
+    expect(rider.heard('offRoute')).toEqual([
+      'You are 75 metres from the stop Alder. The way is behind you.',
+    ]);
+    expect(rider.walk(at(-150)).send({ type: 'repeat' }).heard('answer')[0]).toMatch(/150 metres/);
+  });
+
+  it('is not told outright that they have boarded, when they may be walking along the line', () => {
+    expect(waiting().walk(at(460)).heard('board')).toEqual([
+      'If you are on bus 94: your stop, Cedar, is in 2 stops. If you are on foot, the stop Alder is 450 metres back.',
+    ]);
+  });
+
+  it('has not been round a loop that comes back on the other side of the street', () => {
+    const shape = [at(0), at(600), at(600, 12), at(-900, 12)];
+    const loop = rideLeg([at(0), at(600), at(-20, 12), at(-900, 12)], { shape });
+    const rider = new Rider(itineraryOf(loop), at(40, 12)).walk(at(0, 12), at(-10, 14)).stand(120);
+    expect(rider.heard('board')).toEqual([]);
+    expect(rider.ride(at(0), at(200)).heard('board')).toEqual([
+      'You are on bus 94. Your stop, Dogwood, is in 3 stops.',
+    ]);
   });
 });
 

@@ -118,6 +118,15 @@ describe('warnings', () => {
     );
   });
 
+  it('does not call two crossings "the first"', () => {
+    const turn = { kind: 'turn', atM: 125, turn: 'right' } as const;
+    expect(
+      straight([crossing, { ...crossing, atM: 112 }, turn])
+        .walk(at(97))
+        .heard('turn'),
+    ).toEqual(['Turn ahead, in 30 metres, after the crossings: turn right.']);
+  });
+
   it('reminds at a turn in other words, but not on a poor fix', () => {
     expect(corner().walk(at(100), at(100, 20)).heard('turn', 'reminder')).toEqual([
       'Turn ahead, in 30 metres: turn left onto Oborishte.',
@@ -161,6 +170,32 @@ describe('warnings', () => {
   });
 });
 
+describe('at a kerb', () => {
+  it('never says "Keep going"', () => {
+    expect(straight([crossing]).walk(at(98)).forget().stand(45).heard('reassure')).toEqual([
+      '400 metres to Library.',
+    ]);
+  });
+
+  it('names the crossing on Repeat, though the fix seems past it', () => {
+    const rider = straight([crossing, { ...crossing, atM: 250 }])
+      .walk(at(103))
+      .stand(10);
+    expect(rider.send({ type: 'repeat' }).heard('answer')[0]).toMatch(
+      /^You are by a crossing: Shipka, with traffic lights\. /,
+    );
+  });
+
+  it.each([
+    [[crossing], 'If you have not crossed yet, it is beyond the crossing.'],
+    [[], 'It is about 20 metres further on.'],
+  ])('says what may be left of a walk to a stop', (steps, words) => {
+    const legs = [walkLeg([at(0), at(114)], steps), eastboundRide([114, 900])];
+    const rider = new Rider(itineraryOf(...legs), at(0)).walk(at(110));
+    expect(rider.heard('wait')[0]).toContain(`You have reached the stop Alder. ${words} Wait for`);
+  });
+});
+
 describe('the way on', () => {
   const corrections = (rider: Rider) =>
     rider.heard('reassure', 'offRoute').filter((text) => /way is|wrong way/.test(text));
@@ -182,6 +217,11 @@ describe('the way on', () => {
     const rider = straight().walk(at(100)).stand(3);
     for (let eastM = 99; eastM > 85; eastM--) rider.appear(at(eastM), 1, { speed: 0 });
     expect(rider.view.card).toMatchObject({ direction: null });
+  });
+
+  it('gives no side, and no turn that is made, to a rider whose fix lags round a corner', () => {
+    const rider = corner().walk(at(100), at(100, 6)).appear(at(97), 1, { speed: 1.3, course: 1 });
+    expect(rider.send({ type: 'repeat' }).heard('answer')[0]).not.toMatch(/left|right/);
   });
 
   it('starts on the near side of a walk that crosses the street and comes back', () => {
@@ -230,6 +270,13 @@ describe('leaving the path', () => {
     expect(rider.stand(31).routeRequest).toBeDefined();
     expect(rider.walk(at(50)).heard('onRoute')).toHaveLength(1);
     expect(rider.routeRequest).toBeUndefined();
+  });
+
+  it('gives a missed turn its side as seen on the way back to it', () => {
+    const rider = corner().walk(at(155)).forget().walk(at(99));
+    expect(rider.heard('onRoute', 'reminder')).toEqual([
+      'You are 15 metres from the route. There, the way is to your right.',
+    ]);
   });
 
   it('turns round a rider who walks back along it, and warns again of what lies ahead', () => {

@@ -117,6 +117,14 @@ export const boldestM = (track: Track): number =>
     likeliestM(track),
   );
 
+/** Rules out the guesses beyond a place, unless that leaves none. */
+export function notBeyond(track: Track, limitM: number): Track {
+  const kept = track.guesses.filter(({ alongM }) => alongM <= limitM);
+  const bestCost = kept[0]?.cost;
+  if (bestCost === undefined) return track;
+  return { ...track, guesses: kept.map(({ alongM, cost }) => ({ alongM, cost: cost - bestCost })) };
+}
+
 /** When the fixes left the path. One stray fix on each side of a long gap is not a long absence. */
 export function offSinceAfter(
   { track, offSince }: { track: Track; offSince: number | null },

@@ -3,18 +3,20 @@ import type { RideLeg } from '../../model/index.ts';
 import { MINUTE_MS, SECOND_MS } from '../../time/index.ts';
 import { clearProblem, hasProblem, secondsSince, type Draft } from '../draft.ts';
 import { boardingCall, isMetro, rideJustLeft } from '../legs.ts';
-import { board } from '../phases.ts';
 import { raise } from '../problems.ts';
+import { board } from '../ride/board.ts';
 import { rideRouteOf, trackedOnRide } from '../ride/ride-route.ts';
 import { BACKWARDS_M } from '../ride/watch-ride.ts';
-import { isSurelyCarried, recentOutageSeconds } from '../sensing/motion.ts';
-import { surestM } from '../sensing/track.ts';
+import { isSurelyCarried, recentOutageSeconds, trailBefore } from '../sensing/motion.ts';
+import { notBeyond, surestM } from '../sensing/track.ts';
 import type { Motion, Sample, Track } from '../state.ts';
 import type { Waiting } from './wait-messages.ts';
 
 const AT_STOP_M = 60;
 const AT_STATION_M = 250;
-const STRAYED_M = 150;
+const CREPT_M = 150;
+/** Outlasts a jump in the fixes. */
+const AWAY_SECONDS = 12;
 const QUICKEST_CHANGE_MS = 12 * SECOND_MS;
 const TRAIN_SPEED = 25;
 /** With no fix for this long, the rider is taken to be underground. */
@@ -36,7 +38,7 @@ export function showsBoarding(ride: RideLeg, track: Track, motion: Motion): bool
 function hasCreptAlong(draft: Draft, { leg, phase }: Waiting, sample: Sample): boolean {
   const { callM, exitM } = rideRouteOf(leg);
   const { jumpedAt } = draft.progress.motion;
-  const usualM = Math.max(callM[0]! + STRAYED_M, Math.min(callM[1]! - 50, exitM - 100));
+  const usualM = Math.max(callM[0]! + CREPT_M, Math.min(callM[1]! - 50, exitM - 100));
   // The shortest rides are over before that.
   const neededM = Math.min(usualM, Math.max(exitM - 40, callM[0]! + 30 + 4 * sample.accuracy));
   return (
@@ -58,13 +60,17 @@ export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void
   const { motion } = draft.progress;
   const distanceM = metresBetween(sample, boardingCall(leg));
   phase.track = trackedOnRide(leg, phase.track, sample, motion);
+  // A line may loop back past the stop, but a rider who waits there has not been round the loop.
+  if (distanceM <= AT_STOP_M && !motion.isRiding) {
+    phase.track = notBeyond(phase.track, rideRouteOf(leg).callM[0]! + CREPT_M);
+  }
 
   if (!isMetro(leg)) {
     phase.hasBeenAtStop ||= distanceM <= AT_STOP_M;
-    const isMoving =
-      showsBoarding(leg, phase.track, motion) || hasCreptAlong(draft, waiting, sample);
-    if (isMoving && hadTimeToChange(draft)) {
-      board(draft, leg, { track: phase.track, orStillOn: rideJustLeft(draft) });
+    const isRiding = showsBoarding(leg, phase.track, motion);
+    if ((isRiding || hasCreptAlong(draft, waiting, sample)) && hadTimeToChange(draft)) {
+      const orOnFootM = motion.fastSince === null ? distanceM : undefined;
+      board(draft, leg, { track: phase.track, orStillOn: rideJustLeft(draft), orOnFootM });
     }
     return;
   }
@@ -106,8 +112,10 @@ export function watchWait(draft: Draft, { leg, phase }: Waiting, sample: Sample)
     if (isSurelyCarried(motion) && problem?.kind !== 'wrongWay')
       raise(draft, 'wrongWay', { metres });
   } else if (!isAway && motion.fastSince === null && !isAlongLine) {
-    const limitM = (isMetro(leg) ? AT_STATION_M : STRAYED_M) + sample.accuracy;
-    if (metres > limitM && secondsSince(draft, motion.slowSince) >= 20) {
+    const limitM = (isMetro(leg) ? AT_STATION_M : AT_STOP_M) + 2 * sample.accuracy;
+    const before = trailBefore(motion.trail, sample, AWAY_SECONDS);
+    const wasAway = before !== undefined && metresBetween(before, boardingCall(leg)) > AT_STOP_M;
+    if (metres > limitM && wasAway && secondsSince(draft, motion.slowSince) >= 20) {
       raise(draft, 'offRoute', { metres });
     }
   }

@@ -51,6 +51,7 @@ export function waitMessage(
   state: GuidanceState,
   { leg, phase }: Waiting,
   opening: 'reached' | 'at',
+  lastMetres?: Message,
 ): Message {
   const first = lineBefore(state, phase.departure);
   return (words) => {
@@ -58,6 +59,7 @@ export function waitMessage(
     const place = boardingPlace(leg, words);
     return sentences(
       opening === 'reached' && words.reached(place),
+      lastMetres?.(words),
       opening === 'reached' ? `${words.waitFor(line)}.` : words.waitAt(place, line),
       departureText(state, phase.departure, words),
       first && !isMetro(leg) && words.comesFirst(words.line(first)),

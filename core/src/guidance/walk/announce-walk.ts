@@ -5,9 +5,17 @@ import { metroBriefing } from '../ride/ride-messages.ts';
 import { secondsBetween } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
-import { promptMessage, reminderMessage, walkOnMessage, wayInMessage } from './walk-messages.ts';
+import { promptMessage, reminderMessage } from './prompt-messages.ts';
+import { walkOnMessage, wayInMessage } from './walk-messages.ts';
 import { remainingWalkM, type Walking } from './walk-place.ts';
-import { JUST_PASSED_M, promptFrom, walkRouteOf, type PlacedStep } from './walk-route.ts';
+import {
+  JUST_PASSED_M,
+  promptFrom,
+  walkRouteOf,
+  type PlacedStep,
+  type Prompt,
+  type WalkRoute,
+} from './walk-route.ts';
 import { isClearOfTurns, sureWayOn } from './walk-way.ts';
 
 export const WARNING_M = 30;
@@ -34,6 +42,22 @@ function warningM({ beforeLast }: Motion, sample: Sample): number {
 const isOnPath = ({ progress }: Draft, { phase }: Walking): boolean =>
   phase.track.offM !== null && progress.problem?.kind !== 'offRoute';
 
+/** The nearest kind of point between the rider and a prompt. "The first" of two could mean a median. */
+function pointsBefore({ prompts, steps }: WalkRoute, prompt: Prompt, alongM: number) {
+  const nearer = prompts
+    .filter(
+      ({ kind, untilM }) =>
+        (kind === 'crossing' || kind === 'turn') && untilM > alongM && untilM < prompt.atM,
+    )
+    .pop();
+  if (!nearer) return undefined;
+  const kind = nearer.steps.at(-1)?.kind === 'crossing' ? 'crossing' : 'turn';
+  const between = steps.filter(
+    ({ step, atM }) => step.kind === kind && atM > alongM - JUST_PASSED_M && atM < prompt.atM,
+  );
+  return between.length > 1 ? (`${kind}s` as const) : kind;
+}
+
 export function warnAhead(draft: Draft, walking: Walking, sample: Sample): void {
   if (!isOnPath(draft, walking)) return;
   const { leg, phase } = walking;
@@ -52,14 +76,7 @@ export function warnAhead(draft: Draft, walking: Walking, sample: Sample): void 
     if (prompt.atM - alongM > aheadM) break;
     if (prompt.untilM + passedM < alongM || phase.warned.includes(index)) continue;
     phase.warned = [...phase.warned, index];
-    const nearer = prompts
-      .slice(0, index)
-      .filter(
-        ({ kind, untilM }) =>
-          (kind === 'crossing' || kind === 'turn') && untilM > alongM && untilM < prompt.atM,
-      )
-      .pop();
-    const beyond = nearer && (nearer.steps.at(-1)?.kind === 'crossing' ? 'crossing' : 'turn');
+    const beyond = pointsBefore(route, prompt, alongM);
     const ahead = promptFrom(route, prompt, alongM - passedM);
     say(draft, ahead.kind, promptMessage(ahead, ahead.atM - alongM, beyond));
   }

@@ -1,23 +1,18 @@
 import { metresBetween } from '../../geo/index.ts';
-import { SECOND_MS } from '../../time/index.ts';
 import { roundedMetres } from '../../wording/index.ts';
-import { clearProblem, hasProblem, say, secondsSince, type Draft } from '../draft.ts';
+import { secondsSince, type Draft } from '../draft.ts';
 import { isLastLeg, isMetro, isMetroChange, isNearStation, legAt, plannedMs } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
-import { askBackend, raise } from '../problems.ts';
 import { hasStoodFor } from '../sensing/motion.ts';
-import { boldestM, likeliestM, offSinceAfter, surestM } from '../sensing/track.ts';
+import { likeliestM, offSinceAfter, surestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
 import { remainingWalkM, trackedOnWalk, type Walking } from './walk-place.ts';
 import { walkRouteOf } from './walk-route.ts';
-import { sureWayOn, wayBack } from './walk-way.ts';
 
 const ARRIVAL_M = 20;
 const ENTRANCE_ARRIVAL_M = 10;
 /** A crossing is behind the rider this far past its near kerb. */
 const CROSSED_M = 8;
-const OFF_ROUTE_SECONDS = 10;
-const RETRY_SECONDS = 30;
 /** Losing the signal this near a station means that the rider has gone down. */
 export const STATION_MOUTH_M = 60;
 const GONE_DOWN_SECONDS = 15;
@@ -79,47 +74,4 @@ export function followWalkByTime(draft: Draft, walking: Walking): void {
   } else if (motion.last?.time === seenAt && remainingWalkM(walking) <= STATION_MOUTH_M) {
     finishLeg(draft, { at: seenAt });
   }
-}
-
-/** Says when the rider leaves the path or turns back along it, and when that is over. */
-export function watchWalk(draft: Draft, walking: Walking, sample: Sample): void {
-  const { leg, phase } = walking;
-  const { progress } = draft;
-  const alongM = likeliestM(phase.track);
-  const { problem } = progress;
-
-  if (phase.offSince !== null) {
-    if (sample.time - phase.offSince < OFF_ROUTE_SECONDS * SECOND_MS) return;
-    const metres = wayBack(draft, leg)?.metres ?? 0;
-    const isNew = problem?.kind !== 'offRoute' || problem.cause === 'backwards';
-    const isRetryDue = secondsSince(draft, progress.askFailedAt) >= RETRY_SECONDS;
-    if (isNew || (!progress.ask && isRetryDue)) askBackend(draft, 'walk', { isByRider: false });
-    const isLeadBackDue =
-      progress.askFailedAt !== null && secondsSince(draft, progress.spokeAt) >= 45;
-    if (isNew || isLeadBackDue) raise(draft, 'offRoute', { metres });
-    return;
-  }
-
-  // Where the path doubles back, a change of guess is not a change of direction.
-  const backM = phase.furthestM - boldestM(phase.track);
-  if (problem?.kind === 'offRoute' && problem.cause === 'backwards') {
-    if (alongM < problem.metres) progress.problem = { ...problem, metres: alongM };
-    if (alongM < problem.metres + Math.max(10, sample.accuracy)) return;
-  } else if (hasProblem(draft, 'offRoute')) {
-    if ((phase.track.offM ?? 0) > Math.max(15, sample.accuracy)) return;
-  } else {
-    const isWalkingBack =
-      backM > Math.max(30, 3.5 * sample.accuracy) && sureWayOn(draft, walking) === 'behind';
-    if (isWalkingBack) raise(draft, 'offRoute', { cause: 'backwards', metres: alongM });
-    return;
-  }
-
-  clearProblem(draft);
-  phase.furthestM = alongM;
-  // What lies ahead again is warned of again.
-  const { prompts, steps } = walkRouteOf(leg);
-  phase.warned = phase.warned.filter((index) => (prompts[index]?.atM ?? 0) < alongM + 30);
-  phase.reminded = phase.reminded.filter((index) => (steps[index]?.atM ?? 0) < alongM);
-  phase.hasToldWay = false;
-  say(draft, 'onRoute', (words) => words.onRoute);
 }

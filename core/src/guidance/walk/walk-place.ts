@@ -3,11 +3,18 @@ import type { Leg, WalkLeg } from '../../model/index.ts';
 import { walkingCourse } from '../sensing/heading.ts';
 import { candidatesOn, likeliestM, misfitOf, tracked, type Gait } from '../sensing/track.ts';
 import type { GuidanceState, Sample, Track, WalkPhase } from '../state.ts';
-import { walkRouteOf } from './walk-route.ts';
+import {
+  JUST_PASSED_M,
+  promptFrom,
+  walkRouteOf,
+  type PlacedStep,
+  type Prompt,
+} from './walk-route.ts';
 
 const ON_FOOT: Gait = { topSpeed: 5, leapM: 60, mismatchM: 5 };
 /** Many walks go to a crossing and come back past their start, but no rider begins on the way back. */
 const UNSEEN_DETOUR_M = 15;
+const BY_KERB_M = 12;
 
 /** A walk in progress. */
 export interface Walking {
@@ -45,3 +52,23 @@ export const isOnWalk = (leg: Leg | undefined, sample: Sample): boolean =>
 
 export const remainingWalkM = ({ leg, phase }: Walking): number =>
   walkRouteOf(leg).path.lengthM - likeliestM(phase.track);
+
+/** `doneM` is a place that the rider is known to have passed, whatever the fix says. */
+export function nextPrompt({ leg, phase }: Walking, doneM = -Infinity): Prompt | undefined {
+  const route = walkRouteOf(leg);
+  const alongM = likeliestM(phase.track);
+  const fromM = (marginM: number) => Math.max(alongM - marginM, doneM + 1);
+  const prompt = route.prompts.find(({ kind, atM, untilM }) =>
+    kind === 'noPavement' ? atM >= alongM : untilM >= fromM(0),
+  );
+  return prompt && promptFrom(route, prompt, fromM(JUST_PASSED_M));
+}
+
+/** The crossings at whose kerb the rider may be. Half the time, one who waits there seems past it. */
+export function crossingsBy({ progress }: GuidanceState, { leg, phase }: Walking): PlacedStep[] {
+  const errorM = Math.max(BY_KERB_M, 2.5 * (progress.motion.last?.accuracy ?? 0));
+  return walkRouteOf(leg).steps.filter(
+    ({ step, atM }) =>
+      step.kind === 'crossing' && Math.abs(atM - likeliestM(phase.track)) <= errorM,
+  );
+}

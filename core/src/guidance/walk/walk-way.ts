@@ -12,16 +12,16 @@ import { lastStride } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { GuidanceState } from '../state.ts';
 import type { Walking } from './walk-place.ts';
-import { walkRouteOf } from './walk-route.ts';
+import { JUST_PASSED_M, walkRouteOf } from './walk-route.ts';
 
 // A course at walking pace is often 45° out, and "to your left" can send a rider into the road.
 // So it is checked against the ground that the rider has really covered.
 
-const AIM_M = 10;
+export const AIM_M = 10;
 const ASIDE_M = 15;
 const STRIDE_M = 12;
 const BESIDE_TURN_M = 20;
-const DEGREES = { follows: 45, strays: 70 };
+const DEGREES = { turned: 30, follows: 45, strays: 70 };
 
 /** The nearest point of the path to a rider who has left it. */
 export function wayBack(state: GuidanceState, leg: WalkLeg) {
@@ -83,4 +83,33 @@ export function sureWayOn(state: GuidanceState, walking: Walking): RelativeDirec
   if (degrees === null) return null;
   const isBorneOut = direction === 'ahead' ? degrees <= DEGREES.follows : degrees >= DEGREES.strays;
   return isBorneOut ? direction : null;
+}
+
+/** For a rider who has asked. Left and right are the answers that a poor course gets wrong. */
+export function askedWayOn(state: GuidanceState, walking: Walking): RelativeDirection | null {
+  const direction = wayOn(state, walking);
+  const isToSide = direction === 'left' || direction === 'right';
+  if (!isToSide || headingOf(state) !== walkingCourse(state)) return direction;
+  return isClearOfTurns(walking) ? sureWayOn(state, walking) : null;
+}
+
+/** The place of a nearby turn that the rider's heading shows to be made. */
+export function turnJustMadeM(state: GuidanceState, { leg, phase }: Walking): number | undefined {
+  const heading = headingOf(state);
+  if (heading === null) return undefined;
+  const { path, steps } = walkRouteOf(leg);
+  const degreesFrom = (fromM: number) =>
+    Math.abs(
+      turnBetween(
+        heading,
+        bearingBetween(pointAlong(path, fromM), pointAlong(path, fromM + AIM_M / 2)),
+      ),
+    );
+  const alongM = likeliestM(phase.track);
+  const turn = steps.find(({ step, atM }) => step.turn && Math.abs(atM - alongM) <= JUST_PASSED_M);
+  const isMade =
+    turn &&
+    degreesFrom(turn.atM) <= DEGREES.turned &&
+    degreesFrom(turn.atM - AIM_M / 2) >= DEGREES.strays;
+  return isMade ? turn.atM : undefined;
 }

@@ -38,7 +38,12 @@ export const bulgarian: Phrasebook = {
   noPavementAhead: 'Предстои участък без тротоар',
   featureAhead: (feature) => feature,
   inDistance: (distance) => `след ${distance}`,
-  afterPoint: { crossing: 'отвъд първото пресичане', turn: 'отвъд първия завой' },
+  afterPoint: {
+    crossing: 'отвъд първото пресичане',
+    turn: 'отвъд първия завой',
+    crossings: 'отвъд пресичанията',
+    turns: 'отвъд другите завои',
+  },
   first: (action) => `Първо ${action}`,
   next: (action) => `После ${action}`,
   theCrossing: 'е пресичането',
@@ -48,6 +53,7 @@ export const bulgarian: Phrasebook = {
   turnHere: (action) => `Някъде тук ${action}.`,
   turnAfterCrossing: (action) => `След пресичането ${action}.`,
   crossingFollows: 'Веднага след това е пресичането.',
+  byCrossing: (detail) => `Намирате се до място за пресичане${detail && `: ${detail}`}.`,
   keepGoing: (street) => (street ? `Продължавайте по ${street}.` : 'Продължавайте.'),
   distanceTo: (place, distance) => `Остават ${distance} до ${place}.`,
   offRoute: 'Отклонихте се от маршрута.',
@@ -58,8 +64,12 @@ export const bulgarian: Phrasebook = {
   stopIs: (distance, direction) =>
     `Вашата спирка е на ${distance} ${direction ? DIRECTIONS[direction] : 'от вас'}, по права линия.`,
   onRoute: 'Отново сте по маршрута.',
+  rejoinAtTurn: (distance, direction) =>
+    `На ${distance} сте от маршрута. Оттам пътят е ${DIRECTIONS[direction]}.`,
   newWalk: 'Нов път.',
   reached: (place) => `Стигнахте до ${place}.`,
+  furtherOn: (distance) => `Остават още около ${distance}.`,
+  ifNotCrossed: 'Ако още не сте пресекли, мястото е отвъд пресичането.',
   arrived: (name) => `Пристигнахте: ${name}.`,
   arrivedTitle: 'Пристигнахте',
   atEntrance: 'Пред входа сте.',
@@ -85,6 +95,8 @@ export const bulgarian: Phrasebook = {
   awayFromStop: (place, distance) => `На ${distance} сте от ${place}.`,
 
   onBoard: (line) => `Пътувате с ${line}.`,
+  ifBoarded: (line) => `Ако пътувате с ${line}:`,
+  ifNotBoarded: (place, distance) => `Ако вървите пеша, ${place} е на ${distance} назад.`,
   ifChanged: 'Ако сте се прекачили:',
   ifStayedOn: (line) =>
     `Ако още сте в ${line}, подминахте спирката си. Слезте на следващата и натиснете ${quoted('imOff')}.`,

@@ -38,7 +38,12 @@ export const english: Phrasebook = {
   noPavementAhead: 'No pavement ahead',
   featureAhead: (feature) => `${feature} ahead`,
   inDistance: (distance) => `in ${distance}`,
-  afterPoint: { crossing: 'after the first crossing', turn: 'after the first turn' },
+  afterPoint: {
+    crossing: 'after the first crossing',
+    turn: 'after the first turn',
+    crossings: 'after the crossings',
+    turns: 'after the other turns',
+  },
   first: (action) => `First ${action}`,
   next: (action) => `Then ${action}`,
   theCrossing: 'the crossing',
@@ -48,6 +53,7 @@ export const english: Phrasebook = {
   turnHere: (action) => `About here, ${action}.`,
   turnAfterCrossing: (action) => `After the crossing, ${action}.`,
   crossingFollows: 'The crossing is just after.',
+  byCrossing: (detail) => `You are by a crossing${detail && `: ${detail}`}.`,
   keepGoing: (street) => (street ? `Keep going along ${street}.` : 'Keep going.'),
   distanceTo: (place, distance) => `${distance} to ${place}.`,
   offRoute: 'You have left the route.',
@@ -58,8 +64,12 @@ export const english: Phrasebook = {
   stopIs: (distance, direction) =>
     `Your stop is ${distance} ${direction ? DIRECTIONS[direction] : 'away'}, in a straight line.`,
   onRoute: 'You are back on the route.',
+  rejoinAtTurn: (distance, direction) =>
+    `You are ${distance} from the route. There, the way is ${DIRECTIONS[direction]}.`,
   newWalk: 'New walk.',
   reached: (place) => `You have reached ${place}.`,
+  furtherOn: (distance) => `It is about ${distance} further on.`,
+  ifNotCrossed: 'If you have not crossed yet, it is beyond the crossing.',
   arrived: (name) => `You have arrived: ${name}.`,
   arrivedTitle: 'You have arrived',
   atEntrance: 'You are at the entrance.',
@@ -85,6 +95,8 @@ export const english: Phrasebook = {
   awayFromStop: (place, distance) => `You are ${distance} from ${place}.`,
 
   onBoard: (line) => `You are on ${line}.`,
+  ifBoarded: (line) => `If you are on ${line}:`,
+  ifNotBoarded: (place, distance) => `If you are on foot, ${place} is ${distance} back.`,
   ifChanged: 'If you have changed:',
   ifStayedOn: (line) =>
     `If you are still on ${line}, you have passed your stop. Get off at the next, and tap ${buttons.imOff}.`,

@@ -37,7 +37,7 @@ export interface Phrasebook {
   noPavementAhead: string;
   featureAhead(feature: string): string;
   inDistance(distance: string): string;
-  afterPoint: Record<'crossing' | 'turn', string>;
+  afterPoint: Record<'crossing' | 'turn' | 'crossings' | 'turns', string>;
   first(action: string): string;
   next(action: string): string;
   theCrossing: string;
@@ -47,6 +47,7 @@ export interface Phrasebook {
   turnHere(action: string): string;
   turnAfterCrossing(action: string): string;
   crossingFollows: string;
+  byCrossing(detail: string): string;
   keepGoing(street: string | null): string;
   distanceTo(place: string, distance: string): string;
   offRoute: string;
@@ -55,8 +56,11 @@ export interface Phrasebook {
   routeIs(distance: string, direction: RelativeDirection | null): string;
   stopIs(distance: string, direction: RelativeDirection | null): string;
   onRoute: string;
+  rejoinAtTurn(distance: string, direction: RelativeDirection): string;
   newWalk: string;
   reached(place: string): string;
+  furtherOn(distance: string): string;
+  ifNotCrossed: string;
   arrived(name: string): string;
   arrivedTitle: string;
   atEntrance: string;
@@ -81,6 +85,8 @@ export interface Phrasebook {
   awayFromStop(place: string, distance: string): string;
 
   onBoard(line: string): string;
+  ifBoarded(line: string): string;
+  ifNotBoarded(place: string, distance: string): string;
   ifChanged: string;
   ifStayedOn(line: string): string;
   getOffIn(stops: string, name: string): string;
