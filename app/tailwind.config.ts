@@ -8,6 +8,7 @@ const UNUSED_EFFECTS = [
   'boxShadow',
   'contain',
   'filter',
+  'fontVariantNumeric',
   'gradientColorStops',
   'ringWidth',
   'scrollSnapType',

@@ -38,7 +38,7 @@ export function HourRow({ hour, isAfterMidnight, showsHeadsigns }: HourRowProps)
         {directions.map(({ headsign, towards, times }) => (
           <Box key={headsign}>
             {!!towards && <Text tone="muted">{towards}</Text>}
-            <Text size="title" bold={false} className="tabular-nums">
+            <Text size="title" bold={false} tabular>
               {times.join(WIDE_SPACE)}
             </Text>
           </Box>

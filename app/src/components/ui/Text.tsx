@@ -34,6 +34,8 @@ interface TextProps {
   /** Sizes above `body` are bold unless told otherwise. */
   bold?: boolean;
   centred?: boolean;
+  /** Digits of one width, so that times line up. */
+  tabular?: boolean;
   /** What a phone's screen reader says instead, such as a name with its abbreviations in full. */
   spoken?: string;
   /** For words that are not in the app's language. */
@@ -57,6 +59,7 @@ export const Text = memo(function Text({
   tone,
   bold = size !== 'body' && size !== 'tab',
   centred,
+  tabular,
   spoken,
   language,
   maxFontSize = Infinity,
@@ -106,6 +109,7 @@ export const Text = memo(function Text({
         fontFamily: isBold ? FONTS.bold : FONTS.regular,
         fontSize,
         lineHeight: lineHeightOf(fontSize),
+        fontVariant: tabular ? ['tabular-nums'] : undefined,
       }}
     />
   );

@@ -37,7 +37,12 @@ export interface LettersProps {
   language?: string;
   headingLevel?: 1 | 2 | 3;
   className: string;
-  style: { fontFamily: string; fontSize: number; lineHeight: number };
+  style: {
+    fontFamily: string;
+    fontSize: number;
+    lineHeight: number;
+    fontVariant?: ['tabular-nums'];
+  };
   onLayout?: OnLayout;
   ref?: Ref<Text>;
 }

@@ -64,7 +64,7 @@ export function Letters(props: LettersProps) {
       ref={element}
       lang={language}
       className={`letters ${className}`}
-      style={{ ...style, lineHeight: `${style.lineHeight}px` }}
+      style={{ ...style, lineHeight: `${style.lineHeight}px`, fontVariant: style.fontVariant?.[0] }}
     >
       {typeof text === 'string' ? text : joinAtSoftHyphens(text)}
     </Tag>
