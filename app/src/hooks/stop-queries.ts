@@ -1,14 +1,24 @@
 import { queryOptions, skipToken } from '@tanstack/react-query';
-import type { Language } from '@transit/core/model';
+import type { Language, Stop } from '@transit/core/model';
 import { HOUR_MS, MINUTE_MS } from '@transit/core/time';
-import { backend } from '@/services/backend';
+import { backend, queryClient } from '@/services/backend';
 
 // Shared by the screens that show these answers and the presses that ask for them ahead.
+
+export const nearbyKey = (language: Language) => ['nearby', language] as const;
+
+/** A nearby list holds whole stops, so one opened from it has its name at once. */
+const listedStop = (stopId: string, language: Language): Stop | undefined =>
+  queryClient
+    .getQueriesData<Stop[]>({ queryKey: nearbyKey(language) })
+    .flatMap(([, stops]) => stops ?? [])
+    .find(({ id }) => id === stopId);
 
 export const stopQuery = (stopId: string, language: Language) =>
   queryOptions({
     queryKey: ['stop', stopId, language],
     queryFn: ({ signal }) => backend.stop(stopId, signal),
+    initialData: () => listedStop(stopId, language),
     staleTime: HOUR_MS,
   });
 

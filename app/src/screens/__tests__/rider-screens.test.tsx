@@ -73,6 +73,13 @@ describe('stops', () => {
     expect(screen.queryByLabelText(/Linden|Market/)).toBeNull();
   });
 
+  test('a nearby stop opens under its own name before the backend answers', async () => {
+    await open('nearby');
+    standIn.mode = 'timeout';
+    await press(/^Market, to Park/);
+    expect(screen.getByRole('heading', { name: 'Market' })).toBeTruthy();
+  });
+
   test.each([
     ['denied', () => (phone.location.status = 'denied'), /^Location is off/],
     [
