@@ -18,16 +18,17 @@ const runSchema = z.object({
 export const stopWeekSchema = z.object({ dates: z.array(dateSchema), runs: z.array(runSchema) });
 type StopWeek = z.infer<typeof stopWeekSchema>;
 
-/** With each scheduled instant as `atMs`. Live delays can put a day's departures out of this order. */
-export const inScheduleOrder = (departures: Arrival[]): (Arrival & { atMs: number })[] =>
+/** Each with its scheduled instant. Live delays can put a day's departures out of this order. */
+export const inScheduleOrder = (departures: Arrival[]): { departure: Arrival; atMs: number }[] =>
   departures
-    .map((departure) => ({ ...departure, atMs: Date.parse(departure.scheduledAt) }))
+    .map((departure) => ({ departure, atMs: Date.parse(departure.scheduledAt) }))
     .sort((a, b) => a.atMs - b.atMs);
 
 function packDay(date: string, lineId: string, departures: Arrival[]): StopWeek['runs'] {
   const runs = new Map<string, StopWeek['runs'][number]>();
   const lastMs = new Map<string, number>();
-  for (const { headsign, scheduledAt, atMs } of inScheduleOrder(departures)) {
+  for (const { departure, atMs } of inScheduleOrder(departures)) {
+    const { headsign, scheduledAt } = departure;
     const run = runs.get(headsign);
     if (run) run.gapsSeconds.push((atMs - (lastMs.get(headsign) ?? atMs)) / SECOND_MS);
     else runs.set(headsign, { date, lineId, headsign, firstAt: scheduledAt, gapsSeconds: [] });
@@ -74,5 +75,5 @@ export function departuresInWeek(week: StopWeek, stop: Stop, date: string): Arri
       };
     });
   });
-  return inScheduleOrder(departures);
+  return inScheduleOrder(departures).map(({ departure }) => departure);
 }

@@ -23,7 +23,8 @@ export const headsignsOf = (departures: Arrival[]): string[] => [
 /** A day's departures by the city's hours. The hour that autumn repeats is listed twice. */
 export function byHour(departures: Arrival[], offsets: UtcOffsets): TimetableHour[] {
   const hours: TimetableHour[] = [];
-  for (const { atMs, headsign, isCancelled } of inScheduleOrder(departures)) {
+  for (const { departure, atMs } of inScheduleOrder(departures)) {
+    const { headsign, isCancelled } = departure;
     let hour = hours.at(-1);
     if (!hour || atMs >= hour.startMs + HOUR_MS) hours.push((hour = hourOf(atMs, offsets)));
     const minutes = String(Math.floor((atMs - hour.startMs) / MINUTE_MS)).padStart(2, '0');
