@@ -24,6 +24,17 @@ const UNIT_FORMS: Record<Language, Record<CountedUnit, [one: string, many: strin
 export const counted = (count: number, unit: CountedUnit, lang: Language): string =>
   `${count} ${UNIT_FORMS[lang][unit][count === 1 ? 0 : 1]}`;
 
+const FEMININE_COUNT =
+  /(?<![\d:.,])(?:1 (?=минута|спирка|станция)|(?:2|[2-9][12]) (?=минути|спирки|станции))/g;
+
+/** A Bulgarian voice may read 1 and 2 as един and два, also before a feminine noun. */
+export const withCountsForVoice = (text: string): string =>
+  text.replace(FEMININE_COUNT, (digits) => {
+    const ones = Number(digits) % 10;
+    const tens = Number(digits) - ones;
+    return `${tens > 0 ? `${tens} и ` : ''}${ones === 1 ? 'една' : 'две'} `;
+  });
+
 /** Steps of 5 m below 100 m and of 50 m from there, and never zero. */
 export function roundedMetres(metres: number): number {
   const step = metres < 100 ? 5 : 50;

@@ -1,4 +1,5 @@
 import type { CuePriority } from '@transit/core/guidance';
+import { withCountsForVoice } from '@transit/core/wording';
 import { audioFocus, speech, type Manner } from '@/services/device';
 
 /** `blocked` is a phone call; `failed` is an engine that refused the words or never answered. */
@@ -79,10 +80,11 @@ async function voice(mine: NonNullable<typeof turn>): Promise<Ending | 'cutOff'>
   const speakingMs = (words.text.length * MS_PER_LETTER) / Math.min(words.manner.rate, 1);
   mine.deadlineMs = Date.now() + START_UP_MS + speakingMs;
   wakeAt(mine.deadlineMs);
-  let outcome = await speech.speak(words.text, words.manner);
+  const text = withCountsForVoice(words.text);
+  let outcome = await speech.speak(text, words.manner);
   // The chosen voice may be one that needs a connection.
   if (outcome === 'failed' && words.manner.voiceId && turn === mine) {
-    outcome = await speech.speak(words.text, { ...words.manner, voiceId: undefined });
+    outcome = await speech.speak(text, { ...words.manner, voiceId: undefined });
   }
   return outcome === 'done' ? 'said' : outcome;
 }

@@ -1,5 +1,12 @@
 import { describe, expect, it } from 'vitest';
-import { counted, roundedMetres, spokenDistance, spokenDuration, spokenLine } from '../index.ts';
+import {
+  counted,
+  roundedMetres,
+  spokenDistance,
+  spokenDuration,
+  spokenLine,
+  withCountsForVoice,
+} from '../index.ts';
 
 describe('quantities', () => {
   it.each([
@@ -23,6 +30,18 @@ describe('quantities', () => {
       spokenDistance(4, 'bg'),
     ]).toEqual(['1 спирка', '2 спирки', '21 станции', '5 метра']);
   });
+
+  it.each([
+    ['След 1 минута и 2 спирки.', 'След една минута и две спирки.'],
+    ['Още 21 минути, 22 станции.', 'Още 20 и една минути, 20 и две станции.'],
+    ['1 час и 12 минути, 11 спирки, 2 метра', '1 час и 12 минути, 11 спирки, 2 метра'],
+    [
+      'В 13:02 спирки няма. Трамвай 22 спирка няма.',
+      'В 13:02 спирки няма. Трамвай 22 спирка няма.',
+    ],
+  ])('gives a voice the feminine one and two: %s', (text, spoken) =>
+    expect(withCountsForVoice(text)).toBe(spoken),
+  );
 
   it('words a duration in hours and minutes, and never as nothing', () => {
     expect([0.2, 60, 125].map((minutes) => spokenDuration(minutes, 'bg'))).toEqual([

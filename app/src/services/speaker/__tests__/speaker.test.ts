@@ -35,6 +35,12 @@ beforeEach(async () => {
 });
 
 describe('the speech queue', () => {
+  it('gives the voice a feminine count as a word', async () => {
+    enqueue([cue('Слезте след 2 спирки.')]);
+    await hearTheRest();
+    expect(phone.spoken).toEqual(['Слезте след две спирки.']);
+  });
+
   it('cuts off lesser speech for a critical cue, and comes back to it', async () => {
     enqueue([cue('Next stop: Market.')]);
     await settle();
