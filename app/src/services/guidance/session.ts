@@ -60,8 +60,9 @@ export function send(happening: Happening): void {
   if (happening.type === 'pause' || happening.type === 'end') silence('guidance');
   session.afterStep(happening, cues);
   if (useSettings.getState().vibration) {
-    // A second pattern would cut the first short, and the last cue is about where the rider is.
-    const pattern = cues.findLast((cue) => cue.vibration)?.vibration;
+    // A second pattern would cut the first short, so the most urgent cue alone is felt.
+    const felt = cues.filter((cue) => cue.vibration);
+    const pattern = (felt.findLast((cue) => cue.priority === 'critical') ?? felt.at(-1))?.vibration;
     if (pattern) vibration.play(pattern);
   }
   if (state.progress.status === 'ended') closeSession();

@@ -1,15 +1,17 @@
-import type { Mode } from '@transit/core/model';
+import type { Mode, WalkStep } from '@transit/core/model';
 import { MINUTE_MS } from '@transit/core/time';
 import { Platform } from 'react-native';
 import { fixed, standIn } from '@/services/backend/__tests__/stand-in';
 import { move, rest, shake } from '@/services/device/__tests__/hand';
 import { phone } from '@/services/device/__tests__/phone';
+import { androidRhythm } from '@/services/device/vibration-patterns';
 import { changeSettings } from '@/stores/settings';
 import { useTrip } from '@/stores/trip';
 import { send, startTrip } from '..';
 import { setUpNotices } from '../trip-notices';
 import './fresh-trip';
 import {
+  at,
   CROSSING_NORTH_M,
   EXIT_EAST_M,
   heard,
@@ -149,6 +151,19 @@ describe('a trip with the phone locked', () => {
     );
     expect(channelOf('progress')).toMatchObject({ importance: 4, enableVibrate: false });
     expect(shownOn('getOff')).toMatchObject([{ content: { interruptionLevel: 'timeSensitive' } }]);
+  });
+
+  it('gives the pattern of a crossing when a turn is warned of at the same fix', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const steps: WalkStep[] = [
+      { ...at([0, 5]), kind: 'crossing', atM: 5, instruction: '' },
+      { ...at([0, 25]), kind: 'turn', turn: 'left', atM: 25, instruction: '' },
+    ];
+    const legs = [walkLeg([0, 0], [0, 200], 'Library', steps)];
+    await startAndLock((itinerary) => startTrip({ ...itinerary, legs }));
+    await rider.stand(1);
+    expect(heard(/^(Crossing|Turn) ahead/)).toHaveLength(2);
+    expect(phone.vibrations).toEqual([androidRhythm('crossing')]);
   });
 
   it('still alerts, without a buzz, when vibration is turned off', async () => {
