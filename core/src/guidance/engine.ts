@@ -4,6 +4,7 @@ import { clearProblem, draftOf, say, type Draft } from './draft.ts';
 import type { GuidanceEvent, GuidanceSettings } from './events.ts';
 import { settle, takeFixes } from './follow.ts';
 import { currentInstruction, whereAmIMessage } from './instruction.ts';
+import { isMetroChange } from './legs.ts';
 import type { Cue } from './outputs.ts';
 import { beginLeg, firstPhase, stageOf } from './phases.ts';
 import { takeAction, takeFailure, takeNewPlan, takeNewWalk } from './recovery.ts';
@@ -96,15 +97,19 @@ export const isUnderWay = ({ progress }: GuidanceState): boolean =>
   progress.status === 'active' || progress.status === 'paused';
 
 /** A batch can span several legs. What it said of those that are over is no longer true. */
-function stillTrue({ cues, progress }: Draft): Cue[] {
+function stillTrue(draft: Draft): Cue[] {
+  const { cues, progress } = draft;
   if (progress.status === 'arrived')
     return cues.filter(({ kind }) => kind === 'arrived' || kind === 'answer');
   return cues.flatMap((cue) => {
     if (cue.kind === 'wait' && progress.phase.type === 'ride') return [];
     if (cue.legIndex === progress.legIndex) return [cue];
     // The briefing is given on the way to the train, and is about the train.
-    const isBriefing = cue.kind === 'metro' && cue.legIndex === progress.legIndex - 1;
-    return isBriefing ? [{ ...cue, legIndex: progress.legIndex }] : [];
+    const isBriefing = cue.kind === 'metro';
+    // Between two trains the clock alone ends the walk, perhaps before the rider has begun it.
+    const isUnseenChange = cue.kind === 'walk' && isMetroChange(draft, cue.legIndex);
+    const isForNextLeg = (isBriefing || isUnseenChange) && cue.legIndex === progress.legIndex - 1;
+    return isForNextLeg ? [{ ...cue, legIndex: progress.legIndex }] : [];
   });
 }
 

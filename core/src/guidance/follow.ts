@@ -10,12 +10,8 @@ import { askBackend, startingPoint } from './problems.ts';
 import { announceRide, ARRIVING_M, reassureRide } from './ride/announce-ride.ts';
 import { announceUnseenRide, announceUnseenTrain } from './ride/announce-unseen.ts';
 import { followMetro, followMetroByTime, isStaleUnderground } from './ride/follow-metro.ts';
-import {
-  followHaltAtExit,
-  followRide,
-  followRideOutOfSight,
-  mayStillBeAboard,
-} from './ride/follow-ride.ts';
+import { followHaltAtExit, followRide, followRideOutOfSight } from './ride/follow-ride.ts';
+import { forgetRideLeft, mayStillBeAboard } from './ride/just-left.ts';
 import { keepsWalkingPace } from './ride/on-foot.ts';
 import { isEstimated } from './ride/running-times.ts';
 import { isCarriedPast, reportMissedStop, watchRide } from './ride/watch-ride.ts';
@@ -37,8 +33,6 @@ const LIMITS = {
   wait: { accuracyM: 100, freshSeconds: 20, lostSeconds: 120 },
   ride: { accuracyM: 100, freshSeconds: 20, lostSeconds: 45 },
 };
-/** Longer than any halt at a stop: a rider who is still there has got off. */
-const STILL_ABOARD_SECONDS = { walk: 150, wait: 60, ride: 0 };
 const REACHED_CARD_SECONDS = 12;
 
 /** After a missed stop, the trip goes on from wherever the rider next walks. */
@@ -125,10 +119,7 @@ function followTime(draft: Draft): void {
     if (isMetro(stage.leg)) followMetroByTime(draft, stage);
     else followRideOutOfSight(draft, stage);
   }
-  if (
-    secondsSince(draft, progress.justLeft?.at ?? null) > STILL_ABOARD_SECONDS[progress.phase.type]
-  )
-    progress.justLeft = null;
+  forgetRideLeft(draft);
   if (secondsSince(draft, progress.reached?.at ?? null) > REACHED_CARD_SECONDS)
     progress.reached = null;
   if (progress.ask && !progress.ask.from) {
@@ -157,8 +148,7 @@ function announcePlace(draft: Draft, stage: Stage, sample: Sample): void {
   // Turns and crossings mean nothing to someone who is still being carried.
   if (motion.isRiding && justLeft) return;
   // A kerb is warned of in any case, but which way a vehicle is creeping is not the rider's doing.
-  if (leftRide && mayStillBeAboard(motion, leftRide, sample))
-    return warnAhead(draft, stage, sample);
+  if (mayStillBeAboard(draft)) return warnAhead(draft, stage, sample);
   watchWalk(draft, stage, sample);
   announceWalk(draft, stage, sample);
 }

@@ -3,10 +3,9 @@ import type { Language } from '../model/index.ts';
 import { SPOKEN_WORDS, sentences } from '../wording/index.ts';
 import { prefaced, secondsSince, type Message } from './draft.ts';
 import type { NearbyPlace } from './events.ts';
-import { rideJustLeft } from './legs.ts';
 import { stageOf } from './phases.ts';
 import { problemMessage } from './problems.ts';
-import { mayStillBeAboard } from './ride/follow-ride.ts';
+import { mayStillBeAboard } from './ride/just-left.ts';
 import { rideInstruction } from './ride/ride-messages.ts';
 import { isEstimated } from './ride/running-times.ts';
 import { likeliestM } from './sensing/track.ts';
@@ -24,7 +23,7 @@ export const signalLostMessage =
 
 /** What to do now, worded afresh: the last cue may be minutes out of date. */
 export function currentInstruction(state: GuidanceState): Message {
-  const { problem, isSignalLost, status, motion } = state.progress;
+  const { problem, isSignalLost, status } = state.progress;
   const stage = stageOf(state);
   if (status === 'arrived') return (words) => words.arrived(words.name(stage.leg.toName));
   if (status === 'ended') return (words) => words.ended;
@@ -34,9 +33,9 @@ export function currentInstruction(state: GuidanceState): Message {
       : stage.type === 'wait'
         ? waitMessage(state, stage, 'at')
         : rideInstruction(state, stage, isEstimated(state, stage));
-  const leftRide = rideJustLeft(state);
-  const mayBeAboard = leftRide && motion.last && mayStillBeAboard(motion, leftRide, motion.last);
-  const instruction = mayBeAboard ? prefaced((words) => words.onceOff, ordinary) : ordinary;
+  const instruction = mayStillBeAboard(state)
+    ? prefaced((words) => words.onceOff, ordinary)
+    : ordinary;
   return (words) =>
     sentences(
       status === 'paused' && words.paused,

@@ -15,7 +15,7 @@ import {
 } from './wait/departures.ts';
 import { waitMessage, type Waiting } from './wait/wait-messages.ts';
 import { briefMetro } from './walk/announce-walk.ts';
-import { placeOnWalk } from './walk/follow-walk.ts';
+import { placeAtStart, placeOnWalk } from './walk/follow-walk.ts';
 import { lastMetresMessage, walkStartMessage } from './walk/walk-messages.ts';
 import type { Walking } from './walk/walk-place.ts';
 import { walkRouteOf } from './walk/walk-route.ts';
@@ -73,22 +73,29 @@ interface Entry {
   /** The leg before, if the rider has just completed it. */
   after?: Leg['type'];
   isEstimated?: boolean;
+  /** The vehicle has halted, and the rider has not been seen to leave it. */
+  isAtDoors?: boolean;
   /** What is left of the walk before. */
   lastMetres?: Message;
 }
 
-function beginWalk(draft: Draft, walking: Walking, { preface, isEstimated }: Entry): void {
+function beginWalk(
+  draft: Draft,
+  walking: Walking,
+  { preface, isEstimated, isAtDoors }: Entry,
+): void {
   const { last } = draft.progress.motion;
   if (last && !isEstimated && secondsSince(draft, last.time) <= FRESH_FIX_SECONDS) {
     placeOnWalk(draft, walking, last);
     walking.phase.offSince = null;
+    if (isAtDoors) placeAtStart(walking, last);
   }
   walking.phase.hasToldWay = askedWayOn(draft, walking) !== null;
   say(draft, 'walk', prefaced(preface, walkStartMessage(draft, walking)));
 }
 
 function beginWait(draft: Draft, waiting: Waiting, entry: Entry): void {
-  const { preface, after, isEstimated, lastMetres } = entry;
+  const { preface, after, isEstimated, isAtDoors, lastMetres } = entry;
   const { leg, phase } = waiting;
   const { legIndex, clock } = draft.progress;
   const planned = listedTrip(draft, legIndex, leg.tripId) ?? plannedDeparture(leg);
@@ -104,7 +111,7 @@ function beginWait(draft: Draft, waiting: Waiting, entry: Entry): void {
   awaitDeparture(draft, waiting, isNews ? null : isPlannedNext ? planned : next);
   phase.toldFirstLineId = lineBefore(draft, phase.departure)?.id ?? null;
 
-  const opening = after === 'walk' && !isEstimated ? 'reached' : 'at';
+  const opening = after === 'walk' && !isEstimated && !isAtDoors ? 'reached' : 'at';
   const stopId = boardingCall(leg).stopId;
   say(draft, 'wait', prefaced(preface, waitMessage(draft, waiting, opening, lastMetres)), {
     stopId,
@@ -149,13 +156,17 @@ function closeWalk(draft: Draft, leg: WalkLeg, walking: Walking): void {
 
 export function finishLeg(
   draft: Draft,
-  ending: Pick<Entry, 'at' | 'isEstimated'> & { isByRider?: boolean; isSurelyOff?: boolean } = {},
+  ending: Pick<Entry, 'at' | 'isEstimated' | 'isAtDoors'> & {
+    isByRider?: boolean;
+    isSurelyOff?: boolean;
+  } = {},
 ): void {
   const { progress } = draft;
   const stage = stageOf(draft);
   const { leg } = stage;
   const isByRider = ending.isByRider ?? false;
-  const isByFix = stage.type === 'walk' && !isByRider && ending.at === undefined;
+  const isByFix =
+    stage.type === 'walk' && !isByRider && !ending.isAtDoors && ending.at === undefined;
   const lastMetres = isByFix ? lastMetresMessage(draft, stage) : undefined;
   if (isLastLeg(draft)) {
     if (progress.status === 'active' || isByRider) arrive(draft, leg, isByRider, lastMetres);
@@ -167,6 +178,7 @@ export function finishLeg(
     closeWalk(draft, stage.leg, stage);
     const isBeforeWalk = legAt(draft, progress.legIndex + 1)?.type === 'walk';
     if (isBeforeWalk) preface = (words) => words.reached(words.name(leg.toName));
+    if (ending.isAtDoors) preface = (words) => words.onceOff;
   } else if (!isByRider && !ending.isSurelyOff) {
     progress.justLeft = { legIndex: progress.legIndex, at: progress.clock.now };
     preface = (words) => words.onceOff;

@@ -74,7 +74,7 @@ function replaceLegs(draft: Draft, legs: Leg[], source: Itinerary): void {
   const allLegs = [...plan.itinerary.legs.slice(0, progress.legIndex), ...legs];
   const revision = plan.revision + 1;
   draft.plan = { revision, itinerary: { ...source, id: plan.itinerary.id, legs: allLegs } };
-  Object.assign(progress, { planRevision: revision, listed: null, justLeft: null });
+  Object.assign(progress, { planRevision: revision, listed: null });
 }
 
 export function takeNewWalk(draft: Draft, leg: WalkLeg): void {
@@ -109,6 +109,7 @@ export function takeNewPlan(draft: Draft, itinerary: Itinerary): void {
     problem?.kind === 'missedStop' && ask?.from && 'stopId' in ask.from && !ask.isByRider;
   const missed = isFromNextStop ? rideAt(draft, problem.legIndex) : undefined;
   const onward = missed && onwardRide(missed);
+  draft.progress.justLeft = null;
   replaceLegs(draft, [...(onward ? [onward] : []), ...itinerary.legs], itinerary);
   if (!onward) return beginLeg(draft, legIndex, { preface: (words) => words.newPlan });
   moveToLeg(draft, legIndex, clock.now);

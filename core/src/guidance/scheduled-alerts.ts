@@ -71,7 +71,7 @@ function metroAlerts(state: GuidanceState): ScheduledAlert[] {
         text: message(words),
       });
     };
-    for (const { kind, at, message } of timedAlerts(ride, anchor)) {
+    for (const { kind, at, message } of timedAlerts(state, legIndex, anchor)) {
       if (!riding || isStillToCome(riding, kind)) leave(kind, kind, at, message);
     }
     const later = nextTrainAlert(state, legIndex, anchor);

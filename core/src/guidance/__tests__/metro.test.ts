@@ -35,6 +35,42 @@ describe('the metro', () => {
     expect(rider.view).toMatchObject({ problem: null, card: { phase: 'wait' } });
   });
 
+  it('does not take a gap in the fixes for going down, with a crossing still to come', () => {
+    const steps = walkLeg([at(0, -200), at(0)], [{ kind: 'crossing', atM: 185 }]).steps;
+    const rider = new Rider(itineraryOf({ ...toStation, steps }, train), at(0, -200));
+    rider.walk(at(0, -55)).tick(40).walk(at(0, -20));
+    expect(rider.heard('crossing', 'wait')).toEqual(['Crossing ahead, in 30 metres.']);
+  });
+
+  it('says where the map has no entrance or exit', () => {
+    const legs = [{ ...toStation, toDoorway: undefined }, train, fromStation];
+    const rider = tickTo(new Rider(itineraryOf(...legs), at(0, -200)).walk(at(0, -15)), 560);
+    expect(rider.heard('metro')[0]).toMatch(
+      /^The station is near here\. Its entrance is not mapped/,
+    );
+    expect(rider.appear(at(5000)).walk(at(5000, 10)).heard('walk')[1]).toMatch(
+      /^The exits of this station are not mapped/,
+    );
+  });
+
+  it('tells of a crossing by the exit while still on the train, also by notification', () => {
+    const out = walkLeg([at(5000), at(5000, 200)], [{ kind: 'crossing', atM: 30 }]);
+    const rider = new Rider(itineraryOf(toStation, train, out), at(0, -200)).walk(at(0, -15));
+    const notice = /There is a crossing right outside the station\.$/;
+    expect(scheduledAlerts(rider.state).at(-1)?.text).toMatch(notice);
+    expect(tickTo(rider, 449).heard('getOff')[0]).toMatch(notice);
+  });
+
+  it('says to change platforms, though the change is shorter than the doubt about the train', () => {
+    const second = eastboundRide([5000, 6000], { mode: 'metro', leavesAt: LEAVES_AT + 900_000 });
+    const legs = [train, walkLeg([at(5000), at(5000, 40)]), second];
+    const rider = tickTo(new Rider(itineraryOf(...legs), at(0)), 600);
+    expect(rider.heard('walk')).toEqual([
+      expect.stringMatching(/Change platforms inside the station\.$/),
+    ]);
+    expect(rider.heard('metro').join()).not.toMatch(/not mapped/);
+  });
+
   it('warns by running times with no fix and no tap, early enough for a fast train, and never orders', () => {
     const rider = tickTo(goneDown(), 449);
     expect(rider.heard('getReady', 'getOff', 'signalLost')).toEqual([

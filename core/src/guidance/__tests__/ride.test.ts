@@ -132,6 +132,35 @@ describe('stops and alerts', () => {
     ]);
   });
 
+  it('warns of the first crossing, though the fix from the vehicle lies beyond it', () => {
+    const walk = walkLeg(
+      [at(2000, -5), at(2000, 40)],
+      [
+        { kind: 'crossing', atM: 0, street: 'Shipka' },
+        { kind: 'turn', atM: 14, turn: 'left' },
+      ],
+    );
+    const rider = Object.assign(aboard([bus, walk]), { quirks: { accuracy: 15 } });
+    expect(rider.ride(at(1900), at(2000, 18)).stand(8).heard('walk', 'crossing', 'turn')).toEqual([
+      'Once you are off: walk 45 metres to Library. Walk north.',
+      'Crossing ahead: Shipka. Then turn left.',
+    ]);
+  });
+
+  it('does not say "You have arrived" to a rider who may still be on board', () => {
+    const rider = aboard([bus, walkLeg([at(2000, -5), at(1985, -15)])]).ride(at(1985));
+    expect(rider.stand(30).heard('walk', 'arrived')).toEqual([expect.stringMatching(/^Once you/)]);
+    expect(rider.stand(30).view.status).toBe('arrived');
+  });
+
+  it('does not say "You have reached" a stop a few steps on, before the doors open', () => {
+    const step = walkLeg([at(2000, -5), at(2012, -5)]);
+    const rider = aboard([bus, step, eastboundRide([2012, 2600], { mode: 'tram' })]);
+    expect(rider.ride(at(2000)).stand(10).heard('wait')).toEqual([
+      expect.stringMatching(/^Once you are off: at the stop Alder, wait for tram 94/),
+    ]);
+  });
+
   it('says "this stop" when the first fix after the stop before is at the rider\'s own', () => {
     const rider = aboard([eastboundRide([0, 600, 750])])
       .ride(at(600))
@@ -383,11 +412,34 @@ describe('being carried off', () => {
       ]);
     });
 
+    it('speaks of both, too, when it creeps away for minutes', () => {
+      const rider = aboard([bus, tram]).ride(at(2000)).stand(20).forget().go(1, at(2120));
+      expect(rider.ride(at(2200)).heard('board')).toEqual([
+        expect.stringMatching(/^If you have changed/),
+      ]);
+    });
+
     it('has no doubt after a longer wait', () => {
       expect(leavingAfter(90).heard('board')).toEqual([
         expect.stringMatching(/^You are on tram 94/),
       ]);
     });
+  });
+
+  it('says so after minutes in a jam beyond the stop, though a new walk was fetched', () => {
+    const rider = aboard().ride(at(2000)).stand(15).go(0.6, at(2060));
+    const leg = walkLeg([at(2060, -5), at(2000, -300)]);
+    rider.send({ type: 'newWalk', requestId: rider.routeRequest!.id, leg }).go(0.6, at(2150));
+    expect(rider.ride(at(2250)).heard('missedStop')).toHaveLength(1);
+  });
+
+  it.each([15, 70])('takes no bus above the line for the train, after a halt of %d s', (halt) => {
+    const train = eastboundRide([2000, 3000, 4000], { mode: 'metro', leavesAt: NOON + 600_000 });
+    const rider = aboard([bus, walkLeg([at(2000, -5), at(2000, -6)]), train]);
+    rider.ride(at(2000)).stand(halt).forget().ride(at(2300));
+    expect(rider.heard('board', 'missedStop')).toEqual([
+      'You have passed your stop, Elm. Get off at the next stop: Fir.',
+    ]);
   });
 
   it('takes no leap back onto the walk for a ride past the stop', () => {

@@ -136,6 +136,19 @@ describe('warnings', () => {
     expect(poor.walk(at(100), at(100, 20)).heard('turn', 'reminder')).toHaveLength(1);
   });
 
+  it.each([
+    [[{ ...crossing, atM: 85 }], crossing, 'Between the two crossings, turn left.'],
+    [[{ ...crossing, atM: 85 }], { ...crossing, atM: 200 }, 'After the crossing, turn left.'],
+    [
+      [],
+      { kind: 'straight', atM: 103, feature: 'stepsDown' },
+      'About here, turn left. Then steps down.',
+    ],
+  ] as const)('sets a reminder among the points beside its turn', (before, after, words) => {
+    const rider = straight([...before, { kind: 'turn', atM: 100, turn: 'left' }, after]);
+    expect(rider.walk(at(100)).heard('reminder')).toEqual([words]);
+  });
+
   it('warns of a stretch with no pavement, and shows it while it lasts', () => {
     const rider = straight([{ kind: 'noPavement', atM: 100, lengthM: 150 }]).walk(at(150));
     expect(rider.heard('noPavement')).toEqual([
@@ -316,6 +329,12 @@ describe('arriving', () => {
       .stand(40);
     expect(rider.view.status).toBe('active');
     expect(rider.walk(at(499)).view.status).toBe('arrived');
+  });
+
+  it('is not taken from a fix that fits both sides of a street still to be crossed', () => {
+    const across = walkLeg([at(0), at(25), at(25, 12), at(0, 12)], [{ ...crossing, atM: 25 }]);
+    const rider = new Rider(itineraryOf(across), at(0)).appear(at(10)).appear(at(12, 14), 15);
+    expect(rider.view.status).toBe('active');
   });
 
   it("takes the rider's word", () => {

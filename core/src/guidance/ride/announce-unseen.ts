@@ -47,7 +47,8 @@ export function announceUnseenRide(draft: Draft, riding: Riding): void {
 
   if (phase.hasToldEstimate || secondsSince(draft, phase.anchor.at) < UNSEEN_SECONDS.timetable)
     return;
-  if (draft.progress.clock.now < timedAlerts(leg, phase.anchor).at(-1)!.at) return;
+  const { clock, legIndex } = draft.progress;
+  if (clock.now < timedAlerts(draft, legIndex, phase.anchor).at(-1)!.at) return;
   phase.hasToldEstimate = true;
   say(draft, 'estimate', (words) => words.stopEstimate(exitName(leg, words)), {
     title: (words) => words.getReadyTitle,
@@ -66,7 +67,7 @@ function warnForNextTrain(draft: Draft, { phase }: Riding): void {
 export function announceUnseenTrain(draft: Draft, riding: Riding): void {
   const { leg, phase } = riding;
   const { now } = draft.progress.clock;
-  const latest = timedAlerts(leg, phase.anchor)
+  const latest = timedAlerts(draft, draft.progress.legIndex, phase.anchor)
     .filter(({ at }) => at <= now)
     .at(-1);
 

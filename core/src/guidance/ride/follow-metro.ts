@@ -11,7 +11,7 @@ import { STATION_MOUTH_M } from '../walk/follow-walk.ts';
 import { remainingWalkM } from '../walk/walk-place.ts';
 import { advance, followRide, isOnNextWalk } from './follow-ride.ts';
 import { keepsWalkingPace } from './on-foot.ts';
-import { rideLengthMessage, stopsLeft, type Riding } from './ride-messages.ts';
+import { arrivingMessage, rideLengthMessage, stopsLeft, type Riding } from './ride-messages.ts';
 import { rideRouteOf, trackedOnRide } from './ride-route.ts';
 import {
   exitExpectedAt,
@@ -139,9 +139,7 @@ export function correctStation(draft: Draft, riding: Riding, call: number): void
   if (station === exitCall(leg)) {
     phase.alert = 'arriving';
     phase.alertAt = draft.progress.clock.now;
-    say(draft, 'arriving', (words) => words.arriving(words.name(station.name)), {
-      stopId: station.stopId,
-    });
+    say(draft, 'arriving', arrivingMessage(draft, leg), { stopId: station.stopId });
     return;
   }
   phase.alert = stopsLeft(riding) === 1 ? 'getReady' : null;

@@ -3,9 +3,9 @@ import type { RideLeg } from '../../model/index.ts';
 import { hasProblem, secondsSince, type Draft } from '../draft.ts';
 import { exitCall, isLastLeg, isNearStation, legAt } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
-import { recentOutageSeconds, slowSeconds, trailBefore } from '../sensing/motion.ts';
+import { recentOutageSeconds, slowSeconds } from '../sensing/motion.ts';
 import { offSinceAfter, surestM } from '../sensing/track.ts';
-import type { Motion, Sample } from '../state.ts';
+import type { Sample } from '../state.ts';
 import { isOnWalk } from '../walk/walk-place.ts';
 import { ARRIVING_M } from './announce-ride.ts';
 import { hasWalkedAway } from './on-foot.ts';
@@ -23,7 +23,6 @@ const WALK_FROM_STOP_M = 100;
  * and at the trip's end there is no hurry.
  */
 const HALT_SECONDS = { atStop: 6, nearStop: 120, lastLeg: 45 };
-const LEAVING = { metres: 6, seconds: 9 };
 const OUT_OF_SIGHT_SECONDS = 75;
 
 /** A vehicle standing at a stop seems to be a little past it half the time. */
@@ -144,15 +143,7 @@ export function followHaltAtExit(draft: Draft, { leg, phase }: Riding): void {
     Math.min(saidSeconds, secondsSince(draft, motion.slowSince)) >= HALT_SECONDS.nearStop &&
     metresBetween(motion.last, exitCall(leg)) <= ARRIVING_M + motion.last.accuracy;
   const neededSeconds = isLastLeg(draft) ? HALT_SECONDS.lastLeg : HALT_SECONDS.atStop;
-  if (haltSeconds >= neededSeconds || isLongHaltNearby) finishLeg(draft);
-}
-
-/** By the stop of a ride that has just ended, and not yet moving away from it. */
-export function mayStillBeAboard({ trail }: Motion, ride: RideLeg, sample: Sample): boolean {
-  const distanceM = metresBetween(sample, exitCall(ride));
-  const before = trailBefore(trail, sample, LEAVING.seconds) ?? sample;
-  const isLeaving = distanceM - metresBetween(before, exitCall(ride)) >= LEAVING.metres;
-  return distanceM <= ARRIVING_M + sample.accuracy && !isLeaving;
+  if (haltSeconds >= neededSeconds || isLongHaltNearby) finishLeg(draft, { isAtDoors: true });
 }
 
 /** A rider who steps off and goes straight down to the metro may give no fix at the stop. */

@@ -13,6 +13,8 @@ export interface Riding {
 
 /** A change this short is a step along the kerb, not a walk. */
 const SAME_KERB_M = 20;
+/** A rider who comes up from a train can walk this far before the fixes show it. */
+const UNSEEN_AFTER_TRAIN_M = 40;
 
 export const stopsLeft = ({ leg, phase }: Riding): number => leg.calls.length - 1 - phase.leftCall;
 
@@ -78,25 +80,35 @@ export const getOffMessage =
     );
 
 /** The walk's own warning would come after the first steps, which is too late for a kerb this near. */
-export function arrivingMessage(state: GuidanceState, ride: RideLeg): Message {
-  const next = legAt(state, state.progress.legIndex + 1);
+function crossingNotice(state: GuidanceState, rideIndex: number, words: CueWords): string | false {
+  const next = legAt(state, rideIndex + 1);
+  const isByTrain = isMetro(legAt(state, rideIndex));
+  const nearM = isByTrain ? UNSEEN_AFTER_TRAIN_M : SAME_KERB_M;
   const isByCrossing =
     next?.type === 'walk' &&
-    !isMetro(ride) &&
-    walkRouteOf(next).prompts.some(({ kind, atM }) => kind === 'crossing' && atM <= SAME_KERB_M);
-  return (words) =>
-    sentences(words.arriving(exitName(ride, words)), isByCrossing && words.crossingAtStop);
+    walkRouteOf(next).prompts.some(({ kind, atM }) => kind === 'crossing' && atM <= nearM);
+  return isByCrossing && (isByTrain ? words.crossingAtExit : words.crossingAtStop);
 }
 
-export const stationNearMessage =
-  (ride: RideLeg): Message =>
+export const arrivingMessage =
+  (state: GuidanceState, ride: RideLeg): Message =>
   (words) =>
+    sentences(
+      words.arriving(exitName(ride, words)),
+      crossingNotice(state, state.progress.legIndex, words),
+    );
+
+export function stationNearMessage(state: GuidanceState, rideIndex: number): Message {
+  const ride = rideAt(state, rideIndex)!;
+  return (words) =>
     sentences(
       words.stationNear(exitName(ride, words)),
       ride.calls.length > 2 && words.mayNotBeNext,
       stationBefore(ride, words),
       words.listenForStation,
+      crossingNotice(state, rideIndex, words),
     );
+}
 
 /** For Repeat. `isEstimated` when the place comes from running times. */
 export function rideInstruction(
@@ -106,7 +118,7 @@ export function rideInstruction(
 ): Message {
   const { leg, phase } = riding;
   const isAlerted = phase.alert === 'getOff' || phase.alert === 'arriving';
-  if (isAlerted && isEstimated) return stationNearMessage(leg);
+  if (isAlerted && isEstimated) return stationNearMessage(state, state.progress.legIndex);
   if (phase.alert === 'arriving') return arrivingMessage(state, leg);
   if (isAlerted) return getOffMessage(state, leg);
   return (words) =>

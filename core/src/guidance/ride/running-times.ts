@@ -50,7 +50,8 @@ export interface TimedAlert {
 }
 
 /** Both come before the station even if the train runs fast, and so promise no exact place. */
-export function timedAlerts(ride: RideLeg, anchor: Anchor): TimedAlert[] {
+export function timedAlerts(state: GuidanceState, legIndex: number, anchor: Anchor): TimedAlert[] {
+  const ride = rideAt(state, legIndex)!;
   const exitAt = exitExpectedAt(ride, anchor);
   const previousAt = expectedAt(ride, anchor, ride.calls.length - 2);
   const getOffAt = exitWindow(ride, anchor).earliestAt - NOTICE_MS;
@@ -64,7 +65,11 @@ export function timedAlerts(ride: RideLeg, anchor: Anchor): TimedAlert[] {
       stationBefore(ride, words),
       words.listenForStation,
     );
-  const getOff: TimedAlert = { kind: 'getOff', at: getOffAt, message: stationNearMessage(ride) };
+  const getOff: TimedAlert = {
+    kind: 'getOff',
+    at: getOffAt,
+    message: stationNearMessage(state, legIndex),
+  };
   return ride.calls.length > 2
     ? [{ kind: 'getReady', at: getReadyAt, message: getReady }, getOff]
     : [getOff];
@@ -86,7 +91,8 @@ export function nextTrainAlert(
   return {
     at: Math.max(earliestAt - NOTICE_MS, exitExpectedAt(ride, anchor) + COMING_UP_MS),
     until: latestAt,
-    message: (words) => `${words.ifNextTrain} ${withoutCapital(stationNearMessage(ride)(words))}`,
+    message: (words) =>
+      `${words.ifNextTrain} ${withoutCapital(stationNearMessage(state, legIndex)(words))}`,
   };
 }
 

@@ -13,6 +13,8 @@ export interface Moment extends Point {
   speed: number;
   course: number;
   legIndex: number;
+  /** Along the leg's path, or null off it. */
+  alongM: number | null;
   isUnderground: boolean;
 }
 
@@ -69,14 +71,14 @@ class Journey {
     this.chance = chance;
   }
 
-  be({ lat, lon }: Point, speed: number, course: number): void {
+  be({ lat, lon }: Point, speed: number, course: number, alongM: number | null = null): void {
     const { time, legIndex, isUnderground } = this;
-    this.moments.push({ time, lat, lon, speed, course, legIndex, isUnderground });
+    this.moments.push({ time, lat, lon, speed, course, legIndex, alongM, isUnderground });
     this.time += SECOND_MS;
   }
 
   beOn(path: MeasuredPath, alongM: number, speed: number): void {
-    this.be(pointAlong(path, alongM), speed, bearingAlong(path, alongM));
+    this.be(pointAlong(path, alongM), speed, bearingAlong(path, alongM), alongM);
   }
 
   standOn(path: MeasuredPath, alongM: number, seconds: number): void {

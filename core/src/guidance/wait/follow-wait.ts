@@ -17,7 +17,7 @@ const AT_STATION_M = 250;
 const CREPT_M = 150;
 /** Outlasts a jump in the fixes. */
 const AWAY_SECONDS = 12;
-const QUICKEST_CHANGE_MS = 12 * SECOND_MS;
+const QUICKEST_CHANGE_MS = { onKerb: 12 * SECOND_MS, toTrain: 90 * SECOND_MS };
 const TRAIN_SPEED = 25;
 /** With no fix for this long, the rider is taken to be underground. */
 const UNSEEN_SECONDS = 20;
@@ -50,9 +50,12 @@ function hasCreptAlong(draft: Draft, { leg, phase }: Waiting, sample: Sample): b
 }
 
 /** A vehicle that leaves sooner than anyone could change to it is the one that the rider came on. */
-function hadTimeToChange({ progress: { justLeft, motion } }: Draft): boolean {
+function hadTimeToChange(draft: Draft, ride: RideLeg): boolean {
+  const { justLeft, motion } = draft.progress;
   if (!justLeft || recentOutageSeconds(motion, 60) > 0) return true;
-  return (motion.fastSince ?? Infinity) - justLeft.at >= QUICKEST_CHANGE_MS;
+  const isFromStreet = isMetro(ride) && !isMetro(rideJustLeft(draft));
+  const neededMs = QUICKEST_CHANGE_MS[isFromStreet ? 'toTrain' : 'onKerb'];
+  return (motion.fastSince ?? Infinity) - justLeft.at >= neededMs;
 }
 
 export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void {
@@ -68,7 +71,7 @@ export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void
   if (!isMetro(leg)) {
     phase.hasBeenAtStop ||= distanceM <= AT_STOP_M;
     const isRiding = showsBoarding(leg, phase.track, motion);
-    if ((isRiding || hasCreptAlong(draft, waiting, sample)) && hadTimeToChange(draft)) {
+    if ((isRiding || hasCreptAlong(draft, waiting, sample)) && hadTimeToChange(draft, leg)) {
       const orOnFootM = motion.fastSince === null ? distanceM : undefined;
       board(draft, leg, { track: phase.track, orStillOn: rideJustLeft(draft), orOnFootM });
     }
@@ -76,7 +79,9 @@ export function followWait(draft: Draft, waiting: Waiting, sample: Sample): void
   }
   const reachM = AT_STATION_M + (TRAIN_SPEED * (sample.time - phase.seenWaitingAt)) / SECOND_MS;
   if (distanceM <= reachM && showsBoarding(leg, phase.track, motion)) {
-    board(draft, leg, { track: phase.track });
+    // Buses run along the road above the line, and give the same fixes as a train.
+    if (hadTimeToChange(draft, leg))
+      board(draft, leg, { track: phase.track, orStillOn: rideJustLeft(draft) });
   } else if (distanceM <= AT_STATION_M || (!phase.hasBeenAtStop && phase.track.offM === null)) {
     phase.seenWaitingAt = sample.time;
     phase.hasBeenAtStop ||= distanceM <= AT_STATION_M;

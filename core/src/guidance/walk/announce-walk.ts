@@ -6,7 +6,7 @@ import { secondsBetween } from '../sensing/motion.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { Motion, Sample } from '../state.ts';
 import { promptMessage, reminderMessage } from './prompt-messages.ts';
-import { walkOnMessage, wayInMessage } from './walk-messages.ts';
+import { stationEntranceMessage, walkOnMessage } from './walk-messages.ts';
 import { remainingWalkM, type Walking } from './walk-place.ts';
 import {
   JUST_PASSED_M,
@@ -25,7 +25,7 @@ const BRISK_SPEED = 1.4;
 const FORGET_M = 150;
 const REMINDER_M = 6;
 const REMINDER_ACCURACY_M = 12;
-const BESIDE_CROSSING_M = { before: 25, after: 15 };
+const BESIDE_TURN_M = { before: 25, after: 15 };
 const BRIEFING_M = 80;
 const BREATH_SECONDS = 8;
 const SILENCE_SECONDS = { walking: 60, standing: 180 };
@@ -82,13 +82,6 @@ export function warnAhead(draft: Draft, walking: Walking, sample: Sample): void 
   }
 }
 
-function crossingBeside(steps: PlacedStep[], index: number): 'before' | 'after' | null {
-  const isBeside = (other: PlacedStep | undefined, limitM: number) =>
-    other?.step.kind === 'crossing' && Math.abs(other.atM - steps[index]!.atM) <= limitM;
-  if (isBeside(steps[index - 1], BESIDE_CROSSING_M.before)) return 'before';
-  return isBeside(steps[index + 1], BESIDE_CROSSING_M.after) ? 'after' : null;
-}
-
 function remind(draft: Draft, { leg, phase }: Walking, alongM: number): void {
   const { steps } = walkRouteOf(leg);
   const index = steps.findIndex(
@@ -97,7 +90,12 @@ function remind(draft: Draft, { leg, phase }: Walking, alongM: number): void {
   );
   if (index < 0) return;
   phase.reminded = [...phase.reminded.slice(-3), index];
-  say(draft, 'reminder', reminderMessage(steps[index]!.step, crossingBeside(steps, index)));
+  const { step, atM } = steps[index]!;
+  const beside = (other: PlacedStep | undefined, limitM: number) =>
+    other && Math.abs(other.atM - atM) <= limitM ? other.step : undefined;
+  const before = beside(steps[index - 1], BESIDE_TURN_M.before);
+  const after = beside(steps[index + 1], BESIDE_TURN_M.after);
+  say(draft, 'reminder', reminderMessage(step, before, after));
 }
 
 export function briefMetro(draft: Draft, walking: Walking): void {
@@ -105,7 +103,7 @@ export function briefMetro(draft: Draft, walking: Walking): void {
   if (!ride || !isMetro(ride) || walking.phase.hasBriefedMetro) return;
   walking.phase.hasBriefedMetro = true;
   say(draft, 'metro', (words) =>
-    sentences(wayInMessage(walking)(words), metroBriefing(ride)(words)),
+    sentences(stationEntranceMessage(draft, walking)(words), metroBriefing(ride)(words)),
   );
 }
 

@@ -3,6 +3,7 @@ import { roundedMetres } from '../../wording/index.ts';
 import { secondsSince, type Draft } from '../draft.ts';
 import { isLastLeg, isMetro, isMetroChange, isNearStation, legAt, plannedMs } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
+import { mayStillBeAboard } from '../ride/just-left.ts';
 import { hasStoodFor } from '../sensing/motion.ts';
 import { likeliestM, offSinceAfter, surestM } from '../sensing/track.ts';
 import type { Sample } from '../state.ts';
@@ -15,7 +16,10 @@ const ENTRANCE_ARRIVAL_M = 10;
 const CROSSED_M = 8;
 /** Losing the signal this near a station means that the rider has gone down. */
 export const STATION_MOUTH_M = 60;
-const GONE_DOWN_SECONDS = 15;
+/** Longer than an everyday gap in the fixes, and than the wait at a kerb that is still to come. */
+const GONE_DOWN_SECONDS = { clear: 28, beforeCrossing: 75 };
+/** A rider who has stayed by the stop for this long has got off. */
+const STEPPING_OFF_SECONDS = 45;
 
 /** Counts down freely, but goes up only for more than a fix's wobble. */
 function steadyDistance(shownM: number, metres: number): number {
@@ -31,30 +35,47 @@ export function placeOnWalk(draft: Draft, walking: Walking, sample: Sample): voi
   phase.shownM = steadyDistance(phase.shownM, remainingWalkM(walking));
 }
 
+/** A fix from the vehicle can lie beyond the walk's first kerb, or on its way back past the stop. */
+export function placeAtStart({ leg, phase }: Walking, { lat, lon, time }: Sample): void {
+  phase.track = { guesses: [{ alongM: 0, cost: 0 }], matched: { lat, lon, time }, offM: 0 };
+  phase.furthestM = 0;
+  phase.shownM = roundedMetres(walkRouteOf(leg).path.lengthM);
+}
+
+const hasCrossedBy = ({ leg }: Walking, alongM: number): boolean => {
+  const { path, lastCrossingM } = walkRouteOf(leg);
+  return alongM >= Math.min(lastCrossingM + CROSSED_M, path.lengthM - 2);
+};
+
 function isAtEnd(draft: Draft, walking: Walking, sample: Sample): boolean {
   const { leg, phase } = walking;
-  const { end, path, lastCrossingM } = walkRouteOf(leg);
+  const { end } = walkRouteOf(leg);
   const { motion } = draft.progress;
   const isFinal = isLastLeg(draft);
   const radiusM = isFinal && leg.toDoorway ? ENTRANCE_ARRIVAL_M : ARRIVAL_M;
   const distanceM = metresBetween(sample, end);
-  const hasCrossed = (slackM: number) =>
-    likeliestM(phase.track) + slackM >= Math.min(lastCrossingM + CROSSED_M, path.lengthM - 2);
   if (phase.track.offM === null || motion.fastSince !== null) return false;
-  if (distanceM <= radiusM && remainingWalkM(walking) <= radiusM + 5 && hasCrossed(0)) return true;
+  // Where a walk crosses and comes back, a fix on the near side also fits the far one.
+  const isNear = distanceM <= radiusM && remainingWalkM(walking) <= radiusM + 5;
+  if (isNear && hasCrossedBy(walking, surestM(phase.track))) return true;
 
   // Standing within the fix's own error of the end is as near as this phone can show.
   const errorM = Math.min(2 * ARRIVAL_M, (isFinal ? 1.5 : 3) * sample.accuracy);
   return (
     Math.max(distanceM, remainingWalkM(walking)) <= errorM &&
-    hasCrossed(CROSSED_M / 2) &&
+    hasCrossedBy(walking, likeliestM(phase.track) + CROSSED_M / 2) &&
     hasStoodFor(motion, 20)
   );
 }
 
 export function followWalk(draft: Draft, walking: Walking, sample: Sample): void {
   placeOnWalk(draft, walking, sample);
-  if (isAtEnd(draft, walking, sample)) finishLeg(draft);
+  if (!isAtEnd(draft, walking, sample)) return;
+  const isAtDoors =
+    mayStillBeAboard(draft) && secondsSince(draft, walking.phase.since) < STEPPING_OFF_SECONDS;
+  const { path, lastCrossingM } = walkRouteOf(walking.leg);
+  const isStepAlongKerb = !isLastLeg(draft) && path.lengthM <= ARRIVAL_M && lastCrossingM < 0;
+  if (!isAtDoors || isStepAlongKerb) finishLeg(draft, { isAtDoors });
 }
 
 /** Underground no fix will show that the walk is over. */
@@ -63,7 +84,9 @@ export function followWalkByTime(draft: Draft, walking: Walking): void {
   const { leg, phase } = walking;
   if (!isMetro(legAt(draft, legIndex + 1))) return;
   const seenAt = phase.track.matched?.time ?? phase.since;
-  if (secondsSince(draft, seenAt) < GONE_DOWN_SECONDS) return;
+  const hasCrossed = hasCrossedBy(walking, likeliestM(phase.track));
+  if (secondsSince(draft, seenAt) < GONE_DOWN_SECONDS[hasCrossed ? 'clear' : 'beforeCrossing'])
+    return;
   const mayHaveNoFix =
     isMetroChange(draft, legIndex) || (legIndex > 0 && isNearStation(draft, legIndex));
   if (mayHaveNoFix && !phase.track.matched) {

@@ -75,9 +75,16 @@ export const promptMessage =
 
 /** Next to a crossing the words say which side of it the turn is on, as the fix cannot. */
 export const reminderMessage =
-  (step: WalkStep, crossing: 'before' | 'after' | null): Message =>
+  (step: WalkStep, before?: WalkStep, after?: WalkStep): Message =>
   (words) => {
     const action = turnDetail({ kind: 'turn', turn: step.turn }, words.lang);
-    if (crossing === 'before') return words.turnAfterCrossing(action);
-    return sentences(words.turnHere(action), crossing === 'after' && words.crossingFollows);
+    const [isAfterCrossing, isBeforeCrossing] = [before, after].map(
+      (other) => other?.kind === 'crossing',
+    );
+    if (isAfterCrossing && isBeforeCrossing) return words.turnBetweenCrossings(action);
+    return sentences(
+      (isAfterCrossing ? words.turnAfterCrossing : words.turnHere)(action),
+      isBeforeCrossing && words.crossingFollows,
+      after?.feature && laterStep(after, [], words),
+    );
   };

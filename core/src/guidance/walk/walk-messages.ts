@@ -12,12 +12,19 @@ import { stopCalled } from '../ride/ride-messages.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { GuidanceState } from '../state.ts';
 import { detailOf, promptMessage } from './prompt-messages.ts';
-import { crossingsBy, nextPrompt, remainingWalkM, type Walking } from './walk-place.ts';
+import {
+  crossingsBy,
+  mayHaveCrossingLeft,
+  nextPrompt,
+  remainingWalkM,
+  type Walking,
+} from './walk-place.ts';
 import { streetAt, walkRouteOf } from './walk-route.ts';
 import { askedWayOn, isClearOfTurns, sureWayOn, turnJustMadeM } from './walk-way.ts';
 
 /** A stop's shelter and kerb reach about this far. */
 const WITHIN_STOP_M = 10;
+const BY_EXIT_M = 20;
 
 export function walkTarget(state: GuidanceState, { leg }: Walking, words: CueWords): string {
   const ride = rideAt(state, state.progress.legIndex + 1);
@@ -29,10 +36,25 @@ const withName = <T extends { name?: string }>(thing: T, words: CueWords): T => 
   name: thing.name && words.name(thing.name),
 });
 
-export const wayInMessage =
-  ({ leg }: Walking): Message =>
-  (words) =>
-    leg.toDoorway ? doorwayText(withName(leg.toDoorway, words), 'in', words.lang) : '';
+/** A change inside one station has no doorway, and needs none. */
+const isIndoors = (state: GuidanceState, { leg }: Walking): boolean =>
+  isMetroChange(state, state.progress.legIndex) && !leg.fromDoorway && !leg.toDoorway;
+
+export const stationEntranceMessage =
+  (state: GuidanceState, walking: Walking): Message =>
+  (words) => {
+    const { toDoorway } = walking.leg;
+    if (toDoorway) return doorwayText(withName(toDoorway, words), 'in', words.lang);
+    return isIndoors(state, walking) ? '' : stationText('entranceUnmapped', words.lang);
+  };
+
+function stationExitText(state: GuidanceState, { leg }: Walking, words: CueWords): string | false {
+  if (leg.fromDoorway?.kind === 'station') {
+    return doorwayText(withName(leg.fromDoorway, words), 'out', words.lang);
+  }
+  const isFromTrain = isMetro(legAt(state, state.progress.legIndex - 1));
+  return isFromTrain && stationText('exitUnmapped', words.lang);
+}
 
 export function walkStartMessage(state: GuidanceState, walking: Walking): Message {
   const { leg, phase } = walking;
@@ -44,18 +66,15 @@ export function walkStartMessage(state: GuidanceState, walking: Walking): Messag
     pointAlong(route.path, alongM),
     pointAlong(route.path, alongM + 10),
   );
-  const isIndoors = isMetroChange(state, state.progress.legIndex) && !leg.fromDoorway;
   const isToStation = isMetro(legAt(state, state.progress.legIndex + 1));
   return (words) => {
     const target = walkTarget(state, walking, words);
-    if (isIndoors) {
+    if (isIndoors(state, walking)) {
       return sentences(`${words.walkTo(target)}.`, stationText('changeInside', words.lang));
     }
     const named = street ? words.name(street) : undefined;
     return sentences(
-      leg.fromDoorway?.kind === 'station' &&
-        alongM < 20 &&
-        doorwayText(withName(leg.fromDoorway, words), 'out', words.lang),
+      alongM < BY_EXIT_M && stationExitText(state, walking, words),
       words.walkStart(target, words.distance(remainingWalkM(walking))),
       direction
         ? words.wayIs(direction)
@@ -100,7 +119,7 @@ export function walkInstruction(state: GuidanceState, walking: Walking): Message
 
 /** A walk counts as over a little short of its end, and so perhaps before its last crossing. */
 export function lastMetresMessage(state: GuidanceState, walking: Walking): Message {
-  const isByKerb = crossingsBy(state, walking).length > 0;
+  const isByKerb = mayHaveCrossingLeft(state, walking);
   const metres = remainingWalkM(walking);
   const isToStop = rideAt(state, state.progress.legIndex + 1) !== undefined;
   return (words) =>

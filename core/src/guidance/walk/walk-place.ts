@@ -1,7 +1,14 @@
-import { metresBetween, placesNear } from '../../geo/index.ts';
+import { metresBetween, placesNear, pointAlong } from '../../geo/index.ts';
 import type { Leg, WalkLeg } from '../../model/index.ts';
 import { walkingCourse } from '../sensing/heading.ts';
-import { candidatesOn, likeliestM, misfitOf, tracked, type Gait } from '../sensing/track.ts';
+import {
+  candidatesOn,
+  likeliestM,
+  misfitOf,
+  surestM,
+  tracked,
+  type Gait,
+} from '../sensing/track.ts';
 import type { GuidanceState, Sample, Track, WalkPhase } from '../state.ts';
 import {
   JUST_PASSED_M,
@@ -64,11 +71,24 @@ export function nextPrompt({ leg, phase }: Walking, doneM = -Infinity): Prompt |
   return prompt && promptFrom(route, prompt, fromM(JUST_PASSED_M));
 }
 
+const kerbErrorM = ({ progress }: GuidanceState): number =>
+  Math.max(BY_KERB_M, 2.5 * (progress.motion.last?.accuracy ?? 0));
+
 /** The crossings at whose kerb the rider may be. Half the time, one who waits there seems past it. */
-export function crossingsBy({ progress }: GuidanceState, { leg, phase }: Walking): PlacedStep[] {
-  const errorM = Math.max(BY_KERB_M, 2.5 * (progress.motion.last?.accuracy ?? 0));
-  return walkRouteOf(leg).steps.filter(
+export const crossingsBy = (state: GuidanceState, { leg, phase }: Walking): PlacedStep[] =>
+  walkRouteOf(leg).steps.filter(
     ({ step, atM }) =>
-      step.kind === 'crossing' && Math.abs(atM - likeliestM(phase.track)) <= errorM,
+      step.kind === 'crossing' && Math.abs(atM - likeliestM(phase.track)) <= kerbErrorM(state),
   );
+
+/** Some place that the fixes still allow is before the walk's last kerb, or by it. */
+export function mayHaveCrossingLeft(state: GuidanceState, { leg, phase }: Walking): boolean {
+  const { path, lastCrossingM } = walkRouteOf(leg);
+  const { matched } = phase.track;
+  if (lastCrossingM < 0 || !matched) return false;
+  const pastM = Math.min(
+    surestM(phase.track) - lastCrossingM,
+    metresBetween(matched, pointAlong(path, lastCrossingM)),
+  );
+  return pastM <= kerbErrorM(state);
 }

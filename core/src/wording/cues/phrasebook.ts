@@ -46,6 +46,7 @@ export interface Phrasebook {
   takeCare: string;
   turnHere(action: string): string;
   turnAfterCrossing(action: string): string;
+  turnBetweenCrossings(action: string): string;
   crossingFollows: string;
   byCrossing(detail: string): string;
   keepGoing(street: string | null): string;
@@ -109,6 +110,7 @@ export interface Phrasebook {
   arriving(name: string): string;
   arrivingTitle: string;
   crossingAtStop: string;
+  crossingAtExit: string;
   stillRiding(stops: string): string;
   yoursIsNext(distance: string): string;
   slowRide(earlyExit: string): string;
