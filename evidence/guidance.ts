@@ -7,6 +7,7 @@ import { cuesAcrossDeaths } from '../core/src/guidance/__tests__/support/restori
 import { plannedCity } from '../server/src/planner/__tests__/support/random-journeys.ts';
 import type { Finding } from './finding.ts';
 import { everyday, harsh } from './guidance/conditions.ts';
+import { crossingWarnings } from './guidance/crossings.ts';
 import { faultsOfRide, recordedRides } from './guidance/recorded-rides.ts';
 import { faultsOfTrack, RECORDED_TRACKS } from './guidance/recorded-tracks.ts';
 import {
@@ -17,6 +18,7 @@ import {
   rideThrough,
   withoutShapes,
 } from './guidance/simulated-trips.ts';
+import { isToldOfStayingOn } from './guidance/staying-on.ts';
 import { jitlessWorkOn } from './guidance/work-per-fix.ts';
 
 const SEED = 2025;
@@ -119,6 +121,24 @@ function earlyExits(trips: Itinerary[], chance: Chance): Finding[] {
   ];
 }
 
+function crossings(trips: Itinerary[], chance: Chance): Finding {
+  const warnings = trips.flatMap((trip) => crossingWarnings(trip, everyday(chance)));
+  return faultFinding(
+    `${warnings.length} crossings on those trips: warned of before the kerb`,
+    warnings.filter((warning) => warning !== 'in time'),
+    null,
+  );
+}
+
+function stayingOn(trips: Itinerary[], chance: Chance): Finding {
+  const outcomes = trips.flatMap((trip) => isToldOfStayingOn(trip, everyday(chance), chance) ?? []);
+  return {
+    check: 'Riders who stay on past their stop: told before the next',
+    target: 'none set',
+    measured: share(outcomes.filter(Boolean).length, outcomes.length),
+  };
+}
+
 function metroRides(trips: Itinerary[], chance: Chance): Finding[] {
   return [true, false].map((taps) => {
     const notices = trips.flatMap((trip) => metroNotices(trip, everyday(chance), taps));
@@ -174,6 +194,8 @@ export async function measure(): Promise<Finding[]> {
   return [
     ...(await recordings()),
     ...surfaceTrips(surface, seededChance(SEED + 1)),
+    crossings(surface, seededChance(SEED + 5)),
+    stayingOn(surface, seededChance(SEED + 6)),
     ...earlyExits(surface, seededChance(SEED + 2)),
     ...metroRides(metro, seededChance(SEED + 3)),
     restoring(mixed, seededChance(SEED + 4)),

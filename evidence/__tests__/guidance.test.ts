@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { hasTestData } from '../../server/src/__tests__/support/cities.ts';
 import { plannedCity } from '../../server/src/planner/__tests__/support/random-journeys.ts';
 import { everyday } from '../guidance/conditions.ts';
+import { crossingWarnings } from '../guidance/crossings.ts';
 import { faultsOfRide, recordedRides } from '../guidance/recorded-rides.ts';
 import { faultsOfTrack, RECORDED_TRACKS } from '../guidance/recorded-tracks.ts';
 import {
@@ -32,6 +33,13 @@ describe.skipIf(!hasTestData)('guidance on simulated Sofia trips', () => {
     const outcomes = trips.map((trip) => rideThrough(trip, everyday(chance)));
     expect(outcomes.flatMap(({ faults }) => faults)).toEqual([]);
     expect(outcomes.flatMap(({ cues }) => correctionsIn(cues))).toEqual([]);
+  });
+
+  it('warns of each crossing before its kerb', async () => {
+    const chance = seededChance(4);
+    const trips = plannedTrips(await plannedCity('sofia'), 4, 8, 'surface');
+    const warnings = trips.flatMap((trip) => crossingWarnings(trip, everyday(chance)));
+    expect(new Set(warnings)).toEqual(new Set(['in time']));
   });
 
   it('notices early exits within 45 s', async () => {
