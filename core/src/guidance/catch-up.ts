@@ -55,9 +55,9 @@ function catchUpWithRide(draft: Draft, stage: Stage, sample: Sample): void {
   const ride = rideAt(draft, rideIndex);
   if (!ride) return;
   // A vehicle that is not due for minutes is not the one that the rider is on.
-  const mayStillBeAboard = stage.type === 'ride' || justLeft !== null;
+  const mayBeOnEarlierRide = stage.type === 'ride' || justLeft !== null;
   const earlyMs = Date.parse(ride.departAt) - clock.now;
-  if (mayStillBeAboard && earlyMs > 2 * MINUTE_MS && earlyMs < 60 * MINUTE_MS) return;
+  if (mayBeOnEarlierRide && earlyMs > 2 * MINUTE_MS && earlyMs < 60 * MINUTE_MS) return;
   const leftRide = rideJustLeft(draft);
   // From a red light just short of the stop, the vehicle is only moving up to it.
   if (leftRide && metresBetween(sample, exitCall(leftRide)) <= AT_STOP_M + sample.accuracy) return;

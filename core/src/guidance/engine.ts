@@ -107,7 +107,8 @@ function stillTrue(draft: Draft): Cue[] {
     // The briefing is given on the way to the train, and is about the train.
     const isBriefing = cue.kind === 'metro';
     // Between two trains the clock alone ends the walk, perhaps before the rider has begun it.
-    const isUnseenChange = cue.kind === 'walk' && isMetroChange(draft, cue.legIndex);
+    const isUnseenChange =
+      cue.kind === 'walk' && progress.phase.type === 'wait' && isMetroChange(draft, cue.legIndex);
     const isForNextLeg = (isBriefing || isUnseenChange) && cue.legIndex === progress.legIndex - 1;
     return isForNextLeg ? [{ ...cue, legIndex: progress.legIndex }] : [];
   });

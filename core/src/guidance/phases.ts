@@ -165,9 +165,8 @@ export function finishLeg(
   const stage = stageOf(draft);
   const { leg } = stage;
   const isByRider = ending.isByRider ?? false;
-  const isByFix =
-    stage.type === 'walk' && !isByRider && !ending.isAtDoors && ending.at === undefined;
-  const lastMetres = isByFix ? lastMetresMessage(draft, stage) : undefined;
+  const isByFix = stage.type === 'walk' && !isByRider && !ending.isAtDoors && !ending.isEstimated;
+  const lastMetres = isByFix ? lastMetresMessage(draft, stage, ending.at === undefined) : undefined;
   if (isLastLeg(draft)) {
     if (progress.status === 'active' || isByRider) arrive(draft, leg, isByRider, lastMetres);
     return;
@@ -178,7 +177,10 @@ export function finishLeg(
     closeWalk(draft, stage.leg, stage);
     const isBeforeWalk = legAt(draft, progress.legIndex + 1)?.type === 'walk';
     if (isBeforeWalk) preface = (words) => words.reached(words.name(leg.toName));
-    if (ending.isAtDoors) preface = (words) => words.onceOff;
+    if (ending.isAtDoors) {
+      progress.reached = null;
+      preface = (words) => words.onceOff;
+    }
   } else if (!isByRider && !ending.isSurelyOff) {
     progress.justLeft = { legIndex: progress.legIndex, at: progress.clock.now };
     preface = (words) => words.onceOff;

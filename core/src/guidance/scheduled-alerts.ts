@@ -45,7 +45,8 @@ function firstTrain(state: GuidanceState): Train | null {
   if (!isMetro(legAt(state, legIndex + 1)) || (!isChange && remainingM > GOING_DOWN_M)) return null;
   const readyAt = isChange
     ? stage.phase.since + plannedMs(stage.leg) / 2
-    : clock.now + (remainingM / WALKING_SPEED[settings.pace]) * SECOND_MS;
+    : (stage.phase.track.matched?.time ?? clock.now) +
+      (remainingM / WALKING_SPEED[settings.pace]) * SECOND_MS;
   return { legIndex: legIndex + 1, anchor: anchorOfTrain(state, legIndex + 1, readyAt) };
 }
 

@@ -14,7 +14,7 @@ const toStation = walkLeg([at(0, -200), at(0)], [], {
   toName: 'Alder',
   toDoorway: { kind: 'station', name: 'North' },
 });
-const fromStation = walkLeg([at(5000), at(5000, 200)]);
+const fromStation = walkLeg([at(5000), at(5000, 200)], [], { stopIds: ['test:Fir'] });
 const goneDown = () =>
   new Rider(itineraryOf(toStation, train, fromStation), at(0, -200)).walk(at(0, -15));
 const tickTo = (rider: Rider, seconds: number) =>
@@ -42,6 +42,46 @@ describe('the metro', () => {
     expect(rider.heard('crossing', 'wait')).toEqual(['Crossing ahead, in 30 metres.']);
   });
 
+  it('goes down after a crossing that was warned of, with no alarm and for the same train', () => {
+    const steps = walkLeg([at(0, -200), at(0)], [{ kind: 'crossing', atM: 175 }]).steps;
+    const rider = new Rider(itineraryOf({ ...toStation, steps }, train), at(0, -200));
+    const alerts = scheduledAlerts(rider.walk(at(0, -22)).state);
+    expect(rider.tick(60).heard('signalLost', 'wait')).toEqual([
+      expect.stringMatching(/^You have reached the station Alder\. If you have not crossed yet/),
+    ]);
+    expect(scheduledAlerts(rider.state)).toEqual(alerts);
+  });
+
+  it('keeps the alerts of the first train while it waits for a fix by the station', () => {
+    const steps = walkLeg([at(0, -200), at(0)], [{ kind: 'crossing', atM: 190 }]).steps;
+    const laterDepartures = [toIso(LEAVES_AT + 360 * SECOND_MS)];
+    const legs = [
+      { ...toStation, steps },
+      { ...train, laterDepartures },
+    ];
+    const rider = new Rider(itineraryOf(...legs), at(0, -200), {}, LEAVES_AT - 180 * SECOND_MS);
+    const alerts = scheduledAlerts(rider.walk(at(0, -50)).state);
+    expect(scheduledAlerts(rider.tick(60).state)).toEqual(alerts);
+  });
+
+  it('goes down though the last fix is off the path', () => {
+    const rider = new Rider(itineraryOf(toStation, train), at(0, -200)).walk(at(0, -30)).tick(20);
+    tickTo(rider.appear(at(70), 1, { accuracy: 30 }), 449);
+    expect(rider.heard('signalLost', 'getReady', 'getOff')).toEqual([
+      expect.stringMatching(/^Get ready/),
+      expect.stringMatching(/^Your station is about/),
+    ]);
+  });
+
+  it('goes down from a bus that halts off the path to the station', () => {
+    const legs = [eastboundRide([-900, 0]), walkLeg([at(0, -5), at(0, -40)]), train];
+    const rider = Object.assign(new Rider(itineraryOf(...legs), at(-900)), {
+      quirks: { accuracy: 10 },
+    });
+    tickTo(rider.stand(3).ride(at(-28)).stand(12), 449);
+    expect(rider.cues.at(-1)).toMatchObject({ kind: 'getOff', legIndex: 2 });
+  });
+
   it('says where the map has no entrance or exit', () => {
     const legs = [{ ...toStation, toDoorway: undefined }, train, fromStation];
     const rider = tickTo(new Rider(itineraryOf(...legs), at(0, -200)).walk(at(0, -15)), 560);
@@ -51,6 +91,9 @@ describe('the metro', () => {
     expect(rider.appear(at(5000)).walk(at(5000, 10)).heard('walk')[1]).toMatch(
       /^The exits of this station are not mapped/,
     );
+    const requestId = rider.walk(at(5060, 10)).routeRequest!.id;
+    const leg = walkLeg([at(5060, 10), at(5000, 200)]);
+    expect(rider.send({ type: 'newWalk', requestId, leg }).heard('walk')[2]).not.toMatch(/exits/);
   });
 
   it('tells of a crossing by the exit while still on the train, also by notification', () => {
@@ -69,6 +112,10 @@ describe('the metro', () => {
       expect.stringMatching(/Change platforms inside the station\.$/),
     ]);
     expect(rider.heard('metro').join()).not.toMatch(/not mapped/);
+
+    const asleep = tickTo(new Rider(itineraryOf(...legs), at(0)), 60);
+    asleep.now = LEAVES_AT + 970 * SECOND_MS;
+    expect(asleep.send({ type: 'tick' }).heard('walk')).toEqual([]);
   });
 
   it('warns by running times with no fix and no tap, early enough for a fast train, and never orders', () => {

@@ -153,12 +153,19 @@ describe('stops and alerts', () => {
     expect(rider.stand(30).view.status).toBe('arrived');
   });
 
+  it('arrives at a door by the stop, though the fixes end indoors', () => {
+    const rider = aboard([bus, walkLeg([at(2000, -5), at(1995, -17)])]).ride(at(1985));
+    rider.stand(8).walk(at(1995, -17)).stand(5).tick(60);
+    expect(rider.heard('signalLost', 'arrived')).toEqual(['You have arrived: Library.']);
+  });
+
   it('does not say "You have reached" a stop a few steps on, before the doors open', () => {
     const step = walkLeg([at(2000, -5), at(2012, -5)]);
     const rider = aboard([bus, step, eastboundRide([2012, 2600], { mode: 'tram' })]);
     expect(rider.ride(at(2000)).stand(10).heard('wait')).toEqual([
       expect.stringMatching(/^Once you are off: at the stop Alder, wait for tram 94/),
     ]);
+    expect(rider.view.reached).toBeNull();
   });
 
   it('says "this stop" when the first fix after the stop before is at the rider\'s own', () => {
@@ -433,12 +440,25 @@ describe('being carried off', () => {
     expect(rider.ride(at(2250)).heard('missedStop')).toHaveLength(1);
   });
 
-  it.each([15, 70])('takes no bus above the line for the train, after a halt of %d s', (halt) => {
+  it.each([
+    [15, /^You have passed your stop, Elm/],
+    [70, /^If you have changed: you are on metro M1.* If you are still on bus 94/],
+  ])('does not take a bus above the line for the train, after a halt of %d s', (halt, words) => {
     const train = eastboundRide([2000, 3000, 4000], { mode: 'metro', leavesAt: NOON + 600_000 });
     const rider = aboard([bus, walkLeg([at(2000, -5), at(2000, -6)]), train]);
     rider.ride(at(2000)).stand(halt).forget().ride(at(2300));
-    expect(rider.heard('board', 'missedStop')).toEqual([
-      'You have passed your stop, Elm. Get off at the next stop: Fir.',
+    expect(rider.heard('board', 'missedStop')).toEqual([expect.stringMatching(words)]);
+  });
+
+  it.each([
+    ['having reached its stop', at(2080, -5)],
+    ['beside the path', at(2000, -28)],
+  ])('takes no wait for the next vehicle, %s, for a jam', (_, via) => {
+    const tram = eastboundRide([2080, 2700], { mode: 'tram' });
+    const rider = aboard([bus, walkLeg([at(2000, -5), at(2080, -5)]), tram]).ride(at(2000));
+    rider.stand(10).walk(via, at(2095, -28)).stand(240).forget().go(4, at(2110, -24));
+    expect(rider.ride(at(2200), at(2400)).heard('board', 'missedStop')).toEqual([
+      expect.stringMatching(/^You are on tram/),
     ]);
   });
 

@@ -17,7 +17,7 @@ const AT_STATION_M = 250;
 const CREPT_M = 150;
 /** Outlasts a jump in the fixes. */
 const AWAY_SECONDS = 12;
-const QUICKEST_CHANGE_MS = { onKerb: 12 * SECOND_MS, toTrain: 90 * SECOND_MS };
+const QUICKEST_CHANGE_MS = { onKerb: 12 * SECOND_MS, toTrain: 45 * SECOND_MS };
 const TRAIN_SPEED = 25;
 /** With no fix for this long, the rider is taken to be underground. */
 const UNSEEN_SECONDS = 20;

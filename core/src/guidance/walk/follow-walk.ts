@@ -6,6 +6,7 @@ import { finishLeg } from '../phases.ts';
 import { mayStillBeAboard } from '../ride/just-left.ts';
 import { hasStoodFor } from '../sensing/motion.ts';
 import { likeliestM, offSinceAfter, surestM } from '../sensing/track.ts';
+import { SECOND_MS } from '../../time/index.ts';
 import type { Sample } from '../state.ts';
 import { remainingWalkM, trackedOnWalk, type Walking } from './walk-place.ts';
 import { walkRouteOf } from './walk-route.ts';
@@ -16,8 +17,10 @@ const ENTRANCE_ARRIVAL_M = 10;
 const CROSSED_M = 8;
 /** Losing the signal this near a station means that the rider has gone down. */
 export const STATION_MOUTH_M = 60;
-/** Longer than an everyday gap in the fixes, and than the wait at a kerb that is still to come. */
+/** Longer than an everyday gap in the fixes. A crossing yet to be warned of is worth a longer wait. */
 const GONE_DOWN_SECONDS = { clear: 28, beforeCrossing: 75 };
+const GONE_INDOORS_SECONDS = 20;
+const LAST_FIX_ERROR_M = 150;
 /** A rider who has stayed by the stop for this long has got off. */
 const STEPPING_OFF_SECONDS = 45;
 
@@ -78,23 +81,42 @@ export function followWalk(draft: Draft, walking: Walking, sample: Sample): void
   if (!isAtDoors || isStepAlongKerb) finishLeg(draft, { isAtDoors });
 }
 
-/** Underground no fix will show that the walk is over. */
-export function followWalkByTime(draft: Draft, walking: Walking): void {
-  const { legIndex, motion } = draft.progress;
+function hasUnwarnedCrossing({ leg, phase }: Walking): boolean {
+  return walkRouteOf(leg).prompts.some(
+    ({ kind, atM }, index) =>
+      kind === 'crossing' && atM > likeliestM(phase.track) && !phase.warned.includes(index),
+  );
+}
+
+function followWalkToTrain(draft: Draft, walking: Walking, quietSeconds: number): void {
+  const { legIndex, motion, clock } = draft.progress;
   const { leg, phase } = walking;
-  if (!isMetro(legAt(draft, legIndex + 1))) return;
-  const seenAt = phase.track.matched?.time ?? phase.since;
-  const hasCrossed = hasCrossedBy(walking, likeliestM(phase.track));
-  if (secondsSince(draft, seenAt) < GONE_DOWN_SECONDS[hasCrossed ? 'clear' : 'beforeCrossing'])
-    return;
+  const { matched } = phase.track;
+  const neededSeconds =
+    GONE_DOWN_SECONDS[hasUnwarnedCrossing(walking) ? 'beforeCrossing' : 'clear'];
   const mayHaveNoFix =
     isMetroChange(draft, legIndex) || (legIndex > 0 && isNearStation(draft, legIndex));
-  if (mayHaveNoFix && !phase.track.matched) {
-    const walkedAt = phase.since + plannedMs(leg);
+  if (mayHaveNoFix && !matched) {
+    const walkedAt = phase.since + Math.max(plannedMs(leg), neededSeconds * SECOND_MS);
     // Assuming too early a train makes the alerts early; too late a train would lose them.
     const readyAt = phase.since + plannedMs(leg) / 2;
-    if (draft.progress.clock.now >= walkedAt) finishLeg(draft, { at: readyAt, isEstimated: true });
-  } else if (motion.last?.time === seenAt && remainingWalkM(walking) <= STATION_MOUTH_M) {
-    finishLeg(draft, { at: seenAt });
+    if (clock.now >= walkedAt) finishLeg(draft, { at: readyAt, isEstimated: true });
+    return;
   }
+  if (!matched || !motion.last || quietSeconds < neededSeconds) return;
+  // The last fix before going down is often the worst, and off the path.
+  const isByStation = metresBetween(motion.last, walkRouteOf(leg).end) <= LAST_FIX_ERROR_M;
+  if (isByStation && remainingWalkM(walking) <= STATION_MOUTH_M) {
+    finishLeg(draft, { at: matched.time });
+  }
+}
+
+/** Underground or indoors, no fix will show that the walk is over. */
+export function followWalkByTime(draft: Draft, walking: Walking): void {
+  const { legIndex, motion } = draft.progress;
+  const { last } = motion;
+  const quietSeconds = secondsSince(draft, last?.time ?? null);
+  if (isMetro(legAt(draft, legIndex + 1))) return followWalkToTrain(draft, walking, quietSeconds);
+  if (last && quietSeconds >= GONE_INDOORS_SECONDS && isAtEnd(draft, walking, last))
+    finishLeg(draft);
 }

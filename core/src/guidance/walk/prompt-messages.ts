@@ -85,6 +85,6 @@ export const reminderMessage =
     return sentences(
       (isAfterCrossing ? words.turnAfterCrossing : words.turnHere)(action),
       isBeforeCrossing && words.crossingFollows,
-      after?.feature && laterStep(after, [], words),
+      after?.feature && after.feature !== 'noMappedPath' && laterStep(after, [], words),
     );
   };

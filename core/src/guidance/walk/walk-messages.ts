@@ -7,7 +7,7 @@ import {
   type CueWords,
 } from '../../wording/index.ts';
 import type { Message } from '../draft.ts';
-import { isMetro, isMetroChange, legAt, rideAt } from '../legs.ts';
+import { exitCall, isMetro, isMetroChange, legAt, rideAt } from '../legs.ts';
 import { stopCalled } from '../ride/ride-messages.ts';
 import { likeliestM } from '../sensing/track.ts';
 import type { GuidanceState } from '../state.ts';
@@ -52,7 +52,9 @@ function stationExitText(state: GuidanceState, { leg }: Walking, words: CueWords
   if (leg.fromDoorway?.kind === 'station') {
     return doorwayText(withName(leg.fromDoorway, words), 'out', words.lang);
   }
-  const isFromTrain = isMetro(legAt(state, state.progress.legIndex - 1));
+  const ride = rideAt(state, state.progress.legIndex - 1);
+  // A new walk follows the same train, but starts in the street.
+  const isFromTrain = !!ride && isMetro(ride) && leg.stopIds.includes(exitCall(ride).stopId);
   return isFromTrain && stationText('exitUnmapped', words.lang);
 }
 
@@ -118,12 +120,21 @@ export function walkInstruction(state: GuidanceState, walking: Walking): Message
 }
 
 /** A walk counts as over a little short of its end, and so perhaps before its last crossing. */
-export function lastMetresMessage(state: GuidanceState, walking: Walking): Message {
+export function lastMetresMessage(
+  state: GuidanceState,
+  walking: Walking,
+  isInSight: boolean,
+): Message {
   const isByKerb = mayHaveCrossingLeft(state, walking);
   const metres = remainingWalkM(walking);
   const isToStop = rideAt(state, state.progress.legIndex + 1) !== undefined;
   return (words) =>
     isByKerb
       ? words.ifNotCrossed
-      : sentences(isToStop && metres > WITHIN_STOP_M && words.furtherOn(words.distance(metres)));
+      : sentences(
+          isToStop &&
+            isInSight &&
+            metres > WITHIN_STOP_M &&
+            words.furtherOn(words.distance(metres)),
+        );
 }
