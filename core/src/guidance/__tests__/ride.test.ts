@@ -462,6 +462,13 @@ describe('being carried off', () => {
     ]);
   });
 
+  it('takes no gap past the stop for going down to a train', () => {
+    const train = eastboundRide([2000, 3000], { mode: 'metro', leavesAt: NOON + 600_000 });
+    const rider = aboard([bus, walkLeg([at(2000, -5), at(2000, -45)]), train]);
+    rider.ride(at(2000)).stand(10).ride(at(2120)).tick(40);
+    expect(rider.heard('missedStop', 'wait')).toEqual([expect.stringMatching(/^You have passed/)]);
+  });
+
   it('takes no leap back onto the walk for a ride past the stop', () => {
     const rider = aboard().ride(at(2000)).stand(12);
     rider.quirks = { speed: null, course: null };

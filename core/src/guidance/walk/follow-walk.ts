@@ -1,12 +1,12 @@
 import { metresBetween } from '../../geo/index.ts';
+import { SECOND_MS } from '../../time/index.ts';
 import { roundedMetres } from '../../wording/index.ts';
-import { secondsSince, type Draft } from '../draft.ts';
+import { hasProblem, secondsSince, type Draft } from '../draft.ts';
 import { isLastLeg, isMetro, isMetroChange, isNearStation, legAt, plannedMs } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
 import { mayStillBeAboard } from '../ride/just-left.ts';
 import { hasStoodFor } from '../sensing/motion.ts';
 import { likeliestM, offSinceAfter, surestM } from '../sensing/track.ts';
-import { SECOND_MS } from '../../time/index.ts';
 import type { Sample } from '../state.ts';
 import { remainingWalkM, trackedOnWalk, type Walking } from './walk-place.ts';
 import { walkRouteOf } from './walk-route.ts';
@@ -113,6 +113,7 @@ function followWalkToTrain(draft: Draft, walking: Walking, quietSeconds: number)
 
 /** Underground or indoors, no fix will show that the walk is over. */
 export function followWalkByTime(draft: Draft, walking: Walking): void {
+  if (hasProblem(draft, 'missedStop')) return;
   const { legIndex, motion } = draft.progress;
   const { last } = motion;
   const quietSeconds = secondsSince(draft, last?.time ?? null);
