@@ -24,6 +24,7 @@ import { jitlessWorkOn } from './guidance/work-per-fix.ts';
 const SEED = 2025;
 const TRIPS = { surface: 1000, stress: 300, metro: 500, restored: 50 };
 const WORK_LIMIT_MS = 0.5;
+const WORK_ROUNDS = 7;
 
 const share = (count: number, total: number) =>
   `${((100 * count) / total).toFixed(1)}% of ${total}`;
@@ -168,17 +169,25 @@ function restoring(trips: Itinerary[], chance: Chance): Finding {
 }
 
 function workPerFix(): Finding[] {
-  const [short, long] = [jitlessWorkOn(2500), jitlessWorkOn(25_000)];
+  // A shared machine changes speed from second to second, so the two lengths take turns.
+  const rounds = Array.from({ length: WORK_ROUNDS }, () => ({
+    short: jitlessWorkOn(2500),
+    long: jitlessWorkOn(25_000),
+  }));
+  const growthIn = ({ short, long }: (typeof rounds)[number]) =>
+    long.ridingMedianMs / short.ridingMedianMs;
+  const { short, long } = rounds.toSorted((a, b) => growthIn(a) - growthIn(b))[WORK_ROUNDS >> 1];
+  const p99Ms = Math.max(...rounds.map((round) => round.long.p99Ms));
   const ms = (value: number) => `${value.toFixed(3)} ms`;
   return [
     {
-      check: 'Work per fix under node --jitless, 25 km trip, p99',
+      check: 'Work per fix under node --jitless, 25 km trip, p99 of the worst round',
       target: `under ${WORK_LIMIT_MS} ms`,
-      measured: `${ms(long.p99Ms)}; stored progress at most ${long.progressBytes} bytes`,
-      isMet: long.p99Ms < WORK_LIMIT_MS,
+      measured: `${ms(p99Ms)}; stored progress at most ${long.progressBytes} bytes`,
+      isMet: p99Ms < WORK_LIMIT_MS,
     },
     {
-      check: 'Median work per fix while riding, 25 km against 2.5 km',
+      check: 'Median work per fix while riding, 25 km against 2.5 km, in the middle round',
       target: 'under 1.5 times',
       measured: `${ms(long.ridingMedianMs)} against ${ms(short.ridingMedianMs)}`,
       isMet: long.ridingMedianMs < 1.5 * short.ridingMedianMs,
