@@ -1,4 +1,9 @@
-import { guide, simulateTrip, type SimulationOptions } from '@transit/core/guidance';
+import {
+  guide,
+  simulateTrip,
+  type GuidanceEvent,
+  type SimulationOptions,
+} from '@transit/core/guidance';
 import type { Itinerary, WalkStep } from '@transit/core/model';
 import { planned } from '../../core/src/guidance/__tests__/support/itineraries.ts';
 import { walkRouteOf } from '../../core/src/guidance/walk/walk-route.ts';
@@ -9,7 +14,7 @@ export type CrossingWarning = 'in time' | 'late' | 'never';
 const IN_ROAD_M = 2;
 
 /** When the rider first heard of each step of their walks. */
-function timesTold(itinerary: Itinerary, events: ReturnType<typeof simulateTrip>['events']) {
+function timesTold(itinerary: Itinerary, events: GuidanceEvent[]) {
   const told = new Map<WalkStep, number>();
   let state = planned(itinerary);
   for (const event of events) {

@@ -3,6 +3,7 @@ import { decodePath, encodePath, metresBetween } from '@transit/core/geo';
 import { playEvents, simulateTrip, type SimulationOptions } from '@transit/core/guidance';
 import type { Itinerary } from '@transit/core/model';
 import { planned } from '../../core/src/guidance/__tests__/support/itineraries.ts';
+import { isMetro } from '../../core/src/guidance/legs.ts';
 
 /** A shorter hop ends before a vehicle is 100 m past the stop at speed. */
 const SHORTEST_HOP_M = 200;
@@ -14,7 +15,7 @@ export function isToldOfStayingOn(
   chance: Chance,
 ): boolean | null {
   const overruns = itinerary.legs.flatMap((leg, legIndex) => {
-    if (leg.type !== 'ride' || leg.line?.mode === 'metro' || !leg.callBeyond) return [];
+    if (leg.type !== 'ride' || isMetro(leg) || !leg.callBeyond) return [];
     if (metresBetween(leg.calls.at(-1)!, leg.callBeyond) < SHORTEST_HOP_M) return [];
     const calls = [...leg.calls, leg.callBeyond];
     const polyline = encodePath([...decodePath(leg.polyline), leg.callBeyond]);

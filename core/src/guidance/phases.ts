@@ -3,7 +3,7 @@ import { roundedMetres, sentences } from '../wording/index.ts';
 import { clearProblem, prefaced, say, secondsSince, type Draft, type Message } from './draft.ts';
 import { boardingCall, currentLeg, isLastLeg, isMetro, legAt } from './legs.ts';
 import { metroBriefing, type Riding } from './ride/ride-messages.ts';
-import { NO_TRACK } from './sensing/track.ts';
+import { NO_TRACK, trackAtStart } from './sensing/track.ts';
 import type { GuidanceState, Progress } from './state.ts';
 import { awaitDeparture, giveUpOn } from './wait/announce-wait.ts';
 import {
@@ -15,7 +15,7 @@ import {
 } from './wait/departures.ts';
 import { waitMessage, type Waiting } from './wait/wait-messages.ts';
 import { briefMetro } from './walk/announce-walk.ts';
-import { placeAtStart, placeOnWalk } from './walk/follow-walk.ts';
+import { placeOnWalk } from './walk/follow-walk.ts';
 import { lastMetresMessage, walkStartMessage } from './walk/walk-messages.ts';
 import type { Walking } from './walk/walk-place.ts';
 import { walkRouteOf } from './walk/walk-route.ts';
@@ -86,9 +86,10 @@ function beginWalk(
 ): void {
   const { last } = draft.progress.motion;
   if (last && !isEstimated && secondsSince(draft, last.time) <= FRESH_FIX_SECONDS) {
-    placeOnWalk(draft, walking, last);
+    // A fix from the vehicle can lie beyond the walk's first kerb, or on its way back past the stop.
+    if (isAtDoors) walking.phase.track = trackAtStart(last);
+    else placeOnWalk(draft, walking, last);
     walking.phase.offSince = null;
-    if (isAtDoors) placeAtStart(walking, last);
   }
   walking.phase.hasToldWay = askedWayOn(draft, walking) !== null;
   say(draft, 'walk', prefaced(preface, walkStartMessage(draft, walking)));

@@ -22,6 +22,12 @@ export interface Gait {
 
 export const NO_TRACK: Track = { guesses: [], matched: null, offM: null };
 
+export const trackAtStart = ({ lat, lon, time }: Sample): Track => ({
+  guesses: [{ alongM: 0, cost: 0 }],
+  matched: { lat, lon, time },
+  offM: 0,
+});
+
 const MAX_GUESSES = 4;
 const MAX_MISFIT = 4;
 /** A guess this close in cost to the best is not ruled out. */

@@ -38,13 +38,6 @@ export function placeOnWalk(draft: Draft, walking: Walking, sample: Sample): voi
   phase.shownM = steadyDistance(phase.shownM, remainingWalkM(walking));
 }
 
-/** A fix from the vehicle can lie beyond the walk's first kerb, or on its way back past the stop. */
-export function placeAtStart({ leg, phase }: Walking, { lat, lon, time }: Sample): void {
-  phase.track = { guesses: [{ alongM: 0, cost: 0 }], matched: { lat, lon, time }, offM: 0 };
-  phase.furthestM = 0;
-  phase.shownM = roundedMetres(walkRouteOf(leg).path.lengthM);
-}
-
 const hasCrossedBy = ({ leg }: Walking, alongM: number): boolean => {
   const { path, lastCrossingM } = walkRouteOf(leg);
   return alongM >= Math.min(lastCrossingM + CROSSED_M, path.lengthM - 2);
@@ -81,32 +74,31 @@ export function followWalk(draft: Draft, walking: Walking, sample: Sample): void
   if (!isAtDoors || isStepAlongKerb) finishLeg(draft, { isAtDoors });
 }
 
-function hasUnwarnedCrossing({ leg, phase }: Walking): boolean {
-  return walkRouteOf(leg).prompts.some(
+function goneDownSeconds({ leg, phase }: Walking): number {
+  const hasUnwarnedCrossing = walkRouteOf(leg).prompts.some(
     ({ kind, atM }, index) =>
       kind === 'crossing' && atM > likeliestM(phase.track) && !phase.warned.includes(index),
   );
+  return GONE_DOWN_SECONDS[hasUnwarnedCrossing ? 'beforeCrossing' : 'clear'];
 }
 
 function followWalkToTrain(draft: Draft, walking: Walking, quietSeconds: number): void {
   const { legIndex, motion, clock } = draft.progress;
   const { leg, phase } = walking;
   const { matched } = phase.track;
-  const neededSeconds =
-    GONE_DOWN_SECONDS[hasUnwarnedCrossing(walking) ? 'beforeCrossing' : 'clear'];
   const mayHaveNoFix =
     isMetroChange(draft, legIndex) || (legIndex > 0 && isNearStation(draft, legIndex));
   if (mayHaveNoFix && !matched) {
-    const walkedAt = phase.since + Math.max(plannedMs(leg), neededSeconds * SECOND_MS);
+    const walkedAt = phase.since + Math.max(plannedMs(leg), goneDownSeconds(walking) * SECOND_MS);
     // Assuming too early a train makes the alerts early; too late a train would lose them.
     const readyAt = phase.since + plannedMs(leg) / 2;
     if (clock.now >= walkedAt) finishLeg(draft, { at: readyAt, isEstimated: true });
     return;
   }
-  if (!matched || !motion.last || quietSeconds < neededSeconds) return;
+  if (!matched || !motion.last || remainingWalkM(walking) > STATION_MOUTH_M) return;
   // The last fix before going down is often the worst, and off the path.
   const isByStation = metresBetween(motion.last, walkRouteOf(leg).end) <= LAST_FIX_ERROR_M;
-  if (isByStation && remainingWalkM(walking) <= STATION_MOUTH_M) {
+  if (isByStation && quietSeconds >= goneDownSeconds(walking)) {
     finishLeg(draft, { at: matched.time });
   }
 }

@@ -78,9 +78,8 @@ export const reminderMessage =
   (step: WalkStep, before?: WalkStep, after?: WalkStep): Message =>
   (words) => {
     const action = turnDetail({ kind: 'turn', turn: step.turn }, words.lang);
-    const [isAfterCrossing, isBeforeCrossing] = [before, after].map(
-      (other) => other?.kind === 'crossing',
-    );
+    const isAfterCrossing = before?.kind === 'crossing';
+    const isBeforeCrossing = after?.kind === 'crossing';
     if (isAfterCrossing && isBeforeCrossing) return words.turnBetweenCrossings(action);
     return sentences(
       (isAfterCrossing ? words.turnAfterCrossing : words.turnHere)(action),
