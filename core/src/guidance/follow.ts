@@ -112,6 +112,8 @@ function followTime(draft: Draft): void {
   for (let phase; phase !== progress.phase && progress.status !== 'arrived';) {
     phase = progress.phase;
     const stage = stageOf(draft);
+    // A rider who is being carried on is neither walking nor waiting.
+    if (stage.type !== 'ride' && hasProblem(draft, 'missedStop')) break;
     if (stage.type === 'walk') followWalkByTime(draft, stage);
     else if (stage.type === 'wait') followWaitByTime(draft, stage);
     else followHaltAtExit(draft, stage);

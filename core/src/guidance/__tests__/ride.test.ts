@@ -469,6 +469,12 @@ describe('being carried off', () => {
     expect(rider.heard('missedStop', 'wait')).toEqual([expect.stringMatching(/^You have passed/)]);
   });
 
+  it('assumes no train while the bus is carrying the rider away from its station', () => {
+    const train = rideLeg([at(2000), at(2000, 1000)], { mode: 'metro', leavesAt: NOON + 270_000 });
+    const rider = aboard([bus, train]).ride(at(2000)).stand(15).forget().ride(at(2800));
+    expect(rider.kinds).toEqual(['missedStop']);
+  });
+
   it('takes no leap back onto the walk for a ride past the stop', () => {
     const rider = aboard().ride(at(2000)).stand(12);
     rider.quirks = { speed: null, course: null };

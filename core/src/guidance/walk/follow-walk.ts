@@ -1,7 +1,7 @@
 import { metresBetween } from '../../geo/index.ts';
 import { SECOND_MS } from '../../time/index.ts';
 import { roundedMetres } from '../../wording/index.ts';
-import { hasProblem, secondsSince, type Draft } from '../draft.ts';
+import { secondsSince, type Draft } from '../draft.ts';
 import { isLastLeg, isMetro, isMetroChange, isNearStation, legAt, plannedMs } from '../legs.ts';
 import { finishLeg } from '../phases.ts';
 import { mayStillBeAboard } from '../ride/just-left.ts';
@@ -105,7 +105,6 @@ function followWalkToTrain(draft: Draft, walking: Walking, quietSeconds: number)
 
 /** Underground or indoors, no fix will show that the walk is over. */
 export function followWalkByTime(draft: Draft, walking: Walking): void {
-  if (hasProblem(draft, 'missedStop')) return;
   const { legIndex, motion } = draft.progress;
   const { last } = motion;
   const quietSeconds = secondsSince(draft, last?.time ?? null);
